@@ -1,0 +1,18 @@
+import { fileURLToPath } from "node:url";
+
+import { defineConfig } from "vitest/config";
+
+export default defineConfig({
+  resolve: { alias: { "@": fileURLToPath(new URL("packages/mobile/src", import.meta.url)) } },
+  test: {
+    setupFiles: ["test/support/seedProperties.ts"],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    projects: [
+      {
+        extends: true,
+        test: { name: "unit", include: ["{packages,dev,bench,data}/**/*.test.ts"] },
+      },
+    ],
+  },
+});
