@@ -1,0 +1,20 @@
+import type { z } from "zod";
+
+import { networkEndpoints } from "../network/networkEndpoints";
+import { placeEndpoints } from "../places/placeEndpoints";
+import { planEndpoints } from "../planning/planEndpoints";
+
+/** The contract between the app and the functions, keyed by function name. */
+export const endpoints = {
+  ...networkEndpoints,
+  ...placeEndpoints,
+  ...planEndpoints,
+};
+
+type Endpoints = typeof endpoints;
+export type EndpointName = keyof Endpoints;
+/** The request as a client writes it. */
+export type EndpointInput<Name extends EndpointName> = z.input<Endpoints[Name]["request"]>;
+/** The request as a handler receives it, with defaults applied. */
+export type EndpointRequest<Name extends EndpointName> = z.output<Endpoints[Name]["request"]>;
+export type EndpointResponse<Name extends EndpointName> = z.output<Endpoints[Name]["response"]>;

@@ -1,0 +1,4 @@
+export * from "./apiError";
+export * from "./endpointDefinition";
+export * from "./endpoints";
+export * from "./formatSchemaError";

@@ -1,0 +1,3 @@
+export * from "./boundingBox";
+export * from "./position";
+export * from "./region";

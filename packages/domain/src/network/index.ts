@@ -1,0 +1,3 @@
+export * from "./datasetStamp";
+export * from "./line";
+export * from "./networkEndpoints";
