@@ -1,0 +1,2 @@
+export type * from "./network/network";
+export type * from "./network/placeRecord";

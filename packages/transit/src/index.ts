@@ -1,0 +1,3 @@
+export * from "./dataset";
+export * from "./realtime";
+export * from "./timetable";

@@ -1,0 +1,2 @@
+export * from "./timetableSections";
+export * from "./tristate";
