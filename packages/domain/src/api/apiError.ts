@@ -12,6 +12,13 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
 
   same_place: 400,
   date_too_far: 400,
+
+  stop_not_found: 404,
+  trip_not_found: 404,
+  source_not_found: 404,
+  feed_malformed: 400,
+  feed_in_future: 400,
+  feed_out_of_order: 409,
 } as const;
 
 export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;

@@ -1,11 +1,13 @@
 import type { z } from "zod";
 
+import { liveEndpoints } from "../live/liveEndpoints";
 import { networkEndpoints } from "../network/networkEndpoints";
 import { placeEndpoints } from "../places/placeEndpoints";
 import { planEndpoints } from "../planning/planEndpoints";
 
 /** The contract between the app and the functions, keyed by function name. */
 export const endpoints = {
+  ...liveEndpoints,
   ...networkEndpoints,
   ...placeEndpoints,
   ...planEndpoints,
