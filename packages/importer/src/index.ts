@@ -1,2 +1,3 @@
 export type * from "./network/network";
 export type * from "./network/placeRecord";
+export * from "./streets";

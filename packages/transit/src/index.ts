@@ -1,3 +1,4 @@
 export * from "./dataset";
 export * from "./realtime";
+export * from "./streets";
 export * from "./timetable";

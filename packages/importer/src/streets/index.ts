@@ -1,0 +1,2 @@
+export * from "./buildFootpaths";
+export * from "./compileStreets";

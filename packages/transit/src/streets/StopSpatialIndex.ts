@@ -1,0 +1,59 @@
+import {
+  getCoordinateDistanceMetres,
+  getMetresPerLongitudeDegree,
+  METRES_PER_LATITUDE_DEGREE,
+  type Position,
+} from "@thonder/domain";
+import KDBush from "kdbush";
+
+import type { StopLocations } from "./streetSections";
+
+export interface StopDistance {
+  stopIndex: number;
+  distanceMetres: number;
+}
+
+export function compareStopDistances(first: StopDistance, second: StopDistance): number {
+  return first.distanceMetres - second.distanceMetres || first.stopIndex - second.stopIndex;
+}
+
+export class StopSpatialIndex {
+  readonly stops: StopLocations;
+  private readonly tree: KDBush;
+
+  constructor(stops: StopLocations) {
+    this.stops = stops;
+    this.tree = KDBush.from(stops.spatialIndex.slice().buffer);
+  }
+
+  /** Returns the `spatialIndex` column for `positions`. */
+  static serialize(positions: readonly Position[]): Uint8Array {
+    const tree = new KDBush(positions.length);
+    for (const { lat, lon } of positions) tree.add(lon, lat);
+    return new Uint8Array(tree.finish().data);
+  }
+
+  findNear({ lat, lon }: Position, radiusMetres: number): StopDistance[] {
+    const { lats, lons } = this.stops;
+    const latRadius = radiusMetres / METRES_PER_LATITUDE_DEGREE;
+    const lonRadius =
+      radiusMetres / getMetresPerLongitudeDegree(Math.min(Math.abs(lat) + latRadius, 90));
+    const candidates = this.tree.range(
+      lon - lonRadius,
+      lat - latRadius,
+      lon + lonRadius,
+      lat + latRadius,
+    );
+    const results: StopDistance[] = [];
+    for (const stopIndex of candidates) {
+      const distanceMetres = getCoordinateDistanceMetres(
+        lat,
+        lon,
+        lats[stopIndex],
+        lons[stopIndex],
+      );
+      if (distanceMetres <= radiusMetres) results.push({ stopIndex, distanceMetres });
+    }
+    return results.sort(compareStopDistances);
+  }
+}

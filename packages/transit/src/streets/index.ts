@@ -1,0 +1,4 @@
+export { type StopDistance, StopSpatialIndex } from "./StopSpatialIndex";
+export * from "./streetMode";
+export * from "./streetQueries";
+export * from "./streetSections";
