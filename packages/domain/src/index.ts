@@ -4,4 +4,5 @@ export * from "./live";
 export * from "./network";
 export * from "./places";
 export * from "./planning";
+export * from "./tickets";
 export * from "./time";

@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { HTTP_STATUS_BY_TICKET_ERROR_CODE } from "../tickets/ticketErrorCodes";
+
 export const HTTP_STATUS_BY_ERROR_CODE = {
   invalid_request: 400,
   unauthenticated: 401,
@@ -19,6 +21,8 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   feed_malformed: 400,
   feed_in_future: 400,
   feed_out_of_order: 409,
+
+  ...HTTP_STATUS_BY_TICKET_ERROR_CODE,
 } as const;
 
 export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;

@@ -4,6 +4,7 @@ import { liveEndpoints } from "../live/liveEndpoints";
 import { networkEndpoints } from "../network/networkEndpoints";
 import { placeEndpoints } from "../places/placeEndpoints";
 import { planEndpoints } from "../planning/planEndpoints";
+import { ticketEndpoints } from "../tickets/ticketEndpoints";
 
 /** The contract between the app and the functions, keyed by function name. */
 export const endpoints = {
@@ -11,6 +12,7 @@ export const endpoints = {
   ...networkEndpoints,
   ...placeEndpoints,
   ...planEndpoints,
+  ...ticketEndpoints,
 };
 
 type Endpoints = typeof endpoints;
