@@ -1,0 +1,2 @@
+export * from "./BuildReport";
+export * from "./ImportError";

@@ -1,0 +1,3 @@
+export * from "./baseSourceSchema";
+export * from "./limits";
+export * from "./sourceFile";
