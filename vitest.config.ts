@@ -11,7 +11,21 @@ export default defineConfig({
     projects: [
       {
         extends: true,
-        test: { name: "unit", include: ["{packages,dev,bench,data}/**/*.test.ts"] },
+        test: {
+          name: "unit",
+          include: ["{packages,dev,bench,data,test}/**/*.test.ts"],
+          exclude: ["**/node_modules/**", "test/integration/**"],
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: "integration",
+          include: ["test/integration/**/*.test.ts"],
+          globalSetup: "test/support/integrationSetup.ts",
+          // Test files share the emulators and their clock.
+          fileParallelism: false,
+        },
       },
     ],
   },

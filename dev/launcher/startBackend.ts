@@ -1,0 +1,44 @@
+import { join } from "node:path";
+
+import { EMULATOR_PORTS, getFunctionsUrl, LOOPBACK_HOST } from "../emulatorConfig";
+import { buildDevDataset, buildDevFunctions } from "./buildDevFunctions";
+import { checkPortsAreFree, checkPrograms } from "./checkPrerequisites";
+import { resolveProjectPath } from "./resolveProjectPath";
+import { startEmulators } from "./startEmulators";
+import type { Supervisor } from "./Supervisor";
+
+export const SAMPLE_SOURCES_PATH = resolveProjectPath("data/sample/sources.json");
+
+export interface BackendOptions {
+  /** `dev` keeps emulator data between runs and reloads changed code; `test` does neither. */
+  profile: "dev" | "test";
+  sourcesPath?: string;
+  host?: string;
+}
+
+/** The emulator starts a function's worker on its first request, which takes about a second. */
+export async function warmUpFunctions(names: readonly string[]): Promise<void> {
+  await Promise.all(
+    names.map(async (name) => (await fetch(`${getFunctionsUrl()}/${name}`)).text()),
+  );
+}
+
+/** Builds the dataset and the dev functions, and starts the emulators on them. */
+export async function startBackend(
+  supervisor: Supervisor,
+  { profile, sourcesPath = SAMPLE_SOURCES_PATH, host = LOOPBACK_HOST }: BackendOptions,
+): Promise<{ datasetPath: string }> {
+  await checkPrograms();
+  await checkPortsAreFree(host, EMULATOR_PORTS);
+  const runDirectory = resolveProjectPath("build", profile);
+  const functionsDirectory = join(runDirectory, "functions");
+  const datasetPath = await buildDevDataset(sourcesPath, functionsDirectory);
+  await buildDevFunctions(supervisor, functionsDirectory, { watch: profile === "dev" });
+  console.error("Starting the Firebase emulators");
+  await startEmulators(supervisor, {
+    runDirectory,
+    host,
+    dataDirectory: profile === "dev" ? join(runDirectory, "data") : undefined,
+  });
+  return { datasetPath };
+}

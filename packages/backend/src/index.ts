@@ -1,0 +1,2 @@
+export * from "./createFunctions";
+export * from "./handlers";
