@@ -27,6 +27,9 @@ export const stopsSection = {
     parentIndexes: "int32",
     childOffsets: "int32",
     childIndexes: "int32",
+    /** The lines that call at the stop or at one of its children, busiest first. */
+    lineOffsets: "int32",
+    lineIndexes: "int32",
   },
 } as const satisfies SectionDefinition;
 
@@ -52,8 +55,8 @@ export const linesSection = {
 } as const satisfies SectionDefinition;
 
 /**
- * The trips of a trip pattern share a line, stop sequence and boarding rules, and none overtakes
- * another. They have consecutive trip indexes, in order of departure.
+ * The trips of a trip pattern share a line, shape, stop sequence and boarding rules, and none
+ * overtakes another. They have consecutive trip indexes, in order of departure.
  */
 export const tripPatternsSection = {
   name: "tripPatterns",
@@ -71,14 +74,89 @@ export const tripPatternsSection = {
   },
 } as const satisfies SectionDefinition;
 
-/** Per stop: the walks that start there, nearest first. */
+/**
+ * A stop time is `startSeconds[trip] + profileSeconds[profileStart + patternStopIndex]`. Trips with
+ * equal running times share one profile.
+ */
+export const tripsSection = {
+  name: "trips",
+  columns: {
+    patternIndexes: "int32",
+    serviceIndexes: "int32",
+    /** The first departure, in seconds from the start of the service day. */
+    startSeconds: "int32",
+    arrivalProfileStarts: "int32",
+    departureProfileStarts: "int32",
+    profileSeconds: "int32",
+    /** Tristates. */
+    wheelchairAccessible: "uint8",
+    bikesAllowed: "uint8",
+    /** The next trip of the same block in order of departure, whatever its service, or -1. */
+    nextBlockTripIndexes: "int32",
+  },
+} as const satisfies SectionDefinition;
+
+/** The columns of a trip that a search does not read. */
+export const tripDetailsSection = {
+  name: "tripDetails",
+  columns: {
+    ids: "string",
+    idSortOrder: "int32",
+    headsignIndexes: "int32",
+    headsigns: "string",
+    /** The index of the trip's first value in `stopSequences`, or -1 when it counts from 1. */
+    stopSequenceStarts: "int32",
+    stopSequences: "int32",
+  },
+} as const satisfies SectionDefinition;
+
+export const servicesSection = {
+  name: "services",
+  columns: {
+    /** Days since 1970-01-01. */
+    firstDays: "int32",
+    dayOffsets: "int32",
+    /** One entry per day from the service's first day: 1 when it runs. */
+    activeDays: "uint8",
+    /** Per service: the latest stop time of its trips. */
+    endSeconds: "int32",
+  },
+} as const satisfies SectionDefinition;
+
+export const MICRODEGREES_PER_DEGREE = 1e6;
+
+/** A segment is the part of a shape between two consecutive stops. Trip patterns share segments. */
+export const segmentsSection = {
+  name: "segments",
+  columns: {
+    /** Per trip pattern: one segment per pair of stops, or none for a pattern without a shape. */
+    segmentOffsets: "int32",
+    segmentIndexes: "int32",
+    /** Per segment: alternating latitudes and longitudes in microdegrees. */
+    coordinateOffsets: "int32",
+    coordinates: "int32",
+  },
+} as const satisfies SectionDefinition;
+
+/** Stands for a forbidden change in `minTransferSeconds`, and for steps in a step-free distance. */
+export const FOOTPATH_UNUSABLE = 0xffff;
+
+const footpathColumns = {
+  offsets: "int32",
+  toStopIndexes: "int32",
+  distancesMetres: "uint16",
+  stepFreeDistancesMetres: "uint16",
+  minTransferSeconds: "uint16",
+} as const;
+
+/** Per stop: the changes that start there, nearest first. Each stop has a footpath to itself. */
 export const footpathsSection = {
   name: "footpaths",
-  columns: {
-    offsets: "int32",
-    toStopIndexes: "int32",
-    distancesMetres: "uint16",
-    stepFreeDistancesMetres: "uint16",
-    minTransferSeconds: "uint16",
-  },
+  columns: footpathColumns,
+} as const satisfies SectionDefinition;
+
+/** The same footpaths with their two stops exchanged. */
+export const reversedFootpathsSection = {
+  name: "reversedFootpaths",
+  columns: footpathColumns,
 } as const satisfies SectionDefinition;
