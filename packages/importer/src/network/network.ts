@@ -57,6 +57,8 @@ export interface NetworkTrip {
   departureSeconds: Int32Array;
   /** `StopTimeFlag` bits. */
   stopTimeFlags: Uint8Array;
+  /** The `stop_sequence` values; absent when they count from 1. */
+  stopSequences?: Int32Array;
 }
 
 /** A stop-level row of `transfers.txt`. An index may name a station, meaning all of its stops. */
