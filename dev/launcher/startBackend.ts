@@ -3,6 +3,7 @@ import { join } from "node:path";
 import { EMULATOR_PORTS, getFunctionsUrl, LOOPBACK_HOST } from "../emulatorConfig";
 import { buildDevDataset, buildDevFunctions } from "./buildDevFunctions";
 import { checkPortsAreFree, checkPrograms } from "./checkPrerequisites";
+import { ensureSigningKey } from "./ensureSigningKey";
 import { resolveProjectPath } from "./resolveProjectPath";
 import { startEmulators } from "./startEmulators";
 import type { Supervisor } from "./Supervisor";
@@ -33,6 +34,7 @@ export async function startBackend(
   const runDirectory = resolveProjectPath("build", profile);
   const functionsDirectory = join(runDirectory, "functions");
   const datasetPath = await buildDevDataset(sourcesPath, functionsDirectory);
+  await ensureSigningKey(functionsDirectory);
   await buildDevFunctions(supervisor, functionsDirectory, { watch: profile === "dev" });
   console.error("Starting the Firebase emulators");
   await startEmulators(supervisor, {

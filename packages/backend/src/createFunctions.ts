@@ -1,11 +1,13 @@
 import { createFunctionContext, type PlatformDependencies } from "./firebase/functionContext";
+import { createTicketFunctions, type TicketDependencies } from "./tickets/ticketFunctions";
 
-export type FunctionDependencies = PlatformDependencies;
+export type FunctionDependencies = PlatformDependencies & TicketDependencies;
 
 /** Returns every Cloud Function, keyed by its deployed name. */
 export function createFunctions(dependencies: FunctionDependencies): Record<string, unknown> {
   const context = createFunctionContext(dependencies);
   return {
     ...context.defineEndpoints({}),
+    ...createTicketFunctions(context, dependencies),
   };
 }

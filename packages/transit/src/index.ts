@@ -1,4 +1,5 @@
 export * from "./dataset";
+export * from "./fares";
 export * from "./realtime";
 export * from "./streets";
 export * from "./timetable";

@@ -1,0 +1,2 @@
+export * from "./compileFares";
+export { type FareRecord, faresSourceSchema, readFares } from "./readFares";

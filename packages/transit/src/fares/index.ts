@@ -1,0 +1,2 @@
+export { faresSection } from "./faresSection";
+export * from "./fareTable";
