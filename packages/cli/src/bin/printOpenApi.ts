@@ -1,0 +1,3 @@
+import { buildOpenApiDocument } from "../openapi/buildOpenApiDocument";
+
+process.stdout.write(buildOpenApiDocument());
