@@ -31,7 +31,9 @@ export function createStationParser(network: Network): CellParser<number> {
   const { stops } = network;
   const railStopIndexes = [...listRailStopIndexes(network)];
   const towns = new Set(
-    railStopIndexes.map((stopIndex) => stops[stopIndex].locality?.toLowerCase()),
+    railStopIndexes.map((stopIndex) =>
+      stops[getStationIndex(network, stopIndex)].locality?.toLowerCase(),
+    ),
   );
 
   function getShortName(name: string): string {
