@@ -1,4 +1,10 @@
+export * from "./buildDataset";
+export * from "./compileDataset";
+export * from "./gtfs";
 export type * from "./network/network";
 export type * from "./network/placeRecord";
+export * from "./report";
+export { type BuildProgress, formatByteCount } from "./sources";
 export * from "./streets";
 export * from "./timetable";
+export * from "./writeOutputFile";

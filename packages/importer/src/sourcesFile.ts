@@ -1,12 +1,13 @@
 import { formatSchemaError } from "@thonder/domain";
 import { z } from "zod";
 
+import { faresSourceSchema } from "./fares";
 import { gtfsSourceSchema } from "./gtfs";
 import { ImportError } from "./report";
 import { LIMITS, readJsonFile } from "./sources";
 
 const sourceSchema = z
-  .discriminatedUnion("type", [gtfsSourceSchema])
+  .discriminatedUnion("type", [gtfsSourceSchema, faresSourceSchema])
   .refine(
     ({ path, url }) => (path === undefined) !== (url === undefined),
     'expected exactly one of "path" and "url"',

@@ -1,1 +1,2 @@
 export * from "./gtfsSourceSchema";
+export * from "./readGtfs";

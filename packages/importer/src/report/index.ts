@@ -1,2 +1,3 @@
 export * from "./BuildReport";
 export * from "./ImportError";
+export * from "./formatReport";

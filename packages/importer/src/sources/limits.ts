@@ -16,6 +16,11 @@ export const LIMITS = {
   rowCount: 5_000_000,
   /** `stop_times.txt`, `shapes.txt` and `calendar_dates.txt`. */
   largeTableRowCount: 100_000_000,
+  /** Leaves room for the source id and a start time within the 256 characters of an API id. */
+  idLength: 200,
+  stopTimesPerTrip: 2000,
+  /** The sum over a feed's services of the days from first to last date. */
+  serviceDayCount: 500_000_000,
 } as const;
 
 export function formatByteCount(byteCount: number): string {
@@ -35,4 +40,14 @@ export function assertByteLimit(
     fileName,
     reason: `${label} of ${formatByteCount(byteCount)} exceeds the limit of ${formatByteCount(maxByteCount)}`,
   });
+}
+
+export function assertCountLimit(
+  fileName: string,
+  count: number,
+  maxCount: number,
+  label: string,
+): void {
+  if (count > maxCount)
+    throw new ImportError({ fileName, reason: `exceeds the limit of ${maxCount} ${label}` });
 }

@@ -1,3 +1,4 @@
+export * from "./assertLineCount";
 export * from "./choiceCells";
 export * from "./dateCells";
 export * from "./numberCells";

@@ -3,7 +3,7 @@ import type { Readable } from "node:stream";
 import Papa from "papaparse";
 
 import { ImportError, toImportError } from "../report";
-import { LIMITS } from "../sources";
+import { assertCountLimit, LIMITS } from "../sources";
 
 interface CsvOptions {
   fileName: string;
@@ -39,8 +39,7 @@ export async function parseCsv(
       onRecord(data[index], lineNumber);
       lineNumber += hasQuotes ? 1 + countLineBreaks(data[index]) : 1;
     }
-    if (lineNumber - 1 > maxRowCount)
-      throw new ImportError({ fileName, reason: `exceeds the limit of ${maxRowCount} rows` });
+    assertCountLimit(fileName, lineNumber - 1, maxRowCount, "rows");
     if (receivedLength - meta.cursor > LIMITS.rowLength) {
       const reason = `row exceeds the limit of ${LIMITS.rowLength} characters; check for an unbalanced quotation mark`;
       throw new ImportError({ fileName, lineNumber, reason });

@@ -1,0 +1,35 @@
+import { encodeDataset } from "@thonder/transit";
+
+import { createMetadata } from "./createMetadata";
+import { compileFares, type FareRecord } from "./fares";
+import type { Network } from "./network/network";
+import { BuildReport } from "./report";
+import type { ProgressListener } from "./sources";
+import { buildFootpaths, compileStreets } from "./streets";
+import { compileTimetable } from "./timetable";
+
+/** What the sources supply besides the timetable. */
+export interface DatasetInputs {
+  sample?: boolean;
+  attributions?: string[];
+  fareRecords?: FareRecord[];
+}
+
+/** Runs the import stages in memory and returns the dataset file's bytes. Modifies `network`. */
+export function compileDataset(
+  network: Network,
+  inputs: DatasetInputs = {},
+  report = new BuildReport(),
+  onProgress?: ProgressListener,
+): Uint8Array {
+  onProgress?.({ step: "Finding transfers" });
+  const footpaths = buildFootpaths(network);
+
+  onProgress?.({ step: "Compiling the dataset" });
+  const sections = [
+    ...compileTimetable(network, footpaths),
+    ...compileStreets(network),
+    ...compileFares(network, inputs.fareRecords ?? [], report),
+  ];
+  return encodeDataset(createMetadata(network, inputs, sections), sections);
+}

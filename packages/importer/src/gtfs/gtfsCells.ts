@@ -1,0 +1,82 @@
+import { calendarDateSchema, toEpochDay } from "@thonder/domain";
+
+import { LIMITS } from "../sources";
+import { type CellParser, InvalidCell } from "../table";
+
+const MAX_INT32 = 2 ** 31 - 1;
+const MAX_HOURS = 99;
+const ZERO_CODE = 48;
+
+/** Returns the value of the digits from `start` up to `end`, or NaN. */
+function convertDigits(text: string, start: number, end: number): number {
+  let value = start < end ? 0 : NaN;
+  for (let index = start; index < end; index++) {
+    const digit = text.charCodeAt(index) - ZERO_CODE;
+    if (!(digit >= 0 && digit <= 9)) return NaN;
+    value = value * 10 + digit;
+  }
+  return value;
+}
+
+export function parseGtfsInteger(text: string): number | InvalidCell {
+  const value = convertDigits(text, 0, text.length);
+  return value <= MAX_INT32 ? value : new InvalidCell(`is not an integer from 0 to ${MAX_INT32}`);
+}
+
+/** Parses `H:MM:SS` or `H:MM` into seconds. */
+export function parseGtfsTime(text: string): number | InvalidCell {
+  const hoursEnd = text[1] === ":" ? 1 : 2;
+  const hasSeconds = text.length === hoursEnd + 6 && text[hoursEnd + 3] === ":";
+  if (text[hoursEnd] === ":" && (hasSeconds || text.length === hoursEnd + 3)) {
+    const hours = convertDigits(text, 0, hoursEnd);
+    const minutes = convertDigits(text, hoursEnd + 1, hoursEnd + 3);
+    const seconds = hasSeconds ? convertDigits(text, hoursEnd + 4, text.length) : 0;
+    if (hours <= MAX_HOURS && minutes < 60 && seconds < 60)
+      return hours * 3600 + minutes * 60 + seconds;
+  }
+  return new InvalidCell("is not a time in the form HH:MM:SS");
+}
+
+export function formatGtfsTime(seconds: number): string {
+  return [seconds / 3600, (seconds / 60) % 60, seconds % 60]
+    .map((part) => String(Math.floor(part)).padStart(2, "0"))
+    .join(":");
+}
+
+/** Parses `YYYYMMDD` into days since 1970-01-01. */
+export function parseGtfsDate(text: string): number | InvalidCell {
+  const date = text.replace(/^(\d{4})(\d\d)(\d\d)$/, "$1-$2-$3");
+  return calendarDateSchema.safeParse(date).success
+    ? toEpochDay(date)
+    : new InvalidCell("is not a date in the form YYYYMMDD");
+}
+
+export function parseGtfsId(text: string): string | InvalidCell {
+  return text.length <= LIMITS.idLength
+    ? text
+    : new InvalidCell(`exceeds the limit of ${LIMITS.idLength} characters`);
+}
+
+/** Refuses text in which the decoder replaced bytes, since travellers would read it. */
+export function parseGtfsText(text: string): string | InvalidCell {
+  return text.includes("\uFFFD")
+    ? new InvalidCell("is not UTF-8 text; save the file as UTF-8")
+    : text.normalize("NFC").replace(/\s+/g, " ");
+}
+
+export function parseGtfsColour(text: string): string | InvalidCell {
+  return /^#?[\da-f]{6}$/i.test(text)
+    ? `#${text.slice(-6).toUpperCase()}`
+    : new InvalidCell("is not a six-digit hexadecimal colour");
+}
+
+/** Returns a parser that maps the codes 0, 1, 2 and so on to `values`. */
+export function createEnumParser<const Value>(values: readonly Value[]): CellParser<Value> {
+  const invalidCell = new InvalidCell(`is not an integer from 0 to ${values.length - 1}`);
+  return (text) => {
+    const code = convertDigits(text, 0, text.length);
+    return code < values.length ? values[code] : invalidCell;
+  };
+}
+
+export const parseTristate = createEnumParser([null, true, false]);
