@@ -3,6 +3,9 @@ import { encodeDataset } from "@thonder/transit";
 import { createMetadata } from "./createMetadata";
 import { compileFares, type FareRecord } from "./fares";
 import type { Network } from "./network/network";
+import type { PlaceRecord } from "./network/placeRecord";
+import type { StopOverride } from "./overrides";
+import { compilePlaces, refineNetwork } from "./places";
 import { BuildReport } from "./report";
 import type { ProgressListener } from "./sources";
 import { buildFootpaths, compileStreets } from "./streets";
@@ -12,6 +15,8 @@ import { compileTimetable } from "./timetable";
 export interface DatasetInputs {
   sample?: boolean;
   attributions?: string[];
+  placeRecords?: PlaceRecord[];
+  overrides?: StopOverride[];
   fareRecords?: FareRecord[];
 }
 
@@ -22,12 +27,21 @@ export function compileDataset(
   report = new BuildReport(),
   onProgress?: ProgressListener,
 ): Uint8Array {
+  onProgress?.({ step: "Naming stops" });
+  const gazetteer = refineNetwork(
+    network,
+    inputs.placeRecords ?? [],
+    inputs.overrides ?? [],
+    report,
+  );
+
   onProgress?.({ step: "Finding transfers" });
   const footpaths = buildFootpaths(network);
 
   onProgress?.({ step: "Compiling the dataset" });
   const sections = [
     ...compileTimetable(network, footpaths),
+    ...compilePlaces(network, gazetteer, report),
     ...compileStreets(network),
     ...compileFares(network, inputs.fareRecords ?? [], report),
   ];

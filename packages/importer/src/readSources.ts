@@ -3,6 +3,8 @@ import { readFares } from "./fares";
 import { readGtfs } from "./gtfs";
 import { mergeNetworks } from "./network/mergeNetworks";
 import type { Network } from "./network/network";
+import { readOverrides } from "./overrides";
+import { readPlaces } from "./places";
 import type { BuildReport } from "./report";
 import { type SourceAccessOptions, type SourceFile, withSourceFile } from "./sources";
 import type { Source, SourcesFile } from "./sourcesFile";
@@ -39,6 +41,8 @@ export async function readSources(
   const inputs: DatasetInputs = {
     sample: sample || sources.some((source) => source.sample),
     attributions: [...new Set(sources.flatMap(({ attribution }) => attribution ?? []))],
+    placeRecords: (await readEach("places", readPlaces)).flat(),
+    overrides: (await readEach("overrides", (_source, file) => readOverrides(file, report))).flat(),
     fareRecords: (await readEach("fares", (_source, file) => readFares(file))).flat(),
   };
   return { network, inputs };

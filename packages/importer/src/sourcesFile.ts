@@ -3,11 +3,18 @@ import { z } from "zod";
 
 import { faresSourceSchema } from "./fares";
 import { gtfsSourceSchema } from "./gtfs";
+import { overridesSourceSchema } from "./overrides";
+import { placesSourceSchema } from "./places";
 import { ImportError } from "./report";
 import { LIMITS, readJsonFile } from "./sources";
 
 const sourceSchema = z
-  .discriminatedUnion("type", [gtfsSourceSchema, faresSourceSchema])
+  .discriminatedUnion("type", [
+    gtfsSourceSchema,
+    placesSourceSchema,
+    overridesSourceSchema,
+    faresSourceSchema,
+  ])
   .refine(
     ({ path, url }) => (path === undefined) !== (url === undefined),
     'expected exactly one of "path" and "url"',

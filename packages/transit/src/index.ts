@@ -1,5 +1,6 @@
 export * from "./dataset";
 export * from "./fares";
+export * from "./places";
 export * from "./realtime";
 export * from "./streets";
 export * from "./timetable";

@@ -16,6 +16,11 @@ export const PLACE_CATEGORIES = [
 ] as const;
 export type PlaceCategory = (typeof PLACE_CATEGORIES)[number];
 
+/** Why a former name is out of use. The dataset stores indexes into this list. */
+export const NAME_CHANGES = ["renamed", "replaced"] as const;
+const formerNameSchema = z.object({ name: z.string(), change: z.enum(NAME_CHANGES) });
+export type FormerName = z.infer<typeof formerNameSchema>;
+
 export const bikeAvailabilitySchema = z.object({
   freeBikes: z.int().nonnegative().nullable(),
   emptyDocks: z.int().nonnegative().nullable(),
@@ -32,6 +37,8 @@ export const placeSchema = positionSchema.extend({
   /** Null when step-free access is not confirmed either way. */
   stepFree: z.boolean().nullable(),
   locality: z.string().max(200).nullish(),
+  /** The street of a point of interest, which tells the branches of one shop apart. */
+  street: z.string().max(200).optional(),
   category: z.enum(PLACE_CATEGORIES).nullish(),
   /** The main destination from this side of the road, such as "City Centre". */
   towards: z.string().max(300).optional(),
@@ -39,7 +46,7 @@ export const placeSchema = positionSchema.extend({
   /** The busiest lines of a stop or station. */
   lines: z.array(lineSchema).optional(),
   /** Set when the search text matched a name that is no longer in use. */
-  formerName: z.object({ name: z.string(), change: z.enum(["renamed", "replaced"]) }).optional(),
+  formerName: formerNameSchema.optional(),
   bikeAvailability: bikeAvailabilitySchema.optional(),
   /** Distance from the position of a nearby search. */
   distanceMetres: z.number().optional(),

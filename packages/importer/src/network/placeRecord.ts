@@ -8,6 +8,8 @@ export interface PlaceRecord extends Position {
   /** For a house, its number and street. */
   name: string;
   locality?: string;
+  /** The postal address of a point of interest, with commas between its lines. */
+  address?: string;
   /** The extent of a locality. */
   bounds?: BoundingBox;
   /** The source's own classification, such as "hospital" or "suburb". */
@@ -15,4 +17,6 @@ export interface PlaceRecord extends Position {
   /** Parking spaces or docks. */
   capacity?: number;
   freeBikes?: number;
+  /** For a station car park, the index of its station in `Network.stops`. */
+  stationIndex?: number;
 }

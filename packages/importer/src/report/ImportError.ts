@@ -4,6 +4,8 @@ const MAX_PRINTED_VALUE_LENGTH = 80;
 export interface ImportIssue {
   fileName: string;
   lineNumber?: number;
+  /** The 1-based number of a GeoJSON feature, which has no line of its own. */
+  featureNumber?: number;
   column?: string;
   value?: string;
   /** Does not repeat `value`, so that the report can group issues by reason. */
@@ -22,11 +24,14 @@ export function quoteValue(value: string): string {
 export function formatImportIssue({
   fileName,
   lineNumber,
+  featureNumber,
   column,
   value,
   reason,
 }: ImportIssue): string {
-  const location = lineNumber === undefined ? fileName : `${fileName} line ${lineNumber}`;
+  let location = fileName;
+  if (lineNumber !== undefined) location += ` line ${lineNumber}`;
+  if (featureNumber !== undefined) location += ` feature ${featureNumber}`;
   const parts = [column, value === undefined ? undefined : quoteValue(value), reason];
   return `${location}: ${parts.filter((part) => part !== undefined).join(" ")}`;
 }

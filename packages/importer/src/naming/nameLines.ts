@@ -1,0 +1,30 @@
+import type { Network, NetworkRoute } from "../network/network";
+import { toOfficialTownName } from "../places/localities/regionalTowns";
+import { groupBy } from "./clusterByKey";
+
+/** "Bangor Line" gives "Bangor", and "Belfast - Dublin (Enterprise)" gives "Enterprise". */
+function shortenLongName(longName: string): string {
+  const brand = / (?:-|–|to) [^()]+\((\p{Lu}[^()]*)\)$/u.exec(longName)?.[1];
+  if (brand !== undefined && !/^via /i.test(brand)) return brand;
+  return toOfficialTownName(longName.replace(/ line$/i, ""));
+}
+
+function getLineKey({ operatorCode }: NetworkRoute, name: string): string {
+  return `${operatorCode}\n${name}`;
+}
+
+/** Gives each route without a short name one that no other line of its operator has. */
+export function nameLines({ routes, trips }: Network): void {
+  const headsigns = new Map(
+    trips.map(({ routeIndex, headsign }) => [routes[routeIndex], headsign]),
+  );
+  const getFullName = (route: NetworkRoute): string =>
+    route.longName || headsigns.get(route) || route.operatorName;
+  const getShortName = (route: NetworkRoute): string =>
+    route.shortName || shortenLongName(getFullName(route));
+  for (const group of groupBy(routes, (route) => getLineKey(route, getShortName(route))).values()) {
+    const isAmbiguous = new Set(group.map(getFullName)).size > 1;
+    for (const route of group)
+      route.shortName ||= isAmbiguous ? getFullName(route) : getShortName(route);
+  }
+}

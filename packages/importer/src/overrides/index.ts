@@ -1,0 +1,6 @@
+export {
+  overridesSourceSchema,
+  parseOverrides,
+  readOverrides,
+  type StopOverride,
+} from "./readOverrides";

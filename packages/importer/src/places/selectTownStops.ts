@@ -1,0 +1,135 @@
+import { getDistanceMetres } from "@thonder/domain";
+import { getNameKey } from "@thonder/transit";
+
+import { groupBy } from "../naming/clusterByKey";
+import type { ListedStop } from "./listedStops";
+import type { Locality } from "./localities/locality";
+import type { LocalityIndex } from "./localities/LocalityIndex";
+
+/** A station this far from the centre is a main station only if it bears the town's name. */
+const MAX_STATION_DISTANCE_METRES = 1500;
+const CENTRAL_RADIUS_METRES = 400;
+const MAX_CENTRAL_STOP_COUNT = 12;
+/** A second station is a main one when it has this share of the trips of the busiest. */
+const MIN_STATION_TRIP_SHARE = 0.25;
+const MAIN_STATION_COUNT = 8;
+const MAIN_STATION_SPACINGS_METRES = [15_000, 3000, 0];
+
+export interface Town {
+  locality: Locality;
+  /** The town of a district, or the nearest larger town when two localities share a name. */
+  parent: Locality | undefined;
+  /** The stations and stops that a journey to or from the town uses. */
+  stops: ListedStop[];
+  /** The calls at all stops in the town: a measure of its size. */
+  callCount: number;
+}
+
+function selectStations(locality: Locality, stops: ListedStop[]): ListedStop[] {
+  const nameKey = getNameKey(locality.name);
+  const hasTownName = ({ stop }: ListedStop): boolean => getNameKey(stop.name) === nameKey;
+  const candidates = stops.filter(
+    (listed) =>
+      listed.stop.isStation &&
+      (hasTownName(listed) ||
+        (listed.localities.town === locality &&
+          getDistanceMetres(locality, listed.stop) <= MAX_STATION_DISTANCE_METRES)),
+  );
+  const railStations = candidates.filter(({ service }) => service.hasRail);
+  // Trains call at one station after another, so a second one would end a journey short of the first.
+  const railStation = railStations.find(hasTownName) ?? railStations.at(0);
+  const busStations = candidates.filter(
+    (listed) => listed.service.hasBus && (listed === railStation || !listed.service.hasRail),
+  );
+  return candidates.filter(
+    (listed) =>
+      listed === railStation ||
+      (busStations.includes(listed) &&
+        listed.service.tripCount >= busStations[0].service.tripCount * MIN_STATION_TRIP_SHARE),
+  );
+}
+
+/** Returns the busiest street stops that are about as central as the most central well-served one. */
+function selectCentralStops(locality: Locality, stops: ListedStop[]): ListedStop[] {
+  const getDistance = ({ stop }: ListedStop): number => getDistanceMetres(locality, stop);
+  const candidates = stops.filter(
+    (listed) => !listed.stop.isStation && getDistance(listed) <= MAX_STATION_DISTANCE_METRES,
+  );
+  const minDistanceMetres = candidates
+    .filter(
+      ({ service }) =>
+        service.tripCount >= candidates[0].service.tripCount * MIN_STATION_TRIP_SHARE,
+    )
+    .reduce((minimum, listed) => Math.min(minimum, getDistance(listed)), Infinity);
+  return candidates
+    .filter((listed) => getDistance(listed) <= minDistanceMetres + CENTRAL_RADIUS_METRES)
+    .slice(0, MAX_CENTRAL_STOP_COUNT);
+}
+
+function findParent(
+  localityIndex: LocalityIndex,
+  locality: Locality,
+  isAmbiguous: boolean,
+): Locality | undefined {
+  if (locality.isDistrict) return localityIndex.locate(locality).town;
+  const marketTown = isAmbiguous ? localityIndex.findMarketTown(locality) : undefined;
+  return marketTown === locality ? undefined : marketTown;
+}
+
+/** A town stands for its main stations, and for its central stops unless it has a bus station. */
+export function buildTowns(
+  localityIndex: LocalityIndex,
+  rankedStops: readonly ListedStop[],
+): Town[] {
+  const { localities } = localityIndex;
+  const localitiesByName = groupBy(localities, ({ name }) => name);
+  const stopsByLocality = new Map(
+    localities.map((locality): [Locality, ListedStop[]] => [locality, []]),
+  );
+  for (const listed of rankedStops)
+    for (const locality of new Set(listed.localities.searchLocalities))
+      stopsByLocality.get(locality)?.push(listed);
+  return Array.from(stopsByLocality, ([locality, stops]) => {
+    const stations = selectStations(locality, stops);
+    const centralStops = stations.some(({ service }) => service.hasBus)
+      ? []
+      : selectCentralStops(locality, stops);
+    const ownStops = stops.filter(({ localities: { town } }) => town === locality);
+    return {
+      locality,
+      parent: findParent(
+        localityIndex,
+        locality,
+        localitiesByName.get(locality.name)?.length !== 1,
+      ),
+      stops: [...stations, ...centralStops],
+      callCount: (locality.isDistrict ? centralStops : ownStops).reduce(
+        (total, { service }) => total + service.tripCount,
+        0,
+      ),
+    };
+  });
+}
+
+/** Returns the busiest stations that are far apart, rail first; a small network allows closer ones. */
+export function selectMainStations(
+  rankedStops: readonly ListedStop[],
+  towns: readonly Town[],
+): ListedStop[] {
+  const townStops = new Set(towns.flatMap(({ stops }) => stops));
+  const getWeight = (listed: ListedStop): number =>
+    listed.service.tripCount * (listed.service.hasRail ? 2 : 1) * (townStops.has(listed) ? 4 : 1);
+  const stations = rankedStops
+    .filter(({ stop }) => stop.isStation)
+    .sort((a, b) => getWeight(b) - getWeight(a));
+  const candidates = stations.length > 1 ? stations : rankedStops;
+  const selection: ListedStop[] = [];
+  for (const spacingMetres of MAIN_STATION_SPACINGS_METRES) {
+    for (const candidate of candidates) {
+      if (selection.length === MAIN_STATION_COUNT) return selection;
+      if (selection.every(({ stop }) => getDistanceMetres(stop, candidate.stop) > spacingMetres))
+        selection.push(candidate);
+    }
+  }
+  return selection;
+}

@@ -1,0 +1,44 @@
+import type { BikeAvailability, Place } from "@thonder/domain";
+
+import { type Dataset, memoizePerDataset } from "../dataset";
+import { EMPTY_OVERLAY, type RealtimeOverlay } from "../realtime/realtimeOverlay";
+import { bikeStationsSection } from "./placeSections";
+import { decodeCount, getRowPlace } from "./placeTable";
+
+export type BikeStation = Place & { bikeAvailability: BikeAvailability };
+
+const listBundledBikeStations = memoizePerDataset((dataset): BikeStation[] => {
+  const stations = dataset.getSection(bikeStationsSection);
+  return Array.from(stations.lats.keys(), (rowIndex) => {
+    const capacity = decodeCount(stations.capacities[rowIndex]);
+    const freeBikes = decodeCount(stations.freeBikes[rowIndex]);
+    const emptyDocks =
+      capacity === null || freeBikes === null ? null : Math.max(capacity - freeBikes, 0);
+    return {
+      ...getRowPlace(stations, rowIndex, null),
+      kind: "bikeStation",
+      bikeAvailability: { freeBikes, emptyDocks, updatedAt: null },
+    };
+  });
+});
+
+function applyLiveCounts(station: BikeStation, overlay: RealtimeOverlay): BikeStation {
+  const bikeAvailability = overlay.findBikeAvailability(station.id);
+  return bikeAvailability === undefined ? station : { ...station, bikeAvailability };
+}
+
+export function getBikeStationPlace(
+  dataset: Dataset,
+  rowIndex: number,
+  overlay: RealtimeOverlay,
+): BikeStation {
+  return applyLiveCounts(listBundledBikeStations(dataset)[rowIndex], overlay);
+}
+
+/** Returns every bike station, with the counts of `overlay` or else those of the dataset. */
+export function listBikeStations(
+  dataset: Dataset,
+  overlay: RealtimeOverlay = EMPTY_OVERLAY,
+): BikeStation[] {
+  return listBundledBikeStations(dataset).map((station) => applyLiveCounts(station, overlay));
+}

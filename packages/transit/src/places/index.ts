@@ -1,0 +1,10 @@
+export { type BikeStation, listBikeStations } from "./bikeStations";
+export { type CarPark, listCarParks } from "./carParks";
+export { findNearbyPlaces, findNearestStops } from "./findNearbyPlaces";
+export * from "./placeSections";
+export { findPlaceStopIndexes } from "./placeStops";
+export { resolvePlace } from "./resolvePlace";
+export { reverseGeocode } from "./reverseGeocode";
+export { getNameKey, splitWords, tokenizeName } from "./search/tokenize";
+export { searchPlaces } from "./searchPlaces";
+export { getMainStations } from "./towns";

@@ -1,0 +1,80 @@
+import { type Place, PLACE_CATEGORIES, type PlaceCategory, type Position } from "@thonder/domain";
+
+import type { Dataset } from "../dataset";
+import { getStopPlace } from "../timetable";
+import { getAddressPlace } from "./addresses";
+import { findNearestStops } from "./findNearbyPlaces";
+import { addressesSection, townsSection } from "./placeSections";
+import { findRowsNear } from "./placeTable";
+import { getTownPlace } from "./towns";
+
+/** A position within this distance of a place is at it. */
+const AT_RADIUS_METRES: Partial<Record<PlaceCategory, number>> = { house: 25, poi: 25, street: 60 };
+const NEAR_RADIUS_METRES = 1000;
+const NEAR_TOWN_RADIUS_METRES = 5000;
+
+interface Candidate {
+  place: Place;
+  distanceMetres: number;
+}
+
+/** Returns the nearest house, point of interest, street and stop, nearest first. */
+function listCandidates(dataset: Dataset, position: Position): Candidate[] {
+  const addresses = dataset.getSection(addressesSection);
+  const rows = findRowsNear(addresses, position, NEAR_RADIUS_METRES);
+  const candidates = findNearestStops(dataset, position, 1)
+    .filter(({ distanceMetres }) => distanceMetres <= NEAR_RADIUS_METRES)
+    .map(({ stopIndex, distanceMetres }) => ({
+      place: getStopPlace(dataset, stopIndex),
+      distanceMetres,
+    }));
+  for (const category of Object.keys(AT_RADIUS_METRES)) {
+    const row = rows.find(
+      ({ rowIndex }) => PLACE_CATEGORIES[addresses.categories[rowIndex]] === category,
+    );
+    if (row === undefined) continue;
+    candidates.push({
+      place: getAddressPlace(dataset, row.rowIndex),
+      distanceMetres: row.distanceMetres,
+    });
+  }
+  return candidates.sort((a, b) => a.distanceMetres - b.distanceMetres);
+}
+
+function describePosition(
+  dataset: Dataset,
+  position: Position,
+): Pick<Place, "name" | "locality"> | null {
+  const candidates = listCandidates(dataset, position);
+  const match = candidates.find(
+    ({ place: { category }, distanceMetres }) =>
+      category && distanceMetres <= (AT_RADIUS_METRES[category] ?? 0),
+  );
+  if (match !== undefined) return { name: match.place.name, locality: match.place.locality };
+  if (candidates.length > 0) {
+    const [{ place }] = candidates;
+    return { name: `Near ${place.name}`, locality: place.locality };
+  }
+  const town = findRowsNear(dataset.getSection(townsSection), position, NEAR_TOWN_RADIUS_METRES).at(
+    0,
+  );
+  return town === undefined
+    ? null
+    : { name: `Near ${getTownPlace(dataset, town.rowIndex).name}`, locality: null };
+}
+
+/** Returns a place at `position`, named after what is there; null when nothing is near. */
+export function reverseGeocode(dataset: Dataset, { lat, lon }: Position): Place | null {
+  const description = describePosition(dataset, { lat, lon });
+  if (description === null) return null;
+  return {
+    id: `position:${lat.toFixed(5)},${lon.toFixed(5)}`,
+    kind: "address",
+    category: "position",
+    ...description,
+    lat,
+    lon,
+    operatorCodes: [],
+    stepFree: null,
+  };
+}
