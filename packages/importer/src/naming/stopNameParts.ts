@@ -16,7 +16,16 @@ export interface StopNameParts {
   stemTokens: string[];
 }
 
-export function removeBoardingCode(name: string): string {
+export function removeStationSuffix(name: string): string {
+  return name.replace(/ (?:train |railway |rail )?station$/i, "");
+}
+
+/** Returns "Botanic" for "Belfast Botanic" in Belfast. */
+export function removeLeadingTown(name: string, town: string | null): string {
+  return town !== null && name.startsWith(`${town} `) ? name.slice(town.length + 1) : name;
+}
+
+function removeBoardingCode(name: string): string {
   return name.replace(BOARDING_CODE_PATTERN, "") || name;
 }
 
@@ -27,10 +36,7 @@ export function parseStationStopName(name: string): StopNameParts | null {
   const hub = HUB_SUFFIX_PATTERN.exec(baseName);
   const isStand = code !== null && (hub !== null || code[1].toLowerCase() !== "stop");
   if (hub === null && !isStand) return null;
-  const stem =
-    hub === null
-      ? baseName.replace(/ (?:train |railway |rail )?station$/i, "")
-      : baseName.slice(0, hub.index);
+  const stem = hub === null ? removeStationSuffix(baseName) : baseName.slice(0, hub.index);
   return {
     baseName,
     standCode: isStand ? code[2].toUpperCase() : null,

@@ -2,18 +2,28 @@ import { getDistanceMetres } from "@thonder/domain";
 import { getNameKey } from "@thonder/transit";
 
 import { groupBy } from "../naming/clusterByKey";
+import { removeLeadingTown, removeStationSuffix } from "../naming/stopNameParts";
 import type { NetworkStop } from "../network/network";
 import type { TableRow } from "../table";
 import type { OverrideColumn } from "./readOverrides";
 
 const SAME_PLACE_RADIUS_METRES = 500;
 
+/** Feeds differ on whether a station's name has its town before it or "Station" after it. */
+function listNames({ name, locality, isStation }: NetworkStop): string[] {
+  if (!isStation) return [name];
+  return [name, removeLeadingTown(name, locality)].flatMap((text) => [
+    text,
+    removeStationSuffix(text),
+  ]);
+}
+
 /** Finds the stops that a cell of an overrides file names, by id or by name. */
 export class StopFinder {
   private readonly stops: readonly NetworkStop[];
   private readonly indexesById: Map<string, number[]>;
   private readonly indexesByFeedId: Map<string, number[]>;
-  private readonly indexesByName: Map<string, number[]>;
+  private readonly indexesByName = new Map<string, number[]>();
 
   constructor(stops: readonly NetworkStop[]) {
     this.stops = stops;
@@ -22,7 +32,13 @@ export class StopFinder {
     this.indexesByFeedId = groupBy(stops.keys(), (index) =>
       ids[index].slice(ids[index].indexOf(":") + 1),
     );
-    this.indexesByName = groupBy(stops.keys(), (index) => getNameKey(stops[index].name));
+    for (const [stopIndex, stop] of stops.entries()) {
+      for (const nameKey of new Set(listNames(stop).map(getNameKey))) {
+        const stopIndexes = this.indexesByName.get(nameKey) ?? [];
+        stopIndexes.push(stopIndex);
+        this.indexesByName.set(nameKey, stopIndexes);
+      }
+    }
   }
 
   /** A name means its station if it has one, and otherwise both sides of the road. */

@@ -9,6 +9,7 @@ import { StopFinder } from "./StopFinder";
 /** The combined overrides of one stop. */
 export interface StopFacts {
   stepFree?: boolean;
+  hasCarPark?: boolean;
   carParkSpaces?: number;
   correctedName?: string;
   formerNames: FormerName[];
@@ -26,6 +27,7 @@ function addFacts(facts: StopFacts, override: StopOverride): void {
     return next ?? current;
   }
   facts.stepFree = combine("step_free", facts.stepFree, override.stepFree);
+  facts.hasCarPark = combine("car_park", facts.hasCarPark, override.hasCarPark);
   facts.carParkSpaces = combine("car_park_spaces", facts.carParkSpaces, override.carParkSpaces);
   facts.correctedName = combine("corrected_name", facts.correctedName, override.correctedName);
   if (override.formerName !== undefined) facts.formerNames.push(override.formerName);

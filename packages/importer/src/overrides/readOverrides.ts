@@ -10,6 +10,7 @@ export const overridesSourceSchema = baseSourceSchema.extend({ type: z.literal("
 
 const FACT_COLUMNS = [
   "step_free",
+  "car_park",
   "car_park_spaces",
   "former_name",
   "corrected_name",
@@ -23,6 +24,7 @@ export type OverrideColumn = "stop" | (typeof OPTIONAL_COLUMNS)[number];
 export interface StopOverride {
   row: TableRow<OverrideColumn>;
   stepFree?: boolean;
+  hasCarPark?: boolean;
   carParkSpaces?: number;
   formerName?: FormerName;
   correctedName?: string;
@@ -40,6 +42,7 @@ function parseOverride(row: TableRow<OverrideColumn>): StopOverride {
   return {
     row,
     stepFree: row.parseOptional("step_free", parseBoolean),
+    hasCarPark: row.parseOptional("car_park", parseBoolean),
     carParkSpaces: row.parseOptional("car_park_spaces", parseCapacity),
     formerName:
       formerName === undefined ? undefined : { name: formerName, change: change ?? "renamed" },

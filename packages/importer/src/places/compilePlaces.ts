@@ -4,6 +4,7 @@ import { type EncodedSection, EntryType } from "@thonder/transit";
 import type { Network } from "../network/network";
 import type { PlaceRecord } from "../network/placeRecord";
 import type { BuildReport } from "../report";
+import { buildTowns } from "./buildTowns";
 import {
   encodeAddresses,
   encodeBikeStations,
@@ -11,34 +12,36 @@ import {
   encodeStopService,
   encodeTowns,
 } from "./encodePlaceTables";
-import { type ListedStop, rankListedStops } from "./listedStops";
 import { mergePlaceRecords } from "./mergePlaceRecords";
+import { type ListedStop, rankListedStops } from "./rankListedStops";
 import type { Gazetteer } from "./refineNetwork";
 import { encodeSearchIndex } from "./search/encodeSearchIndex";
 import { listPlaceEntries, listStopEntries, listTownEntries } from "./search/listSearchEntries";
-import { buildTowns, selectMainStations } from "./selectTownStops";
+import { selectMainStations } from "./selectMainStations";
 import { summariseStopService } from "./summariseStopService";
 
 const STATION_TYPES = new Set(["station", "halt", "bus_station", "train_station"]);
 const SAME_STATION_RADIUS_METRES = 400;
 
 function listStationCarParks({ stops }: Network, { factsByStop }: Gazetteer): PlaceRecord[] {
-  return [...factsByStop].flatMap(([stationIndex, { carParkSpaces: capacity }]): PlaceRecord[] => {
-    if (capacity === undefined || capacity === 0) return [];
-    const { id, name, lat, lon, isStation } = stops[stationIndex];
-    const siteName = isStation && !/station|centre/i.test(name) ? `${name} Station` : name;
-    return [
-      {
-        id: `${id}:car-park`,
-        kind: "parkAndRide",
-        name: `${siteName} Car Park`,
-        lat,
-        lon,
-        capacity,
-        stationIndex,
-      },
-    ];
-  });
+  return [...factsByStop].flatMap(
+    ([stationIndex, { hasCarPark, carParkSpaces: capacity }]): PlaceRecord[] => {
+      if (!(hasCarPark ?? Boolean(capacity))) return [];
+      const { id, name, lat, lon, isStation } = stops[stationIndex];
+      const siteName = isStation && !/station|centre/i.test(name) ? `${name} Station` : name;
+      return [
+        {
+          id: `${id}:car-park`,
+          kind: "parkAndRide",
+          name: `${siteName} Car Park`,
+          lat,
+          lon,
+          capacity,
+          stationIndex,
+        },
+      ];
+    },
+  );
 }
 
 /** Drops the points of interest that are stations of the timetable under another id. */

@@ -14,9 +14,9 @@ import {
 } from "@thonder/transit";
 
 import { flattenRows } from "../timetable/flattenRows";
-import type { ListedStop } from "./listedStops";
+import type { Town } from "./buildTowns";
 import type { MergedPlace } from "./mergePlaceRecords";
-import type { Town } from "./selectTownStops";
+import type { ListedStop } from "./rankListedStops";
 import type { StopService } from "./summariseStopService";
 
 type PlaceRow = Position & { id: string; name: string; locality: string | null };

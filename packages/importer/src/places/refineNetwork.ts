@@ -45,9 +45,10 @@ export function refineNetwork(
   gatherStations(stops);
 
   const localityIndex = new LocalityIndex(buildLocalities(records, stops));
-  const stopLocalities = stops.map((_, stopIndex) =>
-    localityIndex.locate(getStationOrStop(stops, stopIndex)),
-  );
+  const stopLocalities = stops.map((_, stopIndex) => {
+    const stop = getStationOrStop(stops, stopIndex);
+    return stop.isStation ? localityIndex.locateStation(stop) : localityIndex.locate(stop);
+  });
   const stopTowns = stopLocalities.map(({ town }) => town);
   for (const [stopIndex, stop] of stops.entries())
     stop.locality ??= stopTowns[stopIndex]?.name ?? null;

@@ -14,8 +14,7 @@ import { getAddressPlace } from "./addresses";
 import { getBikeStationPlace } from "./bikeStations";
 import { listCarParks } from "./carParks";
 import { EntryType, searchIndexSection } from "./placeSections";
-import { collectEntries, type SearchContext } from "./search/collectEntries";
-import { addMisspellings, createTerms, listRegroupings } from "./search/queryTerms";
+import { collectMatches, MIN_RESULT_COUNT } from "./search/collectMatches";
 import { splitWords } from "./search/tokenize";
 import { TopEntries } from "./search/TopEntries";
 import { getTownPlace } from "./towns";
@@ -31,29 +30,6 @@ export interface PlaceQuery {
 const DEFAULT_LIMIT = 12;
 const MAX_TEXT_LENGTH = 200;
 const MAX_WORD_COUNT = 12;
-/** With fewer results than this as typed, a word may be misspelt. */
-const MIN_RESULT_COUNT = 3;
-const REGROUPING_PENALTY = 4;
-
-function collectMatches(context: SearchContext, words: string[]): void {
-  const { index, topEntries } = context;
-  const terms = createTerms(index, words);
-  collectEntries(context, terms);
-  for (const regrouping of listRegroupings(index, terms))
-    collectEntries(context, regrouping, REGROUPING_PENALTY);
-  if (topEntries.entries.length >= MIN_RESULT_COUNT) return;
-
-  const fuzzyTerms = terms.map((term) => addMisspellings(index, term));
-  collectEntries(context, fuzzyTerms);
-  if (topEntries.entries.length > 0 || terms.filter((term) => !term.isOptional).length < 2) return;
-
-  // One word may be absent from the data, such as a townland. The first word names the place.
-  const firstRequiredIndex = terms.findIndex((term) => !term.isOptional);
-  for (const [termIndex, term] of fuzzyTerms.entries()) {
-    if (termIndex > firstRequiredIndex && !term.isOptional)
-      collectEntries(context, fuzzyTerms.with(termIndex, { ...term, isOptional: true }));
-  }
-}
 
 function getEntryPlace(dataset: Dataset, entryIndex: number, overlay: RealtimeOverlay): Place {
   const index = dataset.getSection(searchIndexSection);

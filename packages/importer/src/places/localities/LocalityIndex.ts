@@ -4,6 +4,7 @@ import {
   getDistanceMetres,
   type Position,
 } from "@thonder/domain";
+import { getNameKey } from "@thonder/transit";
 import Flatbush from "flatbush";
 
 import type { Locality } from "./locality";
@@ -12,6 +13,8 @@ import type { Locality } from "./locality";
 const MAX_RURAL_DISTANCE_METRES = 10_000;
 /** People name a rural place after the nearest town of this size as well as after its village. */
 const MIN_MARKET_TOWN_RADIUS_METRES = 1600;
+const MIN_MAJOR_TOWN_RADIUS_METRES = 2500;
+const MAX_NAMESAKE_DISTANCE_METRES = 4000;
 const CELL_DEGREES = 0.04;
 /** Covers `MAX_RURAL_DISTANCE_METRES` of longitude up to latitude 56°. */
 const RURAL_MARGIN_DEGREES = 0.16;
@@ -106,10 +109,24 @@ export class LocalityIndex {
     };
   }
 
+  /** A station outside the town whose name it bears still belongs to that town. */
+  locateStation(station: Position & { name: string }): LocalityMatch {
+    const match = this.locate(station);
+    const nameKey = getNameKey(station.name);
+    const town = this.getCandidates(station).nearby.find(
+      (locality) =>
+        getDistanceMetres(locality, station) <= MAX_NAMESAKE_DISTANCE_METRES &&
+        getNameKey(locality.name) === nameKey,
+    );
+    return town === undefined
+      ? match
+      : { town, searchLocalities: [town, ...match.searchLocalities] };
+  }
+
   /** Returns the nearest town that is large enough to be widely known, at any distance. */
-  findMarketTown(position: Position): Locality | undefined {
+  findMajorTown(position: Position): Locality | undefined {
     return findMinimum(this.localities, (locality) =>
-      locality.isDistrict || locality.radiusMetres < MIN_MARKET_TOWN_RADIUS_METRES
+      locality.isDistrict || locality.radiusMetres < MIN_MAJOR_TOWN_RADIUS_METRES
         ? Infinity
         : getDistanceMetres(locality, position),
     );

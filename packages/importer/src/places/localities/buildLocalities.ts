@@ -124,5 +124,11 @@ export function buildLocalities(
   );
   shareConurbationBounds(localities);
   markDistricts(localities);
-  return localities;
+  // "Metropolitan Lisburn" is a part of Belfast, and not what a search for Lisburn means.
+  const townNames = new Set(
+    localities.filter(({ isDistrict }) => !isDistrict).map(({ name }) => name),
+  );
+  return localities.filter(
+    ({ name, isDistrict, hasKnownCentre }) => hasKnownCentre || !isDistrict || !townNames.has(name),
+  );
 }

@@ -1,6 +1,6 @@
-import type { ListedStop } from "../listedStops";
+import type { Town } from "../buildTowns";
 import { getSourceId, type MergedPlace } from "../mergePlaceRecords";
-import type { Town } from "../selectTownStops";
+import type { ListedStop } from "../rankListedStops";
 
 const IMPORTANCE_BY_KIND: Record<MergedPlace["kind"], number> = {
   street: 13,

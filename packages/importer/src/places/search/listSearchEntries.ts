@@ -2,12 +2,13 @@ import { EntryType, tokenizeName } from "@thonder/transit";
 
 import { groupSameNameStops } from "../../naming/assignDirections";
 import { groupBy } from "../../naming/clusterByKey";
+import { removeLeadingTown } from "../../naming/stopNameParts";
 import type { NetworkStop } from "../../network/network";
 import type { StopFacts } from "../../overrides/applyOverrides";
-import type { ListedStop } from "../listedStops";
+import type { Town } from "../buildTowns";
 import type { LocalityMatch } from "../localities/LocalityIndex";
 import type { MergedPlace } from "../mergePlaceRecords";
-import type { Town } from "../selectTownStops";
+import type { ListedStop } from "../rankListedStops";
 import { getPlaceImportance, getStopImportance, getTownImportance } from "./importance";
 import type { SearchEntry } from "./searchEntry";
 
@@ -34,13 +35,6 @@ function getLocalityTokens(
   );
 }
 
-/** Returns the name without its leading town ("Botanic" for "Belfast Botanic"), if it has one. */
-function listLocalNames(name: string, locality: string | null): string[] {
-  return locality !== null && name.startsWith(`${locality} `)
-    ? [name.slice(locality.length + 1)]
-    : [];
-}
-
 function listStopNames(
   { name, locality, isStation }: NetworkStop,
   children: NetworkStop[],
@@ -50,7 +44,7 @@ function listStopNames(
     name,
     name.replace(/ [([].*/, ""),
     ...(name.includes("~") ? name.split("~") : []),
-    ...(isStation ? listLocalNames(name, locality) : []),
+    isStation ? removeLeadingTown(name, locality) : name,
     ...children.map((child) => child.name),
     ...aliases,
   ]);
@@ -148,9 +142,8 @@ export function listPlaceEntries(type: number, places: readonly MergedPlace[]): 
       keyTokens: kind === "house" ? nameTokens.slice(0, 1) : undefined,
     };
     entries.push(entry);
-    if (kind !== "poi") continue;
-    for (const localName of listLocalNames(name, locality))
-      entries.push({ ...entry, nameTokens: tokenizeName(localName) });
+    const localName = kind === "poi" ? removeLeadingTown(name, locality) : name;
+    if (localName !== name) entries.push({ ...entry, nameTokens: tokenizeName(localName) });
   }
   return entries;
 }

@@ -13,6 +13,7 @@ const NEARNESS_WEIGHT = 10;
 /** The distance at which nearness earns half of its weight. */
 const HALF_NEARNESS_METRES = 8000;
 const CONTEXT_QUALITY_FACTOR = 0.9;
+const MIN_SELECTIVE_WORD_LENGTH = 3;
 const ENTRY_TYPE_COUNT = Object.keys(EntryType).length;
 
 export interface SearchContext {
@@ -101,7 +102,7 @@ function scanPostings(
   }
 }
 
-function countPostings(
+export function countPostings(
   { namePostingOffsets, contextPostingOffsets }: SearchIndex,
   term: QueryTerm,
 ): number {
@@ -119,17 +120,24 @@ function countPostings(
  */
 export function collectEntries(context: SearchContext, queryTerms: QueryTerm[], penalty = 0): void {
   const { index } = context;
-  const terms = queryTerms.every((term) => term.isOptional)
-    ? queryTerms.map((term) => ({ ...term, isOptional: false }))
-    : queryTerms;
+  // Without a required word of some length, "12 b" would match everything that starts with "b".
+  const terms = queryTerms.some(
+    ({ isOptional, word }) => !isOptional && word.length >= MIN_SELECTIVE_WORD_LENGTH,
+  )
+    ? queryTerms
+    : queryTerms.map((term) => ({ ...term, isOptional: false }));
   const rarestTerm = terms
     .filter((term) => !term.isOptional)
     .reduce((a, b) => (countPostings(index, b) < countPostings(index, a) ? b : a));
   const query = { ...context, terms, penalty };
   const { namePostings, namePostingOffsets, contextPostings, contextPostingOffsets } = index;
+  const maxOtherQuality = terms.reduce(
+    (total, term) => (term === rarestTerm ? total : total + (term.matches.at(0)?.quality ?? 0)),
+    0,
+  );
   for (const { start, end, quality } of rarestTerm.matches) {
     const maxTextScore =
-      (QUALITY_WEIGHT * (terms.length - 1 + quality)) / terms.length +
+      (QUALITY_WEIGHT * (maxOtherQuality + quality)) / terms.length +
       COVERAGE_WEIGHT +
       FIRST_WORD_WEIGHT;
     for (let token = start; token < end; token++) {

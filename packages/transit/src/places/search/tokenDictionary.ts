@@ -16,6 +16,9 @@ export interface SimilarTokenRange extends TokenRange {
   isPrefix: boolean;
 }
 
+/** At most one edit falls in this many leading bytes, which prunes most of the dictionary. */
+const STRICT_PREFIX_LENGTH = 3;
+
 const encoder = new TextEncoder();
 
 /** Compares the start of a token with `prefix`; 0 means that the token starts with it. */
@@ -128,7 +131,8 @@ export function findSimilarTokens(
     while (isReachable && depth < length) {
       const previousByte = depth === 0 ? -1 : bytes[offset + depth - 1];
       const byte = bytes[offset + depth++];
-      isReachable = fillDistanceRow(matrix, word, depth, byte, previousByte) <= maxEditDistance;
+      const distanceLimit = depth <= STRICT_PREFIX_LENGTH ? 1 : maxEditDistance;
+      isReachable = fillDistanceRow(matrix, word, depth, byte, previousByte) <= distanceLimit;
       if (depth >= word.length && matrix[depth * width + word.length] === 1)
         ranges.push({
           start,
@@ -138,7 +142,7 @@ export function findSimilarTokens(
         });
     }
     const editDistance = matrix[depth * width + word.length];
-    if (editDistance <= maxEditDistance)
+    if (isReachable && editDistance <= maxEditDistance)
       ranges.push({ start, end: start + 1, editDistance, isPrefix: false });
     start = isReachable ? start + 1 : skipPrefix(dictionary, start, depth);
   }

@@ -2,18 +2,16 @@ import { getDistanceMetres } from "@thonder/domain";
 import { getNameKey } from "@thonder/transit";
 
 import { groupBy } from "../naming/clusterByKey";
-import type { ListedStop } from "./listedStops";
 import type { Locality } from "./localities/locality";
 import type { LocalityIndex } from "./localities/LocalityIndex";
+import type { ListedStop } from "./rankListedStops";
 
 /** A station this far from the centre is a main station only if it bears the town's name. */
 const MAX_STATION_DISTANCE_METRES = 1500;
-const CENTRAL_RADIUS_METRES = 400;
+const CENTRAL_RADIUS_METRES = 300;
 const MAX_CENTRAL_STOP_COUNT = 12;
 /** A second station is a main one when it has this share of the trips of the busiest. */
 const MIN_STATION_TRIP_SHARE = 0.25;
-const MAIN_STATION_COUNT = 8;
-const MAIN_STATION_SPACINGS_METRES = [15_000, 3000, 0];
 
 export interface Town {
   locality: Locality;
@@ -72,8 +70,8 @@ function findParent(
   isAmbiguous: boolean,
 ): Locality | undefined {
   if (locality.isDistrict) return localityIndex.locate(locality).town;
-  const marketTown = isAmbiguous ? localityIndex.findMarketTown(locality) : undefined;
-  return marketTown === locality ? undefined : marketTown;
+  const majorTown = isAmbiguous ? localityIndex.findMajorTown(locality) : undefined;
+  return majorTown === locality ? undefined : majorTown;
 }
 
 /** A town stands for its main stations, and for its central stops unless it has a bus station. */
@@ -109,27 +107,4 @@ export function buildTowns(
       ),
     };
   });
-}
-
-/** Returns the busiest stations that are far apart, rail first; a small network allows closer ones. */
-export function selectMainStations(
-  rankedStops: readonly ListedStop[],
-  towns: readonly Town[],
-): ListedStop[] {
-  const townStops = new Set(towns.flatMap(({ stops }) => stops));
-  const getWeight = (listed: ListedStop): number =>
-    listed.service.tripCount * (listed.service.hasRail ? 2 : 1) * (townStops.has(listed) ? 4 : 1);
-  const stations = rankedStops
-    .filter(({ stop }) => stop.isStation)
-    .sort((a, b) => getWeight(b) - getWeight(a));
-  const candidates = stations.length > 1 ? stations : rankedStops;
-  const selection: ListedStop[] = [];
-  for (const spacingMetres of MAIN_STATION_SPACINGS_METRES) {
-    for (const candidate of candidates) {
-      if (selection.length === MAIN_STATION_COUNT) return selection;
-      if (selection.every(({ stop }) => getDistanceMetres(stop, candidate.stop) > spacingMetres))
-        selection.push(candidate);
-    }
-  }
-  return selection;
 }
