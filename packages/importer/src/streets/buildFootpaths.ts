@@ -1,53 +1,123 @@
-import { DEFAULT_MAX_WALK_METRES, getDistanceMetres } from "@thonder/domain";
-import { DETOUR_FACTOR, StopSpatialIndex } from "@thonder/transit";
+import {
+  ACCESSIBLE_MAX_WALK_METRES,
+  DEFAULT_MAX_WALK_METRES,
+  getDistanceMetres,
+  MAX_WALK_LIMIT_METRES,
+} from "@thonder/domain";
+import {
+  DETOUR_FACTOR,
+  type StopDistance,
+  StopSpatialIndex,
+  type StreetMode,
+  StreetRouter,
+} from "@thonder/transit";
 
-import type { Footpath, Network } from "../network/network";
+import type { Footpath, Network, NetworkStop } from "../network/network";
+import { buildStopEntrances } from "./buildStopEntrances";
 import { buildStopLocations } from "./buildStopLocations";
-import { expandTransferRules, listBoardingPoints } from "./expandTransferRules";
-import { buildStopAdjacency, selectUsefulWalks } from "./selectUsefulWalks";
+import type { StreetMap } from "./buildStreetMap";
+import { groupTripsByStops } from "./groupTripsByStops";
+import { listRequiredTransfers } from "./listRequiredTransfers";
+import { selectUsefulWalks } from "./selectUsefulWalks";
 
-/** Returns the walks between boarding points, ordered by origin and then by distance. */
-export function buildFootpaths(network: Network): Footpath[] {
+/** The rail station and the bus station of a town are often farther apart than a default walk. */
+const MAX_STATION_TO_STATION_METRES = 2000;
+
+function findWalks(
+  router: StreetRouter,
+  stopIndex: number,
+  mode: StreetMode,
+  maxDistanceMetres: number,
+): StopDistance[] {
+  const origin = router.locator.locateStop(stopIndex, mode);
+  return router.findReachableStops(origin, { mode, maxDistanceMetres, direction: "access" });
+}
+
+/** Returns the distances from `stopIndex` by target, searching only where `walks` has none. */
+function measureWalks(
+  router: StreetRouter,
+  stopIndex: number,
+  mode: StreetMode,
+  walks: readonly StopDistance[],
+  targetIndexes: readonly number[],
+): Map<number, number> {
+  const distances = new Map(walks.map((walk) => [walk.stopIndex, walk.distanceMetres]));
+  const missingIndexes = targetIndexes.filter((targetIndex) => !distances.has(targetIndex));
+  const routes = router.findRoutes(
+    router.locator.locateStop(stopIndex, mode),
+    missingIndexes.map((targetIndex) => router.locator.locateStop(targetIndex, mode)),
+    { mode, maxDistanceMetres: MAX_WALK_LIMIT_METRES, direction: "access" },
+  );
+  for (const [index, route] of routes.entries())
+    if (route !== null) distances.set(missingIndexes[index], route.distanceMetres);
+  return distances;
+}
+
+function isInStation({ isStation, parentIndex }: NetworkStop): boolean {
+  return isStation || parentIndex !== -1;
+}
+
+/** Returns the walks between boarding points that a change may need, ordered by origin. */
+export function buildFootpaths(network: Network, streetMap: StreetMap | null = null): Footpath[] {
   const { stops } = network;
-  const spatialIndex = new StopSpatialIndex(buildStopLocations(network));
-  const footpaths = new Map<number, Footpath>();
+  const snapper = streetMap?.snapper ?? null;
+  const locations = buildStopLocations(network);
+  const router = new StreetRouter(
+    new StopSpatialIndex(locations),
+    buildStopEntrances(network, snapper),
+    snapper,
+  );
 
-  function addFootpath(fromStopIndex: number, toStopIndex: number, minTransferSeconds = 0): void {
-    const key = fromStopIndex * stops.length + toStopIndex;
-    const distanceMetres = Math.round(
-      getDistanceMetres(stops[fromStopIndex], stops[toStopIndex]) * DETOUR_FACTOR,
+  const walks = stops.map((stop, stopIndex) => {
+    if (locations.isServed[stopIndex] === 0) return [];
+    if (!isInStation(stop)) return findWalks(router, stopIndex, "walk", DEFAULT_MAX_WALK_METRES);
+    return findWalks(router, stopIndex, "walk", MAX_STATION_TO_STATION_METRES).filter(
+      (walk) =>
+        walk.distanceMetres <= DEFAULT_MAX_WALK_METRES || isInStation(stops[walk.stopIndex]),
     );
-    if (fromStopIndex === toStopIndex && minTransferSeconds === 0) footpaths.delete(key);
-    else
-      footpaths.set(key, {
-        fromStopIndex,
-        toStopIndex,
-        distanceMetres,
-        stepFreeDistanceMetres: distanceMetres,
-        minTransferSeconds,
-      });
-  }
-
-  const walks = stops.map((stop) =>
-    spatialIndex.findNear(stop, DEFAULT_MAX_WALK_METRES / DETOUR_FACTOR),
+  });
+  const stepFreeWalks = stops.map(({ stepFree, parentIndex }, stopIndex) =>
+    locations.isServed[stopIndex] === 0 || (stepFree ?? stops[parentIndex]?.stepFree) === false
+      ? []
+      : findWalks(router, stopIndex, "stepFreeWalk", ACCESSIBLE_MAX_WALK_METRES),
   );
-  const usefulWalks = selectUsefulWalks(
-    walks,
-    buildStopAdjacency(network, () => true),
-  );
-  for (const [fromStopIndex, toStopIndexes] of usefulWalks.entries())
-    for (const toStopIndex of toStopIndexes) addFootpath(fromStopIndex, toStopIndex);
 
-  const boardingPoints = listBoardingPoints(network, spatialIndex.stops.isServed);
-  for (const stopIndexes of boardingPoints) {
-    for (const fromStopIndex of stopIndexes)
-      for (const toStopIndex of stopIndexes) addFootpath(fromStopIndex, toStopIndex);
-  }
-  for (const rule of expandTransferRules(network.transferRules, boardingPoints))
-    addFootpath(rule.fromStopIndex, rule.toStopIndex, rule.minTransferSeconds);
+  const transfers = listRequiredTransfers(network, locations.isServed);
+  const patterns = groupTripsByStops(network.trips).map(([trip]) => trip);
+  const usefulWalks = selectUsefulWalks(walks, patterns, transfers);
+  const usefulStepFreeWalks = selectUsefulWalks(stepFreeWalks, patterns, transfers);
 
-  return [...footpaths.values()].sort(
-    (first, second) =>
-      first.fromStopIndex - second.fromStopIndex || first.distanceMetres - second.distanceMetres,
-  );
+  return transfers.flatMap((requiredTransfers, fromStopIndex) => {
+    const targetIndexes = [
+      ...new Set([
+        ...requiredTransfers.keys(),
+        ...usefulWalks[fromStopIndex],
+        ...usefulStepFreeWalks[fromStopIndex],
+      ]),
+    ];
+    const distances = measureWalks(
+      router,
+      fromStopIndex,
+      "walk",
+      walks[fromStopIndex],
+      targetIndexes,
+    );
+    const stepFreeDistances = measureWalks(
+      router,
+      fromStopIndex,
+      "stepFreeWalk",
+      stepFreeWalks[fromStopIndex],
+      targetIndexes,
+    );
+    return targetIndexes.map((toStopIndex) => ({
+      fromStopIndex,
+      toStopIndex,
+      // A feed may state a transfer for which the streets show no path.
+      distanceMetres:
+        distances.get(toStopIndex) ??
+        Math.round(getDistanceMetres(stops[fromStopIndex], stops[toStopIndex]) * DETOUR_FACTOR),
+      stepFreeDistanceMetres: stepFreeDistances.get(toStopIndex) ?? null,
+      minTransferSeconds: requiredTransfers.get(toStopIndex) ?? 0,
+    }));
+  });
 }

@@ -1,8 +1,29 @@
-import { type EncodedSection, encodeSection, stopLocationsSection } from "@thonder/transit";
+import {
+  type EncodedSection,
+  encodeSection,
+  stopEntrancesSection,
+  stopLocationsSection,
+  streetGraphSection,
+  streetNamesSection,
+} from "@thonder/transit";
 
 import type { Network } from "../network/network";
+import { buildStopEntrances } from "./buildStopEntrances";
 import { buildStopLocations } from "./buildStopLocations";
+import type { StreetMap } from "./buildStreetMap";
 
-export function compileStreets(network: Network): EncodedSection[] {
-  return [encodeSection(stopLocationsSection, buildStopLocations(network))];
+export function compileStreets(
+  network: Network,
+  streetMap: StreetMap | null = null,
+): EncodedSection[] {
+  const sections = [
+    encodeSection(stopLocationsSection, buildStopLocations(network)),
+    encodeSection(stopEntrancesSection, buildStopEntrances(network, streetMap?.snapper ?? null)),
+  ];
+  if (streetMap !== null)
+    sections.push(
+      encodeSection(streetGraphSection, streetMap.graph),
+      encodeSection(streetNamesSection, streetMap.names),
+    );
+  return sections;
 }

@@ -1,11 +1,7 @@
-import {
-  getCoordinateDistanceMetres,
-  getMetresPerLongitudeDegree,
-  METRES_PER_LATITUDE_DEGREE,
-  type Position,
-} from "@thonder/domain";
+import { getCoordinateDistanceMetres, type Position } from "@thonder/domain";
 import KDBush from "kdbush";
 
+import { getBoundsAround } from "./getBoundsAround";
 import type { StopLocations } from "./streetSections";
 
 export interface StopDistance {
@@ -35,15 +31,7 @@ export class StopSpatialIndex {
 
   findNear({ lat, lon }: Position, radiusMetres: number): StopDistance[] {
     const { lats, lons } = this.stops;
-    const latRadius = radiusMetres / METRES_PER_LATITUDE_DEGREE;
-    const lonRadius =
-      radiusMetres / getMetresPerLongitudeDegree(Math.min(Math.abs(lat) + latRadius, 90));
-    const candidates = this.tree.range(
-      lon - lonRadius,
-      lat - latRadius,
-      lon + lonRadius,
-      lat + latRadius,
-    );
+    const candidates = this.tree.range(...getBoundsAround({ lat, lon }, radiusMetres));
     const results: StopDistance[] = [];
     for (const stopIndex of candidates) {
       const distanceMetres = getCoordinateDistanceMetres(

@@ -1,4 +1,23 @@
+export { describeStreetRoute, type StreetPath, toGeometry } from "./describeStreetRoute";
+export {
+  type EdgeTraversal,
+  getTraversalMetres,
+  interpolatePosition,
+  listEdgePoints,
+  listTraversalPoints,
+  type StreetSnap,
+} from "./edgeGeometry";
+export * from "./getBoundsAround";
 export { type StopDistance, StopSpatialIndex } from "./StopSpatialIndex";
+export {
+  DETOUR_FACTOR,
+  estimateDurationSeconds,
+  getTravelSeconds,
+  MAX_MOTOR_SPEED_KPH,
+} from "./streetCosts";
 export * from "./streetMode";
 export * from "./streetQueries";
+export * from "./StreetRouter";
+export { StreetSearch } from "./StreetSearch";
 export * from "./streetSections";
+export { StreetSnapper } from "./StreetSnapper";

@@ -1,33 +1,31 @@
-import {
-  type DirectionStep,
-  type Geometry,
-  getDistanceMetres,
-  type Position,
-} from "@thonder/domain";
+import { getDistanceMetres, MAX_WALK_LIMIT_METRES, type Position } from "@thonder/domain";
 
 import { type Dataset, memoizePerDataset } from "../dataset";
+import { describeStreetRoute, getEdgeName, type StreetPath } from "./describeStreetRoute";
 import { type StopDistance, StopSpatialIndex } from "./StopSpatialIndex";
-import type { StreetDirection, StreetMode } from "./streetMode";
-import { stopLocationsSection } from "./streetSections";
+import type { StreetMode } from "./streetMode";
+import { type ReachOptions, type StreetRoute, StreetRouter } from "./StreetRouter";
+import { stopEntrancesSection, stopLocationsSection, streetGraphSection } from "./streetSections";
+import { StreetSnapper } from "./StreetSnapper";
 
-/** The ratio of street distance to straight-line distance that is assumed without street data. */
-export const DETOUR_FACTOR = 1.3;
-
-export interface StreetPath {
-  distanceMetres: number;
-  geometry: Geometry;
-  directions: DirectionStep[];
-  estimated: boolean;
-}
-
-export interface ReachOptions {
-  mode: StreetMode;
-  maxDistanceMetres: number;
-  direction: StreetDirection;
-}
+/** Bounds the search for a path between points that the streets do not connect. */
+const MAX_PATH_DETOUR_FACTOR = 3;
 
 const getStopSpatialIndex = memoizePerDataset(
   (dataset) => new StopSpatialIndex(dataset.getSection(stopLocationsSection)),
+);
+
+const getStreetSnapper = memoizePerDataset(
+  (dataset) => new StreetSnapper(dataset.getSection(streetGraphSection)),
+);
+
+const getStreetRouter = memoizePerDataset(
+  (dataset) =>
+    new StreetRouter(
+      getStopSpatialIndex(dataset),
+      dataset.getSection(stopEntrancesSection),
+      dataset.hasSection(streetGraphSection) ? getStreetSnapper(dataset) : null,
+    ),
 );
 
 /** Returns the stops and stations within a straight-line radius, nearest first. */
@@ -43,30 +41,56 @@ export function findStopsNear(
 export function findReachableStops(
   dataset: Dataset,
   position: Position,
-  { maxDistanceMetres }: ReachOptions,
+  options: ReachOptions,
 ): StopDistance[] {
-  const { isServed } = dataset.getSection(stopLocationsSection);
-  return findStopsNear(dataset, position, maxDistanceMetres / DETOUR_FACTOR)
-    .filter(({ stopIndex }) => isServed[stopIndex] === 1)
-    .map(({ stopIndex, distanceMetres }) => ({
-      stopIndex,
-      distanceMetres: Math.round(distanceMetres * DETOUR_FACTOR),
-    }));
+  const router = getStreetRouter(dataset);
+  return router.findReachableStops(router.locator.locatePosition(position, options.mode), options);
 }
 
+/** Returns the route between `position` and each target from one search, or null beyond the limit. */
+export function findStreetRoutes(
+  dataset: Dataset,
+  position: Position,
+  targets: readonly Position[],
+  options: ReachOptions,
+): (StreetRoute | null)[] {
+  const router = getStreetRouter(dataset);
+  return router.findRoutes(
+    router.locator.locatePosition(position, options.mode),
+    targets.map((target) => router.locator.locatePosition(target, options.mode)),
+    options,
+  );
+}
+
+/** Returns the best path, or null without one. An end at a stop uses its station's entrances. */
 export function findStreetPath(
-  _dataset: Dataset,
+  dataset: Dataset,
   from: Position,
   to: Position,
-  _mode: StreetMode,
+  mode: StreetMode,
+  maxDistanceMetres = MAX_WALK_LIMIT_METRES + getDistanceMetres(from, to) * MAX_PATH_DETOUR_FACTOR,
 ): StreetPath | null {
-  return {
-    distanceMetres: Math.round(getDistanceMetres(from, to) * DETOUR_FACTOR),
-    geometry: [
-      [from.lat, from.lon],
-      [to.lat, to.lon],
-    ],
-    directions: [],
-    estimated: true,
-  };
+  const [route] = findStreetRoutes(dataset, from, [to], {
+    mode,
+    maxDistanceMetres,
+    direction: "access",
+  });
+  return route && describeStreetRoute(dataset, route);
+}
+
+export function findNearestStreetName(
+  dataset: Dataset,
+  position: Position,
+  maxDistanceMetres: number,
+): string | null {
+  if (!dataset.hasSection(streetGraphSection)) return null;
+  for (const { edgeIndex } of getStreetSnapper(dataset).listSnaps(
+    position,
+    "walk",
+    maxDistanceMetres,
+  )) {
+    const name = getEdgeName(dataset, edgeIndex);
+    if (name !== null) return name;
+  }
+  return null;
 }

@@ -1,0 +1,34 @@
+import { TRANSIT_MODE_BY_SERVICE_TYPE } from "@thonder/domain";
+import { toGeometry } from "@thonder/transit";
+
+import type { Network } from "../network/network";
+import type { BuildReport } from "../report";
+import type { StreetMap } from "./buildStreetMap";
+import { groupTripsByStops } from "./groupTripsByStops";
+import { ShapeMatcher } from "./ShapeMatcher";
+
+/** Gives each trip without a shape one that follows roads or track. Mutates `network`. */
+export function addMissingShapes(
+  network: Network,
+  { snapper }: StreetMap,
+  report: BuildReport,
+): void {
+  const { stops, routes, trips, shapes } = network;
+  const feedShapeCount = shapes.length;
+  const routeModes = routes.map(({ serviceType }) =>
+    TRANSIT_MODE_BY_SERVICE_TYPE[serviceType] === "rail" ? "rail" : "bus",
+  );
+  for (const mode of ["bus", "rail"] as const) {
+    const matcher = new ShapeMatcher(snapper, stops, mode);
+    const modeTrips = trips.filter(
+      ({ shapeIndex, routeIndex }) => shapeIndex === -1 && routeModes[routeIndex] === mode,
+    );
+    for (const group of groupTripsByStops(modeTrips)) {
+      const points = matcher.matchStops(group[0].stopIndexes);
+      if (points === null) continue;
+      for (const trip of group) trip.shapeIndex = shapes.length;
+      shapes.push(toGeometry(points));
+    }
+  }
+  report.addCount("derived shapes", shapes.length - feedShapeCount);
+}

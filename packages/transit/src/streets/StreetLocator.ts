@@ -1,0 +1,117 @@
+import { getDistanceMetres, type Position } from "@thonder/domain";
+
+import { projectOntoEdge, type StreetSnap } from "./edgeGeometry";
+import type { StopSpatialIndex } from "./StopSpatialIndex";
+import { DETOUR_FACTOR } from "./streetCosts";
+import { STREET_MODES, type StreetMode } from "./streetMode";
+import type { StopEntrances } from "./streetSections";
+import { MAX_EXACT_CONNECTOR_METRES, type StreetSnapper } from "./StreetSnapper";
+
+/** A position this close to a stop is that stop. */
+const SAME_POSITION_METRES = 0.2;
+
+/** A snap whose connector runs from a location through `entrance` to the street. */
+export interface EntranceSnap extends StreetSnap {
+  entrance: Position;
+}
+
+/** One end of a street leg. */
+export interface StreetLocation {
+  position: Position;
+  /** The station or lone stop at `position`, or -1. */
+  stationIndex: number;
+  /** The entrances that the mode can use; `position` itself outside a station that has any. */
+  entrances: Position[];
+  snaps: EntranceSnap[];
+  isCovered: boolean;
+}
+
+function createEntranceSnap(
+  position: Position,
+  entrance: Position,
+  snap: StreetSnap,
+): EntranceSnap {
+  const { lat, lon, edgeIndex, offsetMetres } = snap;
+  const outdoorFactor = snap.connectorMetres > MAX_EXACT_CONNECTOR_METRES ? DETOUR_FACTOR : 1;
+  const connectorMetres =
+    getDistanceMetres(position, entrance) * DETOUR_FACTOR + snap.connectorMetres * outdoorFactor;
+  return { lat, lon, edgeIndex, offsetMetres, connectorMetres, entrance };
+}
+
+/** Turns stops and positions into street locations. */
+export class StreetLocator {
+  private readonly spatialIndex: StopSpatialIndex;
+  private readonly entrances: StopEntrances;
+  private readonly snapper: StreetSnapper | null;
+  private readonly stopLocations = new Map<number, StreetLocation>();
+
+  constructor(
+    spatialIndex: StopSpatialIndex,
+    entrances: StopEntrances,
+    snapper: StreetSnapper | null,
+  ) {
+    this.spatialIndex = spatialIndex;
+    this.entrances = entrances;
+    this.snapper = snapper;
+  }
+
+  locatePosition({ lat, lon }: Position, mode: StreetMode): StreetLocation {
+    const position = { lat, lon };
+    const stopIndexes = this.spatialIndex
+      .findNear(position, SAME_POSITION_METRES)
+      .map(({ stopIndex }) => stopIndex);
+    if (stopIndexes.length > 0) {
+      const childIndex = stopIndexes.find(
+        (stopIndex) => this.entrances.stationIndexes[stopIndex] !== stopIndex,
+      );
+      return this.locateStop(childIndex ?? stopIndexes[0], mode);
+    }
+    const snap = this.snapper?.findSnap(position, mode) ?? null;
+    return {
+      position,
+      stationIndex: -1,
+      entrances: [position],
+      snaps: snap === null ? [] : [createEntranceSnap(position, position, snap)],
+      isCovered: snap !== null && this.snapper?.isCovered(position, snap) === true,
+    };
+  }
+
+  locateStop(stopIndex: number, mode: StreetMode): StreetLocation {
+    const key = stopIndex * STREET_MODES.length + STREET_MODES.indexOf(mode);
+    let location = this.stopLocations.get(key);
+    if (location === undefined) {
+      location = this.readStopLocation(stopIndex, mode);
+      this.stopLocations.set(key, location);
+    }
+    return location;
+  }
+
+  private readStopLocation(stopIndex: number, mode: StreetMode): StreetLocation {
+    const { stationIndexes, offsets, lats, lons, hasSteps, snapEdgeIndexes } = this.entrances;
+    const { stops } = this.spatialIndex;
+    const position = { lat: stops.lats[stopIndex], lon: stops.lons[stopIndex] };
+    const entrances: Position[] = [];
+    const snaps: EntranceSnap[] = [];
+    for (let index = offsets[stopIndex]; index < offsets[stopIndex + 1]; index++) {
+      if (mode === "stepFreeWalk" && hasSteps[index] === 1) continue;
+      const entrance = { lat: lats[index], lon: lons[index] };
+      entrances.push(entrance);
+      const edgeIndex = snapEdgeIndexes[index * STREET_MODES.length + STREET_MODES.indexOf(mode)];
+      if (this.snapper === null || edgeIndex === -1) continue;
+      snaps.push(
+        createEntranceSnap(
+          position,
+          entrance,
+          projectOntoEdge(this.snapper.graph, edgeIndex, entrance),
+        ),
+      );
+    }
+    return {
+      position,
+      stationIndex: stationIndexes[stopIndex],
+      entrances,
+      snaps,
+      isCovered: snaps.length > 0,
+    };
+  }
+}

@@ -1,0 +1,105 @@
+import type { Position } from "@thonder/domain";
+import Flatbush from "flatbush";
+
+import { MICRODEGREES_PER_DEGREE } from "../timetable";
+import { crossesPolyline, listEdgePoints, projectOntoEdge, type StreetSnap } from "./edgeGeometry";
+import { getBoundsAround } from "./getBoundsAround";
+import type { GraphMode, StreetMode } from "./streetMode";
+import { EdgeFlag, Permission, type StreetGraph } from "./streetSections";
+
+/** A longer connector is a guess, so its leg is marked as estimated. */
+export const MAX_EXACT_CONNECTOR_METRES = 100;
+const MAX_CONNECTOR_METRES = 1000;
+const SEARCH_RADII_METRES = [40, 160, 400, MAX_CONNECTOR_METRES];
+/** A step-free street that is farther than this beyond the nearest one may lie past the steps. */
+const MAX_STEP_FREE_EXTRA_METRES = 30;
+const ALL_QUADRANTS = 0b1111;
+
+/** Finds where a position joins the street graph. */
+export class StreetSnapper {
+  readonly graph: StreetGraph;
+  private readonly tree: Flatbush;
+
+  constructor(graph: StreetGraph) {
+    this.graph = graph;
+    this.tree = Flatbush.from(graph.spatialIndex.buffer, graph.spatialIndex.byteOffset);
+  }
+
+  /** Returns a snap for each edge within the radius on which `mode` may start, nearest first. */
+  listSnaps(position: Position, mode: GraphMode, radiusMetres: number): StreetSnap[] {
+    return this.findEdges(position, radiusMetres, this.graph.edgeSnapPermissions, Permission[mode])
+      .map((edgeIndex) => projectOntoEdge(this.graph, edgeIndex, position))
+      .filter(({ connectorMetres }) => connectorMetres <= radiusMetres)
+      .sort((first, second) => first.connectorMetres - second.connectorMetres);
+  }
+
+  /** Returns the nearest connected street that no barrier separates from `position`. */
+  findSnap(position: Position, mode: StreetMode): StreetSnap | null {
+    const snap = this.findUnobstructedSnap(position, mode);
+    if (mode !== "stepFreeWalk") return snap;
+    const walkSnap = this.findUnobstructedSnap(position, "walk");
+    if (snap === null || walkSnap === null) return walkSnap;
+    return snap.connectorMetres - walkSnap.connectorMetres <= MAX_STEP_FREE_EXTRA_METRES
+      ? snap
+      : walkSnap;
+  }
+
+  /** A position is covered when it is beside a street, or has streets all around it, as in a park. */
+  isCovered(position: Position, snap: StreetSnap): boolean {
+    if (snap.connectorMetres <= MAX_EXACT_CONNECTOR_METRES) return true;
+    const { edgeSnapPermissions, edgePointOffsets, pointLats, pointLons } = this.graph;
+    let quadrants = 0;
+    for (const edgeIndex of this.findEdges(
+      position,
+      MAX_CONNECTOR_METRES,
+      edgeSnapPermissions,
+      Permission.walk,
+    )) {
+      const pointIndex = edgePointOffsets[edgeIndex];
+      const isNorth = pointLats[pointIndex] > position.lat * MICRODEGREES_PER_DEGREE;
+      const isEast = pointLons[pointIndex] > position.lon * MICRODEGREES_PER_DEGREE;
+      quadrants |= 1 << (Number(isNorth) * 2 + Number(isEast));
+    }
+    return quadrants === ALL_QUADRANTS;
+  }
+
+  private findUnobstructedSnap(position: Position, mode: StreetMode): StreetSnap | null {
+    let obstructedSnap: StreetSnap | null = null;
+    for (const radiusMetres of SEARCH_RADII_METRES) {
+      const snaps = this.listSnaps(position, mode, radiusMetres);
+      if (snaps.length === 0) continue;
+      const barriers = this.findEdges(
+        position,
+        radiusMetres,
+        this.graph.edgeFlags,
+        EdgeFlag.barrier,
+      ).map((edgeIndex) => listEdgePoints(this.graph, edgeIndex));
+      const snap = snaps.find(
+        (candidate) => !barriers.some((points) => crossesPolyline(position, candidate, points)),
+      );
+      if (snap !== undefined) return snap;
+      // Barriers at two radii enclose the position, as tracks do an island platform.
+      if (obstructedSnap !== null) break;
+      obstructedSnap = snaps[0];
+    }
+    return obstructedSnap;
+  }
+
+  private findEdges(
+    position: Position,
+    radiusMetres: number,
+    edgeMasks: Uint8Array,
+    bit: number,
+  ): number[] {
+    const [west, south, east, north] = getBoundsAround(position, radiusMetres).map(
+      (degrees) => degrees * MICRODEGREES_PER_DEGREE,
+    );
+    return this.tree.search(
+      west,
+      south,
+      east,
+      north,
+      (edgeIndex) => (edgeMasks[edgeIndex] & bit) !== 0,
+    );
+  }
+}

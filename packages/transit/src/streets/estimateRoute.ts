@@ -1,0 +1,50 @@
+import { getDistanceMetres, type Position } from "@thonder/domain";
+
+import { DETOUR_FACTOR } from "./streetCosts";
+import type { StreetLocation } from "./StreetLocator";
+import { MAX_EXACT_CONNECTOR_METRES } from "./StreetSnapper";
+
+interface EstimatedRoute {
+  /** Infinity when an end has no usable entrance. */
+  distanceMetres: number;
+  points: Position[];
+}
+
+function isSameStation(first: StreetLocation, second: StreetLocation): boolean {
+  return first.stationIndex !== -1 && first.stationIndex === second.stationIndex;
+}
+
+/** Returns true when the street graph cannot describe the way between two locations. */
+export function needsEstimate(first: StreetLocation, second: StreetLocation): boolean {
+  if (first.snaps.length === 0 || second.snaps.length === 0) return true;
+  if (isSameStation(first, second) || !(first.isCovered || second.isCovered)) return true;
+  // Two points in open ground that are nearer to each other than to a street.
+  const connectorMetres = Math.max(first.snaps[0].connectorMetres, second.snaps[0].connectorMetres);
+  return (
+    connectorMetres > MAX_EXACT_CONNECTOR_METRES &&
+    connectorMetres > getDistanceMetres(first.position, second.position) * DETOUR_FACTOR
+  );
+}
+
+/** Returns the straight line through the best pair of entrances, lengthened by `DETOUR_FACTOR`. */
+export function estimateRoute(from: StreetLocation, to: StreetLocation): EstimatedRoute {
+  if (isSameStation(from, to)) {
+    return {
+      distanceMetres: getDistanceMetres(from.position, to.position) * DETOUR_FACTOR,
+      points: [from.position, to.position],
+    };
+  }
+  let best: EstimatedRoute = { distanceMetres: Infinity, points: [] };
+  for (const exit of from.entrances) {
+    for (const entrance of to.entrances) {
+      const distanceMetres =
+        (getDistanceMetres(from.position, exit) +
+          getDistanceMetres(exit, entrance) +
+          getDistanceMetres(entrance, to.position)) *
+        DETOUR_FACTOR;
+      if (distanceMetres < best.distanceMetres)
+        best = { distanceMetres, points: [from.position, exit, entrance, to.position] };
+    }
+  }
+  return best;
+}
