@@ -8,7 +8,13 @@ import type { StopOverride } from "./overrides";
 import { compilePlaces, refineNetwork } from "./places";
 import { BuildReport } from "./report";
 import type { ProgressListener } from "./sources";
-import { buildFootpaths, compileStreets } from "./streets";
+import {
+  addMissingShapes,
+  buildFootpaths,
+  buildStreetMap,
+  compileStreets,
+  type StreetWayTable,
+} from "./streets";
 import { compileTimetable } from "./timetable";
 
 /** What the sources supply besides the timetable. */
@@ -16,6 +22,7 @@ export interface DatasetInputs {
   sample?: boolean;
   attributions?: string[];
   placeRecords?: PlaceRecord[];
+  streetWays?: StreetWayTable[];
   overrides?: StopOverride[];
   fareRecords?: FareRecord[];
 }
@@ -35,14 +42,18 @@ export function compileDataset(
     report,
   );
 
+  onProgress?.({ step: "Building the street graph" });
+  const streetMap = buildStreetMap(inputs.streetWays ?? []);
+  if (streetMap !== null) addMissingShapes(network, streetMap, report);
+
   onProgress?.({ step: "Finding transfers" });
-  const footpaths = buildFootpaths(network);
+  const footpaths = buildFootpaths(network, streetMap);
 
   onProgress?.({ step: "Compiling the dataset" });
   const sections = [
     ...compileTimetable(network, footpaths),
     ...compilePlaces(network, gazetteer, report),
-    ...compileStreets(network),
+    ...compileStreets(network, streetMap),
     ...compileFares(network, inputs.fareRecords ?? [], report),
   ];
   return encodeDataset(createMetadata(network, inputs, sections), sections);

@@ -3,6 +3,7 @@ import { readFares } from "./fares";
 import { readGtfs } from "./gtfs";
 import { mergeNetworks } from "./network/mergeNetworks";
 import type { Network } from "./network/network";
+import { readOsm } from "./osm";
 import { readOverrides } from "./overrides";
 import { readPlaces } from "./places";
 import type { BuildReport } from "./report";
@@ -38,10 +39,17 @@ export async function readSources(
   }
 
   const network = mergeNetworks(await readEach("gtfs", readGtfs));
+  const osmExtracts = await readEach("osm", (source, file) =>
+    readOsm(source, file, report, network),
+  );
   const inputs: DatasetInputs = {
     sample: sample || sources.some((source) => source.sample),
     attributions: [...new Set(sources.flatMap(({ attribution }) => attribution ?? []))],
-    placeRecords: (await readEach("places", readPlaces)).flat(),
+    placeRecords: [
+      ...(await readEach("places", readPlaces)),
+      ...osmExtracts.map(({ placeRecords }) => placeRecords),
+    ].flat(),
+    streetWays: osmExtracts.map(({ streetWays }) => streetWays),
     overrides: (await readEach("overrides", (_source, file) => readOverrides(file, report))).flat(),
     fareRecords: (await readEach("fares", (_source, file) => readFares(file))).flat(),
   };

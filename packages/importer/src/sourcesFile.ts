@@ -3,6 +3,7 @@ import { z } from "zod";
 
 import { faresSourceSchema } from "./fares";
 import { gtfsSourceSchema } from "./gtfs";
+import { osmSourceSchema } from "./osm";
 import { overridesSourceSchema } from "./overrides";
 import { placesSourceSchema } from "./places";
 import { ImportError } from "./report";
@@ -11,6 +12,7 @@ import { LIMITS, readJsonFile } from "./sources";
 const sourceSchema = z
   .discriminatedUnion("type", [
     gtfsSourceSchema,
+    osmSourceSchema,
     placesSourceSchema,
     overridesSourceSchema,
     faresSourceSchema,
