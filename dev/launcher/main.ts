@@ -3,6 +3,7 @@ import { resolve } from "node:path";
 import { Argument, program } from "commander";
 
 import { APP_PORT, getFunctionsUrl, LOOPBACK_HOST } from "../emulatorConfig";
+import { connectSimulator } from "../simulator/connectSimulator";
 import { checkPortsAreFree } from "./checkPrerequisites";
 import { findLanAddress } from "./findLanAddress";
 import { runUntilInterrupted } from "./runUntilInterrupted";
@@ -24,8 +25,15 @@ await runUntilInterrupted(async (supervisor) => {
   const host = lanAddress === null ? LOOPBACK_HOST : "0.0.0.0";
   if (target !== "backend") await checkPortsAreFree(host, { app: APP_PORT });
 
-  await startBackend(supervisor, { profile: "dev", sourcesPath: resolve(options.sources), host });
-  await warmUpFunctions(["network", "places", "plan"]);
+  const { datasetPath } = await startBackend(supervisor, {
+    profile: "dev",
+    sourcesPath: resolve(options.sources),
+    host,
+  });
+  const simulator = await connectSimulator(datasetPath);
+  await Promise.all([warmUpFunctions(["network", "places", "plan"]), simulator.publishFeeds()]);
+  simulator.resume();
+  supervisor.onStop(() => simulator.pause());
 
   let address = getFunctionsUrl();
   if (target === "web") address = await startWebApp(supervisor);

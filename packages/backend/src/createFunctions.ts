@@ -1,4 +1,5 @@
 import { createFunctionContext, type PlatformDependencies } from "./firebase/functionContext";
+import { createRealtimeFunctions } from "./realtime/realtimeFunctions";
 import { createTicketFunctions, type TicketDependencies } from "./tickets/ticketFunctions";
 
 export type FunctionDependencies = PlatformDependencies & TicketDependencies;
@@ -8,6 +9,7 @@ export function createFunctions(dependencies: FunctionDependencies): Record<stri
   const context = createFunctionContext(dependencies);
   return {
     ...context.defineEndpoints({}),
+    ...createRealtimeFunctions(context),
     ...createTicketFunctions(context, dependencies),
   };
 }

@@ -23,7 +23,7 @@ export function simplifyGeometry(geometry: Geometry, toleranceMetres: number): G
   return keptPoints.map(({ coordinates }) => coordinates);
 }
 
-function roundCoordinate(degrees: number): number {
+export function roundCoordinate(degrees: number): number {
   return Math.round(degrees * RESPONSE_UNITS_PER_DEGREE) / RESPONSE_UNITS_PER_DEGREE;
 }
 

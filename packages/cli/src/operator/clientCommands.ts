@@ -1,0 +1,43 @@
+import { ROLES } from "@thonder/domain";
+import { Command, Option } from "commander";
+import { initializeApp } from "firebase-admin/app";
+import { type Auth, getAuth } from "firebase-admin/auth";
+
+import {
+  createClientAccount,
+  type CreateClientOptions,
+  revokeClientAccount,
+} from "./clientAccounts";
+
+/** Uses Application Default Credentials. */
+function connectAdminAuth(projectId: string): Auth {
+  return getAuth(initializeApp({ projectId }));
+}
+
+export const createClientCommand = new Command("create-client")
+  .description("create a client with a role, and write its refresh token to a file")
+  .requiredOption("--project <id>", "the Firebase project")
+  .addOption(new Option("--role <role>", "the client's role").choices(ROLES).makeOptionMandatory())
+  .requiredOption("--name <name>", "a label for the client, stored as its display name")
+  .requiredOption("--api-key <key>", "the project's web API key")
+  .requiredOption("--output <file>", "the credentials file to create")
+  .option("--functions-url <url>", "the functions' base URL (default: the project's)")
+  .option(
+    "--identity-toolkit-url <url>",
+    "the sign-in API",
+    "https://identitytoolkit.googleapis.com",
+  )
+  .option("--secure-token-url <url>", "the token API", "https://securetoken.googleapis.com")
+  .action(async (options: CreateClientOptions) => {
+    const uid = await createClientAccount(connectAdminAuth(options.project), options);
+    console.log(`Created ${options.role} client ${uid}. Keep ${options.output} secret.`);
+  });
+
+export const revokeClientCommand = new Command("revoke-client")
+  .description("revoke a client's role and tokens at once")
+  .requiredOption("--project <id>", "the Firebase project")
+  .requiredOption("--uid <uid>", "the uid that create-client printed")
+  .action(async ({ project, uid }: { project: string; uid: string }) => {
+    await revokeClientAccount(connectAdminAuth(project), uid);
+    console.log(`Revoked client ${uid}.`);
+  });

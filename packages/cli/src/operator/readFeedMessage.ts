@@ -1,0 +1,24 @@
+import { createReadStream } from "node:fs";
+
+import { MAX_FEED_MESSAGE_BYTES } from "@thonder/domain";
+import { getStreamAsBuffer, MaxBufferError } from "get-stream";
+
+import { OperatorError } from "./OperatorError";
+import { sendRequest } from "./sendRequest";
+
+/** Reads a file or an HTTP(S) URL, stopping at the size that `publishRealtimeFeed` accepts. */
+export async function readFeedMessage(
+  location: string,
+  headers: [name: string, value: string][],
+): Promise<Uint8Array> {
+  const stream = /^https?:\/\//i.test(location)
+    ? (await sendRequest(location, { headers })).body
+    : createReadStream(location);
+  if (stream === null) throw new OperatorError("feed response has no body");
+  try {
+    return await getStreamAsBuffer(stream, { maxBuffer: MAX_FEED_MESSAGE_BYTES });
+  } catch (error) {
+    if (!(error instanceof MaxBufferError)) throw error;
+    throw new OperatorError(`feed message exceeds the limit of ${MAX_FEED_MESSAGE_BYTES} bytes`);
+  }
+}

@@ -1,0 +1,85 @@
+import type { EndpointRequest, Trip, TripStop } from "@thonder/domain";
+
+import type { Dataset } from "../dataset";
+import type { LiveOverlay } from "../realtime/buildLiveOverlay";
+import { StopTimeState, type TripPrediction } from "../realtime/realtimeOverlay";
+import { getStopEventInstants, type TripRun } from "../realtime/tripRun";
+import {
+  compactGeometry,
+  getLine,
+  getLineMode,
+  getRideGeometry,
+  getStationIndex,
+  getStopId,
+  getStopName,
+  getStopPlatform,
+  getStopPosition,
+  getStopTimeFlags,
+  getTripHeadsign,
+  getTripId,
+  getTripLineIndex,
+  getTripStopIndexes,
+  StopTimeFlag,
+} from "../timetable";
+import { estimateVehicle } from "../vehicles/estimateVehicles";
+import { findTripRun } from "./findTripRun";
+
+const MAX_GEOMETRY_POINT_COUNT = 600;
+
+function listTripStops(
+  dataset: Dataset,
+  run: TripRun,
+  prediction: TripPrediction | undefined,
+): TripStop[] {
+  return Array.from(getTripStopIndexes(dataset, run.tripIndex), (stopIndex, patternStopIndex) => {
+    const arrival = getStopEventInstants(dataset, run, prediction, patternStopIndex, "arrival");
+    const departure = getStopEventInstants(dataset, run, prediction, patternStopIndex, "departure");
+    const flags = getStopTimeFlags(dataset, run.tripIndex, patternStopIndex);
+    return {
+      stopId: getStopId(dataset, stopIndex),
+      placeId: getStopId(dataset, getStationIndex(dataset, stopIndex)),
+      name: getStopName(dataset, stopIndex),
+      platform: getStopPlatform(dataset, stopIndex),
+      arrive: arrival.scheduled,
+      depart: departure.scheduled,
+      expectedArrive: arrival.expected,
+      expectedDepart: departure.expected,
+      skipped: prediction?.stopTimeStates[patternStopIndex] === StopTimeState.skipped,
+      canBoard: (flags & StopTimeFlag.canBoard) !== 0,
+      canAlight: (flags & StopTimeFlag.canAlight) !== 0,
+      ...getStopPosition(dataset, stopIndex),
+    };
+  });
+}
+
+/** Returns one trip with its live state, or null when it does not run on the requested date. */
+export function getTrip(
+  dataset: Dataset,
+  request: EndpointRequest<"trip">,
+  overlay: LiveOverlay,
+  nowMs: number,
+): Trip | null {
+  const run = findTripRun(dataset, request);
+  if (run === null) return null;
+  const { tripIndex, serviceDay } = run;
+  const lineIndex = getTripLineIndex(dataset, tripIndex);
+  const prediction = overlay.findPrediction(tripIndex, serviceDay);
+  const stops = listTripStops(dataset, run, prediction);
+  return {
+    ...getLine(dataset, lineIndex),
+    tripId: getTripId(dataset, tripIndex),
+    serviceDate: request.serviceDate,
+    mode: getLineMode(dataset, lineIndex),
+    headsign: getTripHeadsign(dataset, tripIndex),
+    cancelled: prediction?.cancelled ?? false,
+    vehicleId:
+      overlay.findVehicleId(tripIndex, serviceDay) ??
+      estimateVehicle(dataset, run, overlay, nowMs)?.vehicleId ??
+      null,
+    stops,
+    geometry: compactGeometry(
+      getRideGeometry(dataset, tripIndex, 0, stops.length - 1),
+      MAX_GEOMETRY_POINT_COUNT,
+    ),
+  };
+}

@@ -1,0 +1,2 @@
+export * from "./getDepartureBoard";
+export * from "./getTrip";

@@ -1,0 +1,44 @@
+import { formatInstant, SECOND_MS } from "@thonder/domain";
+
+import type { Dataset } from "../dataset";
+import { getArrivalSeconds, getDepartureSeconds, getServiceDayStartMs } from "../timetable";
+import { StopTimeState, type TripPrediction } from "./realtimeOverlay";
+
+/** One trip on one service day. */
+export interface TripRun {
+  tripIndex: number;
+  /** The service date in days since 1970-01-01. */
+  serviceDay: number;
+}
+
+export type StopEvent = "arrival" | "departure";
+
+/** A prediction outside these bounds names the wrong trip or day, and is skipped. */
+export const MAX_DELAY_SECONDS = 12 * 3600;
+export const MAX_ADVANCE_SECONDS = 3600;
+
+const TRIP_INDEX_RANGE = 2 ** 31;
+
+/** Returns a number that identifies the run in a `Map`. */
+export function getRunKey(tripIndex: number, serviceDay: number): number {
+  return serviceDay * TRIP_INDEX_RANGE + tripIndex;
+}
+
+/** Returns the timetable instant of one arrival or departure, and its live prediction if any. */
+export function getStopEventInstants(
+  dataset: Dataset,
+  { tripIndex, serviceDay }: TripRun,
+  prediction: TripPrediction | undefined,
+  patternStopIndex: number,
+  event: StopEvent,
+): { scheduled: string; expected: string | null } {
+  const dayStartMs = getServiceDayStartMs(dataset, serviceDay);
+  const getSeconds = event === "arrival" ? getArrivalSeconds : getDepartureSeconds;
+  const scheduled = formatInstant(
+    dayStartMs + getSeconds(dataset, tripIndex, patternStopIndex) * SECOND_MS,
+  );
+  if (prediction?.stopTimeStates[patternStopIndex] !== StopTimeState.predicted)
+    return { scheduled, expected: null };
+  const seconds = event === "arrival" ? prediction.arrivalSeconds : prediction.departureSeconds;
+  return { scheduled, expected: formatInstant(dayStartMs + seconds[patternStopIndex] * SECOND_MS) };
+}

@@ -1,0 +1,3 @@
+export * from "./findVehicles";
+export * from "./interpolateRun";
+export * from "./listRunsInService";

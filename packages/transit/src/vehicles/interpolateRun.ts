@@ -1,0 +1,74 @@
+import {
+  type Geometry,
+  getBearingDegrees,
+  getDistanceMetres,
+  type Position,
+  SECOND_MS,
+} from "@thonder/domain";
+
+import type { Dataset } from "../dataset";
+import type { TripPrediction } from "../realtime/realtimeOverlay";
+import type { TripRun } from "../realtime/tripRun";
+import {
+  getArrivalSeconds,
+  getDepartureSeconds,
+  getGeometryLengthMetres,
+  getRideGeometry,
+  getServiceDayStartMs,
+  getTripStopIndexes,
+} from "../timetable";
+
+export interface RunLocation extends Position {
+  bearing: number;
+  nextPatternStopIndex: number;
+}
+
+/** Returns the point at `fraction` of the length of `geometry`, and the direction there. */
+function interpolateGeometry(geometry: Geometry, fraction: number): Position & { bearing: number } {
+  let remainingMetres = getGeometryLengthMetres(geometry) * fraction;
+  let from = { lat: geometry[0][0], lon: geometry[0][1] };
+  for (let index = 1; index < geometry.length; index++) {
+    const to = { lat: geometry[index][0], lon: geometry[index][1] };
+    const lengthMetres = getDistanceMetres(from, to);
+    if (remainingMetres < lengthMetres) {
+      const ratio = remainingMetres / lengthMetres;
+      return {
+        lat: from.lat + (to.lat - from.lat) * ratio,
+        lon: from.lon + (to.lon - from.lon) * ratio,
+        bearing: getBearingDegrees(from, to),
+      };
+    }
+    remainingMetres -= lengthMetres;
+    from = to;
+  }
+  return { ...from, bearing: 0 };
+}
+
+/**
+ * Returns where the run is at `nowMs` by `prediction`, or else by the timetable, at a constant
+ * speed between stops. Returns null before its first departure and from its last arrival.
+ */
+export function interpolateRun(
+  dataset: Dataset,
+  { tripIndex, serviceDay }: TripRun,
+  prediction: TripPrediction | undefined,
+  nowMs: number,
+): RunLocation | null {
+  const getArrival = (index: number): number =>
+    prediction?.arrivalSeconds[index] ?? getArrivalSeconds(dataset, tripIndex, index);
+  const getDeparture = (index: number): number =>
+    prediction?.departureSeconds[index] ?? getDepartureSeconds(dataset, tripIndex, index);
+  const seconds = (nowMs - getServiceDayStartMs(dataset, serviceDay)) / SECOND_MS;
+  const lastStopIndex = getTripStopIndexes(dataset, tripIndex).length - 1;
+  if (seconds < getDeparture(0) || seconds >= getArrival(lastStopIndex)) return null;
+
+  let nextIndex = 1;
+  while (getArrival(nextIndex) <= seconds) nextIndex++;
+  const elapsedSeconds = seconds - getDeparture(nextIndex - 1);
+  const durationSeconds = getArrival(nextIndex) - getDeparture(nextIndex - 1);
+  const { lat, lon, bearing } = interpolateGeometry(
+    getRideGeometry(dataset, tripIndex, nextIndex - 1, nextIndex),
+    elapsedSeconds > 0 ? elapsedSeconds / durationSeconds : 0,
+  );
+  return { lat, lon, bearing, nextPatternStopIndex: nextIndex };
+}
