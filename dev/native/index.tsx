@@ -1,0 +1,15 @@
+import "@/adapters/intlPolyfills";
+import { registerRootComponent } from "expo";
+
+import { createDeviceAuth } from "@/adapters/createDeviceAuth";
+import { deviceServices } from "@/adapters/deviceServices";
+import { createApp } from "@/createApp";
+
+import { connectToEmulators } from "../app/connectToEmulators";
+
+registerRootComponent(
+  createApp({
+    ...deviceServices,
+    backend: connectToEmulators(createDeviceAuth),
+  }),
+);

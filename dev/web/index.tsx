@@ -1,0 +1,22 @@
+import "@expo/metro-runtime";
+import "./page.css";
+import { registerRootComponent } from "expo";
+import { initializeApp } from "firebase/app";
+import { browserLocalPersistence, initializeAuth } from "firebase/auth";
+
+import { createApp } from "@/createApp";
+
+import { connectToEmulators } from "../app/connectToEmulators";
+import { activateControlOnSpace } from "./activateControlOnSpace";
+import { HtmlDateTimePicker } from "./HtmlDateTimePicker";
+
+document.addEventListener("keydown", activateControlOnSpace);
+
+registerRootComponent(
+  createApp({
+    backend: connectToEmulators((options) =>
+      initializeAuth(initializeApp(options), { persistence: browserLocalPersistence }),
+    ),
+    DateTimePicker: HtmlDateTimePicker,
+  }),
+);

@@ -1,0 +1,23 @@
+import { Stack } from "expo-router";
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import { type ReactNode, useEffect } from "react";
+
+import { AppFrame } from "@/components/shell/AppFrame";
+import { useTheme } from "@/theme";
+
+// A screen that a link opens has the tabs beneath it.
+export const unstable_settings = { anchor: "(tabs)" };
+
+export default function RootLayout(): ReactNode {
+  const { colors } = useTheme();
+  useEffect(() => {
+    hideSplashScreen();
+  }, []);
+  return (
+    <AppFrame>
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      />
+    </AppFrame>
+  );
+}

@@ -1,0 +1,30 @@
+/**
+ * - `offline`: no connection, or sign-in failed.
+ * - `timeout`: no complete response within `REQUEST_TIMEOUT_MS`.
+ * - `server`: a 5xx status.
+ * - `invalidResponse`: a body outside the contract, such as a Wi-Fi login page.
+ * - `refused`: a 4xx status with an error code.
+ */
+export type RequestErrorKind = "offline" | "timeout" | "server" | "invalidResponse" | "refused";
+
+export class RequestError extends Error {
+  override readonly name = "RequestError";
+  readonly kind: RequestErrorKind;
+  /** The `code` of the function's error response, if there was one. */
+  readonly code: string | undefined;
+
+  constructor(
+    kind: RequestErrorKind,
+    message: string,
+    details: { code?: string; cause?: unknown } = {},
+  ) {
+    super(message, { cause: details.cause });
+    this.kind = kind;
+    this.code = details.code;
+  }
+}
+
+/** Returns whether the same request can succeed later. */
+export function isTransientError({ kind, code }: RequestError): boolean {
+  return kind !== "refused" || code === "rate_limited" || code === "unauthenticated";
+}

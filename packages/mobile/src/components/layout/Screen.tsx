@@ -1,0 +1,78 @@
+import { BottomTabBarHeightContext } from "expo-router/js-tabs";
+import { type ReactNode, type Ref, use, useState } from "react";
+import { RefreshControl, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { SheetSurface } from "@/components/ui";
+import { createStyleHook, spacing, useTheme } from "@/theme";
+
+import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
+import { useGoBack } from "./useGoBack";
+
+interface ScreenProps extends Omit<ScreenHeaderProps, "onBack"> {
+  showBack?: boolean;
+  /** False when `children` scroll themselves; they then get no padding. */
+  scrollable?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  /** Enables pull to refresh; the indicator shows until the promise settles. */
+  onRefresh?: () => Promise<unknown>;
+  /** Content of a panel that is fixed to the bottom edge. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({
+  showBack,
+  scrollable = true,
+  scrollRef,
+  onRefresh,
+  footer,
+  children,
+  ...headerProps
+}: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const goBack = useGoBack();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const bottomPadding = { paddingBottom: spacing.lg + (isAboveTabBar ? 0 : insets.bottom) };
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const refreshControl = onRefresh && (
+    <RefreshControl
+      refreshing={isRefreshing}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.card}
+      onRefresh={() => {
+        setIsRefreshing(true);
+        void onRefresh().finally(() => setIsRefreshing(false));
+      }}
+    />
+  );
+
+  return (
+    <View style={styles.screen}>
+      <ScreenHeader {...headerProps} onBack={showBack ? goBack : undefined} />
+      {scrollable ? (
+        <ScrollView
+          ref={scrollRef}
+          automaticallyAdjustKeyboardInsets
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          contentContainerStyle={[styles.content, !footer && bottomPadding]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.screen}>{children}</View>
+      )}
+      {footer ? <SheetSurface style={bottomPadding}>{footer}</SheetSurface> : null}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+}));

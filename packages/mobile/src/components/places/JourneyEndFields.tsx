@@ -1,0 +1,84 @@
+import type { LucideIcon } from "lucide-react-native";
+import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
+import CircleDot from "lucide-react-native/icons/circle-dot";
+import MapPin from "lucide-react-native/icons/map-pin";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { Column, Divider, Icon, IconButton, Row, Text, Touchable } from "@/components/ui";
+import { spacing } from "@/theme";
+
+import { strings } from "./strings";
+
+interface JourneyEnd {
+  /** Undefined shows a placeholder. */
+  name: string | undefined;
+  icon?: LucideIcon;
+  /** Draws the name and icon in the primary colour. */
+  highlighted?: boolean;
+  error?: string;
+  onPress: () => void;
+}
+
+interface JourneyEndFieldsProps {
+  from: JourneyEnd;
+  to: JourneyEnd;
+  onSwap: () => void;
+}
+
+function JourneyEndField({
+  field,
+  name,
+  icon,
+  highlighted,
+  error,
+  onPress,
+}: JourneyEnd & { field: "from" | "to" }): ReactNode {
+  const color = highlighted ? "primary" : "text";
+  const valueText = name ?? strings[`${field}Placeholder`];
+  return (
+    <>
+      <Touchable
+        aria-label={`${strings[field]}: ${valueText}`}
+        onPress={() => onPress()}
+        style={styles.field}
+      >
+        <Icon
+          icon={icon ?? (field === "from" ? CircleDot : MapPin)}
+          color={error ? "danger" : color}
+        />
+        <Column fill>
+          <Text variant="caption" color="textSecondary">
+            {strings[field]}
+          </Text>
+          <Text variant="bodyStrong" color={name ? color : "textSecondary"}>
+            {valueText}
+          </Text>
+        </Column>
+      </Touchable>
+      {error ? (
+        <Text role="alert" aria-live="polite" variant="small" color="danger" style={styles.error}>
+          {error}
+        </Text>
+      ) : null}
+    </>
+  );
+}
+
+export function JourneyEndFields({ from, to, onSwap }: JourneyEndFieldsProps): ReactNode {
+  return (
+    <Row>
+      <Column fill gap="sm">
+        <JourneyEndField field="from" {...from} />
+        <Divider />
+        <JourneyEndField field="to" {...to} />
+      </Column>
+      <IconButton icon={ArrowUpDown} label={strings.swap} variant="sunken" onPress={onSwap} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  error: { marginLeft: spacing.xxl },
+});

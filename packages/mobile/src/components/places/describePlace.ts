@@ -1,0 +1,35 @@
+import { type Place, TRANSIT_MODE_BY_SERVICE_TYPE } from "@thonder/domain";
+
+import { formatDistance, joinDetails } from "@/lib/format";
+
+import { strings } from "./strings";
+
+export function isStopOrStation({ kind }: Place): boolean {
+  return kind === "stop" || kind === "station";
+}
+
+function describePlaceKind({ kind, category, serviceTypes = [] }: Place): string {
+  if (kind === "bikeStation") return strings.bikeStation;
+  if (kind === "address") return strings.categories[category ?? "house"];
+  const modes = new Set(
+    serviceTypes.map((serviceType) => TRANSIT_MODE_BY_SERVICE_TYPE[serviceType]),
+  );
+  if (modes.has("rail")) return modes.size > 1 ? strings.interchange : strings.railStation;
+  return modes.size === 0 ? strings.kinds[kind] : strings.busKinds[kind];
+}
+
+/** Returns the kind, town, direction and distance of `place`, as far as they are known. */
+export function describePlace(place: Place): string {
+  const { name, locality, towards, distanceMetres } = place;
+  return joinDetails([
+    distanceMetres !== undefined && formatDistance(distanceMetres),
+    describePlaceKind(place),
+    locality !== name && locality,
+    towards && strings.towards(towards),
+  ]);
+}
+
+export function describeStepFreeAccess(stepFree: boolean | null): string {
+  if (stepFree === null) return strings.stepFreeUnconfirmed;
+  return stepFree ? strings.stepFree : strings.notStepFree;
+}

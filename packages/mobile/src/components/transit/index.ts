@@ -1,0 +1,5 @@
+export * from "./DurationText";
+export * from "./LineBadge";
+export * from "./LiveStatus";
+export * from "./describeLiveStatus";
+export * from "./modeIcons";

@@ -1,0 +1,21 @@
+import { ExpoRoot } from "expo-router";
+import { preventAutoHideAsync } from "expo-splash-screen";
+import type { ComponentType } from "react";
+
+import { AppProviders } from "@/components/shell/AppProviders";
+import type { AppServices } from "@/services/AppServices";
+
+const routeContext = require.context("../app", true, /\.tsx$/);
+
+/** Returns the root component of the app, bound to `services`. */
+export function createApp(services: AppServices): ComponentType {
+  // The root layout hides the splash screen, after the stores have loaded.
+  void preventAutoHideAsync();
+  return function App() {
+    return (
+      <AppProviders services={services}>
+        <ExpoRoot context={routeContext} />
+      </AppProviders>
+    );
+  };
+}

@@ -1,0 +1,6 @@
+export const strings = {
+  currentLocation: "Current location",
+  yesterday: "Yesterday",
+  today: "Today",
+  tomorrow: "Tomorrow",
+} as const;

@@ -1,0 +1,50 @@
+import type { Line, ServiceType } from "@thonder/domain";
+import { colord, extend } from "colord";
+import a11yPlugin from "colord/plugins/a11y";
+
+import type { Theme } from "./tokens";
+
+extend([a11yPlugin]);
+
+const FILL_BY_SERVICE_TYPE: Record<ServiceType, string> = {
+  cityBus: "#C2185B",
+  rapidTransit: "#6A3FB5",
+  regionalBus: "#0B6BA8",
+  expressCoach: "#8A6100",
+  nationalRail: "#22303F",
+  crossBorderRail: "#22303F",
+};
+
+const MIN_GRAPHIC_CONTRAST = 3;
+const LIGHTNESS_STEP = 0.08;
+
+interface LineColors {
+  fill: string;
+  /** Has at least 4.5:1 contrast on `fill`. */
+  text: string;
+  /** The border of a badge; differs from `fill` where that is lost on a dark card. */
+  outline: string;
+  /** `fill`, adjusted to 3:1 contrast on a card, for route lines and icons. */
+  stroke: string;
+}
+
+function getStrokeColor(fill: string, theme: Theme): string {
+  const step = theme.name === "dark" ? LIGHTNESS_STEP : -LIGHTNESS_STEP;
+  let stroke = colord(fill);
+  while (stroke.contrast(theme.colors.card) < MIN_GRAPHIC_CONTRAST) stroke = stroke.lighten(step);
+  return stroke.toHex();
+}
+
+export function getLineColors(
+  { serviceType, lineColour }: Pick<Line, "serviceType" | "lineColour">,
+  theme: Theme,
+): LineColors {
+  const fill = lineColour ?? FILL_BY_SERVICE_TYPE[serviceType];
+  const stroke = getStrokeColor(fill, theme);
+  return {
+    fill,
+    text: colord("#FFFFFF").isReadable(fill) ? "#FFFFFF" : "#000000",
+    outline: theme.name === "dark" ? stroke : fill,
+    stroke,
+  };
+}

@@ -1,0 +1,4 @@
+export * from "./createStyleHook";
+export * from "./getLineColors";
+export * from "./ThemeContext";
+export * from "./tokens";
