@@ -1,9 +1,8 @@
-import { compileTimetable } from "@thonder/importer";
+import { BuildReport, compileTimetable } from "@thonder/importer";
 import { Dataset, encodeDataset } from "@thonder/transit";
 
 import { compileFares } from "../../packages/importer/src/fares";
 import { parseFares } from "../../packages/importer/src/fares/readFares";
-import { BuildReport } from "../../packages/importer/src/report";
 import { compileTestNetwork } from "../datasets/buildTestDataset";
 import { buildTestNetwork } from "../datasets/buildTestNetwork";
 

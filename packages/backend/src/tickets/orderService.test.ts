@@ -41,6 +41,13 @@ it("makes no charge for an expired quote", async () => {
   expect(backend.listApprovedCharges()).toEqual([]);
 });
 
+it("makes no charge after midnight for a quote of the day before", async () => {
+  backend.clock.nowMs = Date.parse("2027-01-13T23:58:00Z");
+  const lateQuote = await backend.getQuote();
+  backend.clock.nowMs += 3 * MINUTE_MS;
+  await expect(backend.payQuote(lateQuote)).rejects.toMatchObject({ code: "quote_expired" });
+});
+
 it("starts a new attempt after a decline", async () => {
   await expect(backend.payQuote(quote, "test-declined")).rejects.toMatchObject({
     code: "payment_declined",

@@ -2,27 +2,24 @@ import { randomUUID } from "node:crypto";
 
 import {
   ApiError,
-  countDaysUntil,
   CURRENCY,
   type EndpointRequest,
   type FareQuote,
+  findSelectionError,
   formatInstant,
   MAX_DAYS_AHEAD,
   QUOTE_LIFETIME_MS,
+  type SelectionErrorCode,
 } from "@thonder/domain";
 import { type Dataset, findFare, listFareStations } from "@thonder/transit";
 
 import type { TicketContext } from "./ticketContext";
 
-function assertTravelDate(travelDate: string, nowMs: number): void {
-  const dayCount = countDaysUntil(travelDate, nowMs);
-  if (dayCount < 0) throw new ApiError("date_in_past", `travelDate ${travelDate} is in the past`);
-  if (dayCount > MAX_DAYS_AHEAD)
-    throw new ApiError(
-      "date_too_far",
-      `travelDate ${travelDate} is more than ${MAX_DAYS_AHEAD} days ahead`,
-    );
-}
+const MESSAGE_BY_ERROR_CODE: Record<SelectionErrorCode, string> = {
+  same_station: "originStationId and destStationId must differ",
+  date_in_past: "travelDate is in the past",
+  date_too_far: `travelDate is more than ${MAX_DAYS_AHEAD} days ahead`,
+};
 
 /** Prices `request` from the fare table of `dataset`, and stores the quote for its install. */
 export async function createQuote(
@@ -32,9 +29,8 @@ export async function createQuote(
   nowMs: number,
 ): Promise<FareQuote> {
   const { installId, originStationId, destStationId, type, passenger, travelDate } = request;
-  if (originStationId === destStationId)
-    throw new ApiError("same_station", "originStationId and destStationId must differ");
-  assertTravelDate(travelDate, nowMs);
+  const errorCode = findSelectionError(request, nowMs);
+  if (errorCode !== null) throw new ApiError(errorCode, MESSAGE_BY_ERROR_CODE[errorCode]);
   if (listFareStations(dataset).length === 0)
     throw new ApiError("fares_unavailable", 'the dataset has no source of type "fares"');
 

@@ -1,7 +1,9 @@
 import { z } from "zod";
 
+import { MAX_DAYS_AHEAD } from "../planning/planRequest";
 import { calendarDateSchema } from "../time/calendarDate";
 import { instantSchema, MINUTE_MS, toEpochMs } from "../time/instant";
+import { countDaysUntil } from "../time/regionalTime";
 import {
   amountMinorSchema,
   CURRENCY,
@@ -22,6 +24,22 @@ export const ticketSelectionSchema = stationPairSchema.extend({
 });
 export type TicketSelection = z.infer<typeof ticketSelectionSchema>;
 
+export type SelectionErrorCode = "same_station" | "date_in_past" | "date_too_far";
+
+export function findTravelDateError(travelDate: string, nowMs: number): SelectionErrorCode | null {
+  const dayCount = countDaysUntil(travelDate, nowMs);
+  if (dayCount < 0) return "date_in_past";
+  return dayCount > MAX_DAYS_AHEAD ? "date_too_far" : null;
+}
+
+export function findSelectionError(
+  selection: TicketSelection,
+  nowMs: number,
+): SelectionErrorCode | null {
+  if (selection.originStationId === selection.destStationId) return "same_station";
+  return findTravelDateError(selection.travelDate, nowMs);
+}
+
 /** The fields that a ticket inherits from its quote. */
 export const pricedSelectionSchema = ticketSelectionSchema.extend({
   /** Also the id of the order and of the ticket. */
@@ -39,8 +57,9 @@ export type PricedSelection = z.infer<typeof pricedSelectionSchema>;
 export const fareQuoteSchema = pricedSelectionSchema.extend({ expiresAt: instantSchema });
 export type FareQuote = z.infer<typeof fareQuoteSchema>;
 
+/** A quote made just before midnight also expires with its travel date. */
 export function isQuoteExpired(quote: FareQuote, nowMs: number): boolean {
-  return nowMs >= toEpochMs(quote.expiresAt);
+  return nowMs >= toEpochMs(quote.expiresAt) || countDaysUntil(quote.travelDate, nowMs) < 0;
 }
 
 /** True once the absence of a charge for `quote` is final. */
