@@ -1,0 +1,49 @@
+import { formatRegionalTime, type SnapshotFeedType } from "@thonder/domain";
+import {
+  type Dataset,
+  type FeedEntity,
+  readRealtimeFeed,
+  type RealtimeFeed,
+  RealtimeState,
+} from "@thonder/transit";
+
+import { encodeFeedMessage } from "../../dev/simulator/encodeFeedMessage";
+
+/** A Wednesday on which regional time equals UTC. */
+export const TEST_DATE = "2027-01-13";
+
+/** Returns the epoch milliseconds of the UTC time `HH:mm[:ss]` on `date`. */
+export function parseTestTime(time: string, date = TEST_DATE): number {
+  return Date.parse(`${date}T${time}Z`);
+}
+
+export function formatTestTime(instant: string | null): string | null {
+  return instant && formatRegionalTime(instant);
+}
+
+function buildFeed(
+  dataset: Dataset,
+  type: SnapshotFeedType,
+  time: string,
+  entities: Omit<FeedEntity, "id">[],
+) {
+  return readRealtimeFeed(dataset, "test", type, encodeFeedMessage(parseTestTime(time), entities));
+}
+
+export function buildTripFeed(dataset: Dataset, time: string, updates: FeedEntity["tripUpdate"][]) {
+  const entities = updates.map((tripUpdate) => ({ tripUpdate }));
+  return buildFeed(dataset, "tripUpdates", time, entities);
+}
+
+export function buildVehicleFeed(
+  dataset: Dataset,
+  time: string,
+  vehicles: FeedEntity["vehicle"][],
+) {
+  const entities = vehicles.map((vehicle) => ({ vehicle }));
+  return buildFeed(dataset, "vehiclePositions", time, entities);
+}
+
+export function buildTestOverlay(dataset: Dataset, feeds: RealtimeFeed[], nowMs: number) {
+  return new RealtimeState(dataset, feeds).getOverlay(nowMs);
+}
