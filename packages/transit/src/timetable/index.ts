@@ -1,3 +1,4 @@
+export * from "./blocks";
 export * from "./lines";
 export * from "./partitionWithoutOvertaking";
 export * from "./rideGeometry";

@@ -1,0 +1,87 @@
+import { MAX_ITINERARY_COUNT } from "@thonder/domain";
+
+import { JourneySearch } from "../routing";
+import { DAY_SECONDS } from "../timetable";
+import {
+  type Candidate,
+  createDirectCandidate,
+  createTransitCandidate,
+  getDurationSeconds,
+} from "./candidate";
+import type { PlanContext } from "./planContext";
+import type { SearchVariant, StopConnection } from "./searchVariant";
+import { getNearSideSeconds, selectCandidates } from "./selectCandidates";
+import { createTripFilter, MAX_CHANGE_COUNT } from "./travelRules";
+
+const LOOK_AHEAD_SECONDS = 7 * DAY_SECONDS;
+/** Nobody waits longer than this for a ride that they can do without. */
+const DIRECT_ROUTE_WINDOW_SECONDS = 60 * 60;
+const MAX_JOURNEY_SECONDS = DAY_SECONDS;
+const MAX_TIME_LOSS_SECONDS = 90 * 60;
+/** Bounds the work when nearly every optimal journey is one that the selection rejects. */
+const MAX_STEP_COUNT = 24;
+
+function createSearch(
+  { dataset, overlay, request, timeMs }: PlanContext,
+  { access, egress, rules, tripFilter }: SearchVariant,
+  windowSeconds: number,
+): JourneySearch<StopConnection> {
+  return new JourneySearch(dataset, overlay, {
+    access,
+    egress,
+    timeMs,
+    timeMode: request.timeMode,
+    windowSeconds,
+    horizonSeconds: windowSeconds + MAX_JOURNEY_SECONDS,
+    maxChangeCount: MAX_CHANGE_COUNT,
+    transferRules: rules,
+    tripFilter: createTripFilter(dataset, rules, tripFilter),
+    maxTimeLossSeconds: MAX_TIME_LOSS_SECONDS,
+  });
+}
+
+function searchWindow(
+  context: PlanContext,
+  variant: SearchVariant,
+  windowSeconds: number,
+  count: number,
+): Candidate[] {
+  const { timeMs } = context;
+  const candidates = variant.directRoutes.map((route) => createDirectCandidate(context, route));
+  let selection = selectCandidates(candidates, timeMs);
+  if ([variant.access, variant.egress, variant.rules.modes].some(({ length }) => length === 0))
+    return selection;
+
+  const search = createSearch(context, variant, windowSeconds);
+  for (let stepCount = 0; stepCount < MAX_STEP_COUNT && !search.isFinished; stepCount++) {
+    for (const journey of search.findNextJourneys()) {
+      if (
+        getDurationSeconds(journey) <= MAX_JOURNEY_SECONDS &&
+        variant.acceptsJourney?.(journey) !== false
+      )
+        candidates.push(createTransitCandidate(journey, variant.rules));
+    }
+    selection = selectCandidates(candidates, timeMs);
+    const settled = selection.filter(
+      (candidate) => getNearSideSeconds(candidate, timeMs) < search.coveredSeconds,
+    );
+    if (settled.length >= count) break;
+  }
+  return selection;
+}
+
+/**
+ * Returns the variant's selection. The search ends once it has `count` journeys or has covered 24
+ * hours, and with none by then goes on for up to 7 days.
+ */
+export function findCandidates(
+  context: PlanContext,
+  variant: SearchVariant,
+  count = MAX_ITINERARY_COUNT,
+): Candidate[] {
+  const windowSeconds = variant.directRoutes.length > 0 ? DIRECT_ROUTE_WINDOW_SECONDS : DAY_SECONDS;
+  const selection = searchWindow(context, variant, windowSeconds, count);
+  return selection.length > 0
+    ? selection
+    : searchWindow(context, variant, LOOK_AHEAD_SECONDS, count);
+}

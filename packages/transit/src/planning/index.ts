@@ -1,0 +1,2 @@
+export * from "./planJourneys";
+export { getTravelRules, MAX_CHANGE_COUNT } from "./travelRules";

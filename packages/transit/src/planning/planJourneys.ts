@@ -1,0 +1,45 @@
+import { type PlanRequest, type PlanResult, type TransitMode } from "@thonder/domain";
+
+import type { Dataset } from "../dataset";
+import { EMPTY_OVERLAY, type RealtimeOverlay } from "../realtime/realtimeOverlay";
+import { getServiceDay, listModesWithoutTimetable } from "../timetable";
+import { buildItinerary } from "./buildItinerary";
+import type { Candidate } from "./candidate";
+import { explainNoJourney } from "./explainNoJourney";
+import { findCandidates } from "./findCandidates";
+import { listSearchVariants } from "./listSearchVariants";
+import { createPlanContext, type PlanContext } from "./planContext";
+import type { SearchVariant } from "./searchVariant";
+import { mergeSelections } from "./selectCandidates";
+
+/** Checks the requested day, and the day of the first journey in case the search has moved on. */
+function listMissingModes(
+  { dataset, timeMs }: PlanContext,
+  variants: readonly SearchVariant[],
+  candidates: readonly Candidate[],
+): TransitMode[] {
+  const modes = [timeMs, Math.max(timeMs, candidates.at(0)?.departureMs ?? timeMs)]
+    .flatMap((epochMs) => listModesWithoutTimetable(dataset, getServiceDay(dataset, epochMs)))
+    .filter((mode) => variants.some(({ rules }) => rules.modes.includes(mode)));
+  return [...new Set(modes)];
+}
+
+/** Returns up to six itineraries in order of departure, or the reason why there is none. */
+export function planJourneys(
+  dataset: Dataset,
+  request: PlanRequest,
+  overlay: RealtimeOverlay = EMPTY_OVERLAY,
+): PlanResult {
+  const context = createPlanContext(dataset, request, overlay);
+  const variants = listSearchVariants(context);
+  const candidates = mergeSelections(
+    variants.map((variant) => findCandidates(context, variant)),
+    context.timeMs,
+  );
+  const modesWithoutTimetable = listMissingModes(context, variants, candidates);
+  return {
+    itineraries: candidates.map((candidate) => buildItinerary(context, candidate)),
+    modesWithoutTimetable,
+    ...(candidates.length === 0 && explainNoJourney(context, modesWithoutTimetable.length > 0)),
+  };
+}

@@ -1,0 +1,149 @@
+import { MAX_ITINERARY_COUNT, SECOND_MS } from "@thonder/domain";
+
+import { type Candidate, getDurationSeconds } from "./candidate";
+
+/** A traveller gives up this much time to board one vehicle fewer. */
+const TOLERANCE_SECONDS_PER_VEHICLE = 5 * 60;
+const TOLERANCE_PER_WALK_SECOND = 0.3;
+/** The part of a duration beyond this multiple of another journey's is a detour. */
+const DETOUR_RATIO = 1.5;
+const TOLERANCE_PER_DETOUR_SECOND = 0.5;
+/** Time lost on the side of the requested time matters less than time lost on the far side. */
+const NEAR_SIDE_LOSS_WEIGHT = 0.5;
+
+const COST_PER_VEHICLE = 10 * 60;
+const COST_PER_WALK_SECOND = 0.6;
+/** Two journeys are near-duplicates when each spends this share of its riding on the same trips. */
+const DUPLICATE_RIDE_SHARE = 0.6;
+
+/** Returns the time from the request to the departure, or for arrive-by from the arrival. */
+export function getNearSideSeconds({ departureMs, arrivalMs }: Candidate, timeMs: number): number {
+  return Math.min(Math.abs(departureMs - timeMs), Math.abs(arrivalMs - timeMs)) / SECOND_MS;
+}
+
+function getFarSideSeconds(candidate: Candidate, timeMs: number): number {
+  return getNearSideSeconds(candidate, timeMs) + getDurationSeconds(candidate);
+}
+
+function getCost(candidate: Candidate): number {
+  const { vehicleCount, walkSeconds } = candidate;
+  return (
+    getDurationSeconds(candidate) +
+    vehicleCount * COST_PER_VEHICLE +
+    walkSeconds * COST_PER_WALK_SECOND
+  );
+}
+
+/** Returns the time that taking `alternative` loses by leaving earlier or arriving later. */
+function getLossSeconds(alternative: Candidate, candidate: Candidate, timeMs: number): number {
+  if (alternative.vehicleCount === 0)
+    return getDurationSeconds(alternative) - getDurationSeconds(candidate);
+  const nearSideLoss =
+    getNearSideSeconds(candidate, timeMs) - getNearSideSeconds(alternative, timeMs);
+  const farSideLoss = getFarSideSeconds(alternative, timeMs) - getFarSideSeconds(candidate, timeMs);
+  return Math.max(0, nearSideLoss) * NEAR_SIDE_LOSS_WEIGHT + Math.max(0, farSideLoss);
+}
+
+/** Tells whether anyone who considers `candidate` would rather take `alternative`. */
+function supersedes(alternative: Candidate, candidate: Candidate, timeMs: number): boolean {
+  const savedVehicleCount = candidate.vehicleCount - alternative.vehicleCount;
+  const lossSeconds = getLossSeconds(alternative, candidate, timeMs);
+  if (lossSeconds <= 0 && savedVehicleCount >= 0) return true;
+  const detourSeconds =
+    getDurationSeconds(candidate) - DETOUR_RATIO * getDurationSeconds(alternative);
+  return (
+    lossSeconds <=
+    savedVehicleCount * TOLERANCE_SECONDS_PER_VEHICLE +
+      (candidate.walkSeconds - alternative.walkSeconds) * TOLERANCE_PER_WALK_SECOND +
+      Math.max(0, detourSeconds) * TOLERANCE_PER_DETOUR_SECOND
+  );
+}
+
+function getSharedRideShare(candidate: Candidate, other: Candidate): number {
+  let sharedSeconds = 0;
+  let totalSeconds = 0;
+  for (const ride of candidate.rides) {
+    totalSeconds += getDurationSeconds(ride);
+    if (
+      other.rides.some(
+        ({ tripIndex, serviceDay }) =>
+          tripIndex === ride.tripIndex && serviceDay === ride.serviceDay,
+      )
+    )
+      sharedSeconds += getDurationSeconds(ride);
+  }
+  return totalSeconds === 0 ? 0 : sharedSeconds / totalSeconds;
+}
+
+function isNearDuplicate(first: Candidate, second: Candidate): boolean {
+  return (
+    Math.min(getSharedRideShare(first, second), getSharedRideShare(second, first)) >=
+    DUPLICATE_RIDE_SHARE
+  );
+}
+
+/**
+ * Returns the journey that stands for the earliest arrival (for arrive-by, the latest departure):
+ * the first in `byCost` that loses at most 5 minutes for each vehicle that it saves.
+ */
+function findLeader(byCost: readonly Candidate[], timeMs: number): Candidate {
+  const fastest = byCost.reduce((best, candidate) => {
+    const order = getFarSideSeconds(candidate, timeMs) - getFarSideSeconds(best, timeMs);
+    return (order || candidate.vehicleCount - best.vehicleCount) < 0 ? candidate : best;
+  });
+  return (
+    byCost.find(
+      (candidate) =>
+        getFarSideSeconds(candidate, timeMs) - getFarSideSeconds(fastest, timeMs) <=
+        Math.max(0, fastest.vehicleCount - candidate.vehicleCount) * TOLERANCE_SECONDS_PER_VEHICLE,
+    ) ?? fastest
+  );
+}
+
+/** Returns the candidates that a person would consider: the leader, then the nearest to `timeMs`. */
+export function selectCandidates(candidates: readonly Candidate[], timeMs: number): Candidate[] {
+  if (candidates.length === 0) return [];
+  const byCost = candidates.toSorted((first, second) => getCost(first) - getCost(second));
+  const selection = [findLeader(byCost, timeMs)];
+  for (const candidate of byCost) {
+    if (
+      !selection.some(
+        (kept) => supersedes(kept, candidate, timeMs) || isNearDuplicate(kept, candidate),
+      )
+    )
+      selection.push(candidate);
+  }
+  const [leader, ...others] = selection;
+  others.sort(
+    (first, second) => getNearSideSeconds(first, timeMs) - getNearSideSeconds(second, timeMs),
+  );
+  return [leader, ...others];
+}
+
+/**
+ * Takes candidates from each variant's selection in turn, and returns them in order of departure.
+ * A transit journey is left out when one of an earlier variant supersedes it.
+ */
+export function mergeSelections(selections: readonly Candidate[][], timeMs: number): Candidate[] {
+  const ranked: { candidate: Candidate; rank: number }[] = [];
+  for (const selection of selections) {
+    const rivals = ranked
+      .map(({ candidate }) => candidate)
+      .filter(({ vehicleCount }) => vehicleCount > 0);
+    selection
+      .filter(
+        (candidate) =>
+          candidate.vehicleCount === 0 ||
+          !rivals.some((rival) => supersedes(rival, candidate, timeMs)),
+      )
+      .forEach((candidate, rank) => ranked.push({ candidate, rank }));
+  }
+  return ranked
+    .sort((first, second) => first.rank - second.rank)
+    .slice(0, MAX_ITINERARY_COUNT)
+    .map(({ candidate }) => candidate)
+    .sort(
+      (first, second) =>
+        first.departureMs - second.departureMs || first.arrivalMs - second.arrivalMs,
+    );
+}

@@ -1,0 +1,64 @@
+import { getDistanceMetres } from "@thonder/domain";
+
+import { findReachableStops, findStreetPath } from "../streets";
+import { createWalkRoute, getWalkMode } from "./buildStreetLeg";
+import {
+  type EndpointField,
+  getStopWaypoint,
+  type PlanContext,
+  type Waypoint,
+} from "./planContext";
+import type { SearchVariant, StopConnection, StreetRoute } from "./searchVariant";
+
+/** Returns the shortest walk between an endpoint and each boarding point within the walk limit. */
+export function listWalkConnections(context: PlanContext, field: EndpointField): StopConnection[] {
+  const { dataset, rules } = context;
+  const { stopIndexes, waypoints } = context[field];
+  const walks = new Map<number, { waypoint: Waypoint; distanceMetres: number }>(
+    stopIndexes.map((stopIndex) => [stopIndex, { waypoint: waypoints[0], distanceMetres: 0 }]),
+  );
+  for (const waypoint of waypoints) {
+    const reachableStops = findReachableStops(dataset, waypoint, {
+      mode: getWalkMode(rules),
+      maxDistanceMetres: rules.maxWalkMetres,
+      direction: field === "from" ? "access" : "egress",
+    });
+    for (const { stopIndex, distanceMetres } of reachableStops) {
+      if (distanceMetres < (walks.get(stopIndex)?.distanceMetres ?? Infinity))
+        walks.set(stopIndex, { waypoint, distanceMetres });
+    }
+  }
+  return Array.from(walks, ([stopIndex, { waypoint, distanceMetres }]) => {
+    const { durationSeconds, walkSeconds, buildLegs } = createWalkRoute(
+      dataset,
+      rules,
+      distanceMetres,
+      () => {
+        const stop = getStopWaypoint(dataset, stopIndex);
+        return field === "from" ? [waypoint, stop] : [stop, waypoint];
+      },
+    );
+    return { stopIndex, durationSeconds, walkSeconds, buildLegs };
+  });
+}
+
+function listDirectWalks({ dataset, rules, from, to }: PlanContext): StreetRoute[] {
+  const [waypoints] = from.waypoints
+    .flatMap((start) => to.waypoints.map((end): [Waypoint, Waypoint] => [start, end]))
+    .sort((first, second) => getDistanceMetres(...first) - getDistanceMetres(...second));
+  if (getDistanceMetres(...waypoints) > rules.maxWalkMetres) return [];
+  const path = findStreetPath(dataset, ...waypoints, getWalkMode(rules));
+  if (path === null || path.distanceMetres > rules.maxWalkMetres) return [];
+  // An itinerary needs a leg even when two places share a position.
+  return [createWalkRoute(dataset, rules, Math.max(path.distanceMetres, 1), () => waypoints)];
+}
+
+/** Returns the variant that walks to and from transit, or the whole way. */
+export function createWalkVariant(context: PlanContext): SearchVariant {
+  return {
+    rules: context.rules,
+    access: listWalkConnections(context, "from"),
+    egress: listWalkConnections(context, "to"),
+    directRoutes: listDirectWalks(context),
+  };
+}

@@ -1,0 +1,164 @@
+import { SECOND_MS } from "@thonder/domain";
+
+import { type Dataset, memoizePerDataset } from "../dataset";
+import type { RealtimeOverlay } from "../realtime/realtimeOverlay";
+import { stopsSection, tripPatternsSection } from "../timetable";
+import { buildJourney } from "./buildJourney";
+import { getSchedule } from "./getSchedule";
+import type { Journey, JourneyQuery, StopAccess } from "./journeyQuery";
+import { PathSearch } from "./PathSearch";
+import { RoundSearch, type SearchBounds } from "./RoundSearch";
+import type { Directed, Schedule } from "./scheduleView";
+import { createSearchDirection, type SearchDirection } from "./searchDirection";
+import { MAX_RIDE_COUNT, UNREACHED } from "./StopLabels";
+import { createStopFilter, getTransferTables } from "./transferTable";
+
+/** All queries share these buffers; no call leaves state in them that a later call reads. */
+const getRoundSearches = memoizePerDataset((dataset) => {
+  const stopCount = dataset.getSection(stopsSection).lats.length;
+  const patternCount = dataset.getSection(tripPatternsSection).lineIndexes.length;
+  const [outward, inward, path] = Array.from(
+    { length: 3 },
+    () => new RoundSearch(stopCount, patternCount),
+  );
+  return { outward, inward, path };
+});
+
+function reverseBounds({ startSeconds, endSeconds, rideCount }: SearchBounds): SearchBounds {
+  return { startSeconds: 0 - endSeconds, endSeconds: 0 - startSeconds, rideCount };
+}
+
+/**
+ * Enumerates the journeys that are optimal on departure, arrival and changes, moving outward from
+ * the query's time. Each step searches outward for the earliest end per ride count, then inward
+ * from each end for the latest start, and the next step begins just after the first such start.
+ */
+export class JourneySearch<Access extends StopAccess> {
+  private readonly dataset: Dataset;
+  private readonly query: JourneyQuery<Access>;
+  private readonly schedule: Schedule;
+  private readonly directions: Directed<SearchDirection<Access>>;
+  /** 1 when outward is forward in time, -1 when it is backward. Seconds below are outward. */
+  private readonly sign: number;
+  private readonly querySeconds: number;
+  private startSeconds: number;
+  private maxRideCount: number;
+  /** The journeys already found that start at or after `startSeconds`. */
+  private pending: SearchBounds[] = [];
+
+  constructor(dataset: Dataset, overlay: RealtimeOverlay, query: JourneyQuery<Access>) {
+    const { timeMs, maxChangeCount, transferRules } = query;
+    if (maxChangeCount < 0 || maxChangeCount >= MAX_RIDE_COUNT)
+      throw new RangeError(
+        `maxChangeCount is ${maxChangeCount}, expected 0 to ${MAX_RIDE_COUNT - 1}`,
+      );
+    this.dataset = dataset;
+    this.query = query;
+    this.sign = query.timeMode === "depart" ? 1 : -1;
+    const horizonMs = timeMs + this.sign * query.horizonSeconds * SECOND_MS;
+    this.schedule = getSchedule(
+      dataset,
+      overlay,
+      [Math.min(timeMs, horizonMs), Math.max(timeMs, horizonMs)],
+      query.tripFilter,
+    );
+
+    const transfers = getTransferTables(dataset, transferRules);
+    const acceptsStop = createStopFilter(dataset, transferRules);
+    const access = query.access.filter(({ stopIndex }) => acceptsStop(stopIndex));
+    const egress = query.egress.filter(({ stopIndex }) => acceptsStop(stopIndex));
+    this.directions = {
+      forward: createSearchDirection(this.schedule.forward, transfers.forward, access, egress),
+      reversed: createSearchDirection(this.schedule.reversed, transfers.reversed, egress, access),
+    };
+    this.querySeconds = Math.ceil((this.sign * (timeMs - this.schedule.originMs)) / SECOND_MS) | 0;
+    this.startSeconds = access.length > 0 && egress.length > 0 ? this.querySeconds : UNREACHED;
+    this.maxRideCount = maxChangeCount + 1;
+  }
+
+  get isFinished(): boolean {
+    return !this.isInWindow(this.startSeconds);
+  }
+
+  /** Every journey that starts less than this long from the query's time has been returned. */
+  get coveredSeconds(): number {
+    return this.startSeconds - this.querySeconds;
+  }
+
+  /** Runs one step and returns the journeys that it adds. The first step has the earliest end. */
+  findNextJourneys(): Journey<Access>[] {
+    if (this.isFinished) return [];
+    const { outward, inward } = getRoundSearches(this.dataset);
+    const { forward, reversed } = this.directions;
+    const journeys: Journey<Access>[] = [];
+    for (const bounds of this.findNewEnds()) {
+      const [inwardBounds] = inward.findArrivals(
+        this.sign === 1 ? reversed : forward,
+        reverseBounds(bounds),
+        outward,
+      );
+      const optimum = reverseBounds(inwardBounds);
+      this.pending.push(optimum);
+      if (this.isInWindow(optimum.startSeconds)) journeys.push(this.traceJourney(optimum));
+    }
+    this.advanceStart();
+    return journeys;
+  }
+
+  private isInWindow(startSeconds: number): boolean {
+    return startSeconds - this.querySeconds <= this.query.windowSeconds;
+  }
+
+  private findNewEnds(): SearchBounds[] {
+    const { horizonSeconds, maxTimeLossSeconds = Infinity } = this.query;
+    const { forward, reversed } = this.directions;
+    const results = getRoundSearches(this.dataset).outward.findArrivals(
+      this.sign === 1 ? forward : reversed,
+      {
+        startSeconds: this.startSeconds,
+        endSeconds: this.querySeconds + horizonSeconds,
+        rideCount: this.maxRideCount,
+      },
+    );
+    const firstEndSeconds = Math.min(
+      ...[...results, ...this.pending].map(({ endSeconds }) => endSeconds),
+    );
+    return results.filter(
+      ({ endSeconds, rideCount }) =>
+        endSeconds - firstEndSeconds <= maxTimeLossSeconds &&
+        !this.pending.some((known) => known.rideCount === rideCount),
+    );
+  }
+
+  /** Paths are always chosen forward in time, so both time modes give the same rides. */
+  private traceJourney(optimum: SearchBounds): Journey<Access> {
+    const { inward, path } = getRoundSearches(this.dataset);
+    const { isStation, parentIndexes } = this.dataset.getSection(stopsSection);
+    if (this.sign === -1) path.findArrivals(this.directions.reversed, optimum, inward);
+    const search = new PathSearch(
+      this.directions.forward,
+      this.sign === 1 ? optimum : reverseBounds(optimum),
+      this.sign === 1 ? inward : path,
+      (stopIndex) => isStation[stopIndex] === 1 || parentIndexes[stopIndex] !== -1,
+    );
+    return buildJourney(this.schedule, search.findBestPath());
+  }
+
+  private advanceStart(): void {
+    const firstStartSeconds = Math.min(
+      UNREACHED,
+      ...this.pending.map(({ startSeconds }) => startSeconds),
+    );
+    const passed = this.pending.filter(({ startSeconds }) => startSeconds === firstStartSeconds);
+    this.pending = this.pending.filter(({ startSeconds }) => startSeconds > firstStartSeconds);
+    this.startSeconds = firstStartSeconds + 1;
+    // A pending journey with more rides than each passed one stays optimal from its round on.
+    const passedRideCount = Math.max(...passed.map(({ rideCount }) => rideCount));
+    this.maxRideCount = Math.min(
+      this.query.maxChangeCount + 1,
+      ...this.pending
+        .filter(({ rideCount }) => rideCount > passedRideCount)
+        .map(({ rideCount }) => rideCount - 1),
+    );
+  }
+}
