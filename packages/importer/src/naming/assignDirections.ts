@@ -17,95 +17,146 @@ interface StopContext {
   stopTowns: readonly (Locality | undefined)[];
 }
 
-/** Trip counts by label, for each way to describe a direction: destination, last stop, next stop. */
-type DirectionVotes = Map<string, number>[];
+/** Where a trip is heading: its last stop, or the far end of a circular trip. */
+interface Target {
+  name: string;
+  town: Locality | undefined;
+  isCentral: boolean;
+}
 
-/** Returns the groups of street stops that share a name and a location, such as two sides of a road. */
-export function groupSameNameStops(stops: readonly NetworkStop[]): NetworkStop[][] {
-  const streetStops = stops.filter(
-    ({ isStation, parentIndex }) => !isStation && parentIndex === -1,
-  );
-  return clusterByKey(streetStops, ({ name }) => name, SAME_STOP_RADIUS_METRES).filter(
-    (group) => group.length > 1,
-  );
+/** The trips of one stop sequence, as they leave one stop. */
+interface Call {
+  target: Target;
+  nextStopName: string;
+  tripCount: number;
+}
+
+/** Returns the indexes of street stops that share a name and a location, such as two sides of a road. */
+export function groupSameNameStops(stops: readonly NetworkStop[]): number[][] {
+  const streetStops = stops
+    .map(({ lat, lon }, stopIndex) => ({ lat, lon, stopIndex }))
+    .filter(({ stopIndex }) => !stops[stopIndex].isStation && stops[stopIndex].parentIndex === -1);
+  return clusterByKey(
+    streetStops,
+    ({ stopIndex }) => stops[stopIndex].name,
+    SAME_STOP_RADIUS_METRES,
+  )
+    .filter((group) => group.length > 1)
+    .map((group) => group.map(({ stopIndex }) => stopIndex));
 }
 
 /** Returns the index in `stopIndexes` at which a circular trip turns back, or 0 for any other. */
 function findTurningIndex(stops: readonly NetworkStop[], stopIndexes: Int32Array): number {
-  const distances = Array.from(stopIndexes, (stopIndex) =>
-    getDistanceMetres(stops[stopIndexes[0]], stops[stopIndex]),
-  );
-  const maxDistance = distances.reduce((a, b) => Math.max(a, b));
-  return distances[distances.length - 1] < maxDistance / 3 ? distances.indexOf(maxDistance) : 0;
+  let turningIndex = 0;
+  let maxDistanceMetres = 0;
+  let distanceMetres = 0;
+  for (let index = 1; index < stopIndexes.length; index++) {
+    distanceMetres = getDistanceMetres(stops[stopIndexes[0]], stops[stopIndexes[index]]);
+    if (distanceMetres <= maxDistanceMetres) continue;
+    turningIndex = index;
+    maxDistanceMetres = distanceMetres;
+  }
+  return distanceMetres < maxDistanceMetres / 3 ? turningIndex : 0;
+}
+
+function createTarget(
+  { stops, stopTowns }: StopContext,
+  stopIndex: number,
+  headsign?: string,
+): Target {
+  const stop = getStationOrStop(stops, stopIndex);
+  const town = /airport/i.test(stop.name) ? undefined : stopTowns[stopIndex];
+  return {
+    name:
+      headsign?.replace(`${stop.locality}, `, "").replace(/ via .*/i, "") ??
+      toDestinationName(stop.name),
+    town,
+    isCentral:
+      town !== undefined &&
+      town.radiusMetres >= MIN_TOWN_RADIUS_METRES &&
+      getDistanceMetres(town, stop) <= CENTRE_RADIUS_METRES,
+  };
+}
+
+function listCallsByStop(context: StopContext, tripGroups: readonly NetworkTrip[][]): Call[][] {
+  const { stops } = context;
+  const callsByStop = stops.map((): Call[] => []);
+  for (const trips of tripGroups) {
+    const { stopIndexes, stopTimeFlags, headsign } = trips[0];
+    const turningIndex = findTurningIndex(stops, stopIndexes);
+    const lastIndex = stopIndexes.length - 1;
+    const turningTarget = createTarget(context, stopIndexes[turningIndex]);
+    // A circular trip has one headsign for both directions.
+    const lastTarget = createTarget(
+      context,
+      stopIndexes[lastIndex],
+      turningIndex === 0 ? headsign : undefined,
+    );
+    for (let index = 0; index < lastIndex; index++) {
+      if ((stopTimeFlags[index] & StopTimeFlag.canBoard) === 0) continue;
+      callsByStop[stopIndexes[index]].push({
+        target: index < turningIndex ? turningTarget : lastTarget,
+        nextStopName: stops[stopIndexes[index + 1]].name,
+        tripCount: trips.length,
+      });
+    }
+  }
+  return callsByStop;
 }
 
 function describeArea(
   { stops, stopTowns }: StopContext,
   stopIndex: number,
-  targetIndex: number,
-): string | undefined {
-  const town = stopTowns[targetIndex];
-  if (town === undefined) return undefined;
-  if (town !== stopTowns[stopIndex])
-    return /airport/i.test(stops[targetIndex].name) ? undefined : town.name;
-  const entersCentre =
-    town.radiusMetres >= MIN_TOWN_RADIUS_METRES &&
-    getDistanceMetres(town, stops[targetIndex]) <= CENTRE_RADIUS_METRES &&
-    getDistanceMetres(town, stops[stopIndex]) > CENTRE_RADIUS_METRES / 2;
-  if (!entersCentre) return undefined;
+  { name, town, isCentral }: Target,
+): string {
+  if (town === undefined) return name;
+  if (town !== stopTowns[stopIndex]) return town.name;
+  if (!isCentral || getDistanceMetres(town, stops[stopIndex]) <= CENTRE_RADIUS_METRES / 2)
+    return name;
   return town.isCity ? "City Centre" : "Town Centre";
 }
 
-function addVotes(
+/** Sets `towards` on each group of stops, in the first wording that tells most of them apart. */
+export function assignDirections(
   context: StopContext,
-  trips: NetworkTrip[],
-  votesByStop: Map<NetworkStop, DirectionVotes>,
+  stopGroups: readonly number[][],
+  tripGroups: readonly NetworkTrip[][],
 ): void {
   const { stops } = context;
-  const [{ stopIndexes, stopTimeFlags }] = trips;
-  const turningIndex = findTurningIndex(stops, stopIndexes);
-  const [outward, onward] = [turningIndex, stopIndexes.length - 1].map((index) => ({
-    stopIndex: stopIndexes[index],
-    name: toDestinationName(getStationOrStop(stops, stopIndexes[index]).name),
-  }));
-  for (let index = 0; index < stopIndexes.length - 1; index++) {
-    const stop = stops[stopIndexes[index]];
-    const votes = votesByStop.get(stop);
-    if (votes === undefined || (stopTimeFlags[index] & StopTimeFlag.canBoard) === 0) continue;
-    const target = index < turningIndex ? outward : onward;
-    const labels = [
-      describeArea(context, stopIndexes[index], target.stopIndex) ?? target.name,
-      target.name,
-      stops[stopIndexes[index + 1]].name,
-    ];
-    labels.forEach((label, level) => {
-      if (label !== stop.name)
-        votes[level].set(label, (votes[level].get(label) ?? 0) + trips.length);
-    });
+  const callsByStop = listCallsByStop(context, tripGroups);
+  const wordings: ((call: Call, stopIndex: number) => string)[] = [
+    ({ target }, stopIndex) => describeArea(context, stopIndex, target),
+    ({ target }) => target.name,
+    ({ nextStopName }) => nextStopName,
+  ];
+
+  function findMostFrequentLabel(
+    stopIndex: number,
+    getLabel: (typeof wordings)[number],
+  ): string | null {
+    const tripCounts = new Map<string, number>();
+    let bestLabel: string | null = null;
+    let maxTripCount = 0;
+    for (const call of callsByStop[stopIndex]) {
+      const label = getLabel(call, stopIndex);
+      const tripCount = (tripCounts.get(label) ?? 0) + call.tripCount;
+      tripCounts.set(label, tripCount);
+      if (tripCount <= maxTripCount || label === stops[stopIndex].name) continue;
+      bestLabel = label;
+      maxTripCount = tripCount;
+    }
+    return bestLabel;
   }
-}
 
-function getMostFrequentLabel(tripCounts: Map<string, number>): string | null {
-  let best: [string | null, number] = [null, 0];
-  for (const entry of tripCounts) if (entry[1] > best[1]) best = entry;
-  return best[0];
-}
-
-function countDistinctLabels(labels: (string | null)[]): number {
-  return new Set(labels.filter((label) => label !== null)).size;
-}
-
-/** Sets `towards` on stops that share a name, in the first wording that tells most of them apart. */
-export function assignDirections(context: StopContext, tripGroups: readonly NetworkTrip[][]): void {
-  const groups = groupSameNameStops(context.stops).map((group) =>
-    group.map((stop): [NetworkStop, DirectionVotes] => [stop, [new Map(), new Map(), new Map()]]),
-  );
-  const votesByStop = new Map(groups.flat());
-  for (const trips of tripGroups) addVotes(context, trips, votesByStop);
-  for (const group of groups) {
-    const labels = [0, 1, 2]
-      .map((level) => group.map(([, votes]) => getMostFrequentLabel(votes[level])))
-      .reduce((a, b) => (countDistinctLabels(b) > countDistinctLabels(a) ? b : a));
-    for (const [index, [stop]] of group.entries()) stop.towards = labels[index];
+  for (const stopIndexes of stopGroups) {
+    let maxDistinctCount = 0;
+    for (const getLabel of wordings) {
+      const labels = stopIndexes.map((stopIndex) => findMostFrequentLabel(stopIndex, getLabel));
+      const distinctCount = new Set(labels).size - Number(labels.includes(null));
+      if (distinctCount <= maxDistinctCount) continue;
+      maxDistinctCount = distinctCount;
+      stopIndexes.forEach((stopIndex, index) => (stops[stopIndex].towards = labels[index]));
+      if (distinctCount === stopIndexes.length) break;
+    }
   }
 }

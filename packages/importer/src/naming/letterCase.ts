@@ -39,15 +39,9 @@ export function toOrdinaryCase(name: string): string {
  */
 export function createNameCleaner(names: readonly string[]): (name: string) => string {
   const keepsAcronyms = names.filter(isUpperCase).length * 2 <= names.length;
-  const cleanNames = new Map<string, string>();
   return (name) => {
-    let cleanName = cleanNames.get(name);
-    if (cleanName === undefined) {
-      const text = name.replace(/[\s\p{Cc}]+/gu, " ").trim();
-      const isAcronym = keepsAcronyms && text.length <= MAX_ACRONYM_LENGTH && isUpperCase(text);
-      cleanName = (isAcronym ? text : toOrdinaryCase(text)).replace(/\bSt\. /g, "St ");
-      cleanNames.set(name, cleanName);
-    }
-    return cleanName;
+    const text = name.replace(/[\s\p{Cc}]{2,}|[^\S ]|\p{Cc}/gu, " ").trim();
+    const isAcronym = keepsAcronyms && text.length <= MAX_ACRONYM_LENGTH && isUpperCase(text);
+    return (isAcronym ? text : toOrdinaryCase(text)).replace(/\bSt\. /g, "St ");
   };
 }

@@ -20,6 +20,11 @@ function namesTown(name: string, town: string): boolean {
   return town.split("~").some((townName) => tokens.join("").includes(getNameKey(townName)));
 }
 
+function repeatsStopName(headsign: string, stopName: string): boolean {
+  if (headsign === "" || headsign === stopName) return true;
+  return getNameKey(toDestinationName(headsign)) === getNameKey(toDestinationName(stopName));
+}
+
 function describeLastStop(stop: NetworkStop, originTown: string | null): string {
   const name = toDestinationName(stop.name);
   const { locality } = stop;
@@ -45,12 +50,9 @@ export function nameDestinations(
     const key = `${stopIndexes[0]} ${lastStopIndex} ${headsign}`;
     let destination = destinations.get(key);
     if (destination === undefined) {
-      const headsignKey = getNameKey(toDestinationName(headsign));
-      destination =
-        headsignKey === "" ||
-        headsignKey === getNameKey(toDestinationName(feedStopNames[lastStopIndex]))
-          ? describeLastStop(getStationOrStop(stops, lastStopIndex), stops[stopIndexes[0]].locality)
-          : toDestinationName(cleanName(headsign));
+      destination = repeatsStopName(headsign, feedStopNames[lastStopIndex])
+        ? describeLastStop(getStationOrStop(stops, lastStopIndex), stops[stopIndexes[0]].locality)
+        : toDestinationName(cleanName(headsign));
       destinations.set(key, destination);
     }
     trip.headsign = destination;

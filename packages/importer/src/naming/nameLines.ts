@@ -15,9 +15,8 @@ function getLineKey({ operatorCode }: NetworkRoute, name: string): string {
 
 /** Gives each route without a short name one that no other line of its operator has. */
 export function nameLines({ routes, trips }: Network): void {
-  const headsigns = new Map(
-    trips.map(({ routeIndex, headsign }) => [routes[routeIndex], headsign]),
-  );
+  const headsigns = new Map<NetworkRoute, string>();
+  for (const { routeIndex, headsign } of trips) headsigns.set(routes[routeIndex], headsign);
   const getFullName = (route: NetworkRoute): string =>
     route.longName || headsigns.get(route) || route.operatorName;
   const getShortName = (route: NetworkRoute): string =>

@@ -34,7 +34,11 @@ export function parseStationStopName(name: string): StopNameParts | null {
   const code = BOARDING_CODE_PATTERN.exec(name);
   const baseName = code === null ? name : removeBoardingCode(name);
   const hub = HUB_SUFFIX_PATTERN.exec(baseName);
-  const isStand = code !== null && (hub !== null || code[1].toLowerCase() !== "stop");
+  const isStand =
+    code !== null &&
+    (hub !== null ||
+      code[1].toLowerCase() !== "stop" ||
+      / (?:terminus|terminal|interchange)$/i.test(baseName));
   if (hub === null && !isStand) return null;
   const stem = hub === null ? removeStationSuffix(baseName) : baseName.slice(0, hub.index);
   return {

@@ -64,9 +64,9 @@ export function compilePlaces(
   gazetteer: Gazetteer,
   report: BuildReport,
 ): EncodedSection[] {
-  const { localityIndex, factsByStop } = gazetteer;
+  const { localityIndex } = gazetteer;
   const services = summariseStopService(network, gazetteer.tripGroups);
-  const rankedStops = rankListedStops(network.stops, services, gazetteer.stopLocalities);
+  const rankedStops = rankListedStops(network.stops, services, gazetteer);
   const towns = buildTowns(localityIndex, rankedStops);
   const records = removeStationDuplicates(gazetteer.records, rankedStops).concat(
     listStationCarParks(network, gazetteer),
@@ -87,7 +87,7 @@ export function compilePlaces(
     encodeAddresses(addresses),
     encodeSearchIndex(
       listTownEntries(towns).concat(
-        listStopEntries(network.stops, rankedStops, factsByStop),
+        listStopEntries(network.stops, rankedStops, gazetteer.factsByStop),
         listPlaceEntries(EntryType.carPark, carParks),
         listPlaceEntries(EntryType.bikeStation, bikeStations),
         listPlaceEntries(EntryType.address, addresses),

@@ -60,26 +60,20 @@ function extractStreet(address: string): string | undefined {
 }
 
 function nameRecords(records: readonly PlaceRecord[]): NamedRecord[] {
-  return [...groupBy(records, ({ id }) => getSourceId(id)).values()].flatMap((sourceRecords) => {
-    const cleanName = createNameCleaner(sourceRecords.map(({ name }) => name));
-    const firstByName = new Map<string, NamedRecord>();
-    return sourceRecords.map((record) => {
-      const first = firstByName.get(record.name);
-      const name =
-        first?.name ?? (record.kind === "postcode" ? record.name : cleanName(record.name));
-      const nameTokens = first?.nameTokens ?? tokenizeName(name);
-      const named = {
-        record,
-        name,
-        nameTokens,
-        nameKey: first?.nameKey ?? nameTokens.join(""),
-        lat: record.lat,
-        lon: record.lon,
-      };
-      if (first === undefined) firstByName.set(record.name, named);
-      return named;
+  const namedRecords: NamedRecord[] = [];
+  for (const sourceRecords of groupBy(records, ({ id }) => getSourceId(id)).values()) {
+    const recordsByName = groupBy(sourceRecords, ({ name }) => name);
+    const cleanName = createNameCleaner([...recordsByName.keys()]);
+    recordsByName.forEach((sameNameRecords, sourceName) => {
+      const name = sameNameRecords[0].kind === "postcode" ? sourceName : cleanName(sourceName);
+      const nameTokens = tokenizeName(name);
+      const nameKey = nameTokens.join("");
+      if (nameKey === "") return;
+      for (const record of sameNameRecords)
+        namedRecords.push({ record, name, nameTokens, nameKey, lat: record.lat, lon: record.lon });
     });
-  });
+  }
+  return namedRecords;
 }
 
 /** Returns the member nearest to the median position, which one misplaced record cannot move. */
@@ -130,7 +124,7 @@ export function mergePlaceRecords(
 ): MergedPlace[] {
   return [...groupBy(records, ({ kind }) => kind)].flatMap(([kind, kindRecords]) => {
     if (kind === "locality") return [];
-    const namedRecords = nameRecords(kindRecords).filter(({ nameKey }) => nameKey !== "");
+    const namedRecords = nameRecords(kindRecords);
     return clusterByKey(namedRecords, ({ nameKey }) => nameKey, MERGE_RADIUS_METRES[kind]).map(
       (members) => mergeMembers(kind, members, localityIndex),
     );

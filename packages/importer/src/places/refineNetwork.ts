@@ -1,4 +1,4 @@
-import { assignDirections } from "../naming/assignDirections";
+import { assignDirections, groupSameNameStops } from "../naming/assignDirections";
 import { gatherStations } from "../naming/gatherStations";
 import { createNameCleaner } from "../naming/letterCase";
 import { getStationOrStop, nameDestinations } from "../naming/nameDestinations";
@@ -19,6 +19,8 @@ export interface Gazetteer {
   /** One entry per stop. */
   stopLocalities: LocalityMatch[];
   factsByStop: Map<number, StopFacts>;
+  sameNameStopGroups: number[][];
+  /** The trips of each stop sequence. */
   tripGroups: NetworkTrip[][];
 }
 
@@ -54,9 +56,10 @@ export function refineNetwork(
     stop.locality ??= stopTowns[stopIndex]?.name ?? null;
 
   const factsByStop = applyOverrides(stops, overrides, report);
-  const tripGroups = groupTripsByStops(network.trips);
-  assignDirections({ stops, stopTowns }, tripGroups);
   nameDestinations(network, feedStopNames);
+  const tripGroups = groupTripsByStops(network.trips);
+  const sameNameStopGroups = groupSameNameStops(stops);
+  assignDirections({ stops, stopTowns }, sameNameStopGroups, tripGroups);
   nameLines(network);
-  return { records, localityIndex, stopLocalities, factsByStop, tripGroups };
+  return { records, localityIndex, stopLocalities, factsByStop, sameNameStopGroups, tripGroups };
 }

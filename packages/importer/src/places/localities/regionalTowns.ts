@@ -1,10 +1,11 @@
-import { getDistanceMetres, type Position } from "@thonder/domain";
+import type { Position } from "@thonder/domain";
 
 import type { PlaceRecord } from "../../network/placeRecord";
 
 const DERRY_PATTERN =
   /^(?:(?:london)?derry(?: city)?|derry ?[~/-] ?londonderry|londonderry ?[~/-] ?derry)$/i;
-const SERVED_RADIUS_METRES = 2500;
+/** About 2 km. */
+const SERVED_RADIUS_DEGREES = 0.025;
 
 /** Towns that cross-border services reach and that Northern Ireland's gazetteers omit. */
 const CROSS_BORDER_TOWNS: [name: string, type: string, lat: number, lon: number][] = [
@@ -38,5 +39,11 @@ export function listServedCrossBorderTowns(stops: readonly Position[]): PlaceRec
     type,
     lat,
     lon,
-  })).filter((town) => stops.some((stop) => getDistanceMetres(town, stop) <= SERVED_RADIUS_METRES));
+  })).filter((town) =>
+    stops.some(
+      (stop) =>
+        Math.abs(stop.lat - town.lat) <= SERVED_RADIUS_DEGREES &&
+        Math.abs(stop.lon - town.lon) <= SERVED_RADIUS_DEGREES,
+    ),
+  );
 }

@@ -17,9 +17,7 @@ interface ForwardIndex {
 }
 
 function sortByImportance(entries: readonly SearchEntry[]): SearchEntry[] {
-  const groups = [...groupBy(entries, ({ importance }) => Math.round(importance))].sort(
-    ([a], [b]) => b - a,
-  );
+  const groups = [...groupBy(entries, ({ importance }) => importance)].sort(([a], [b]) => b - a);
   return new Array<SearchEntry>().concat(...groups.map(([, group]) => group));
 }
 
@@ -117,7 +115,7 @@ export function encodeSearchIndex(unsortedEntries: readonly SearchEntry[]): Enco
     contextPostings: contexts.postings,
     entryTypes: entries.map(({ type }) => type),
     entryRowIndexes: entries.map(({ rowIndex }) => rowIndex),
-    entryImportances: entries.map(({ importance }) => Math.round(importance)),
+    entryImportances: entries.map(({ importance }) => importance),
     entryLats: entries.map(({ position }) => position.lat),
     entryLons: entries.map(({ position }) => position.lon),
     entryTokenOffsets: offsets,

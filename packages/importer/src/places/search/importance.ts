@@ -15,16 +15,20 @@ const LANDMARK_TYPE_PATTERN =
 const LANDMARK_BONUS = 10;
 const STATION_BONUS = 10;
 const MULTIPLE_SOURCE_BONUS = 2;
+/** Lowers each further stop of one name, so that a street with many stops leaves room for others. */
+const REPEATED_STOP_PENALTY = 3;
 
-export function getStopImportance({ stop, service }: ListedStop): number {
+export function getStopImportance({ stop, service, sameNameRank }: ListedStop): number {
   const isHub = stop.isStation || / airport\b(?! road)/i.test(stop.name);
-  return 6 + 1.2 * Math.log2(1 + service.tripCount) + (isHub ? STATION_BONUS : 0);
+  const importance =
+    6 + Math.round(1.2 * Math.log2(1 + service.tripCount)) + (isHub ? STATION_BONUS : 0);
+  return Math.max(importance - REPEATED_STOP_PENALTY * sameNameRank, 0);
 }
 
 /** A town outranks its own stations, since it stands for all of them. */
 export function getTownImportance({ callCount, stops }: Town): number {
   return Math.max(
-    14 + 1.5 * Math.log2(1 + callCount),
+    14 + Math.round(1.5 * Math.log2(1 + callCount)),
     ...stops.map((stop) => getStopImportance(stop) + 2),
   );
 }

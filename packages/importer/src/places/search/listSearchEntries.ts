@@ -1,7 +1,6 @@
+import type { FormerName } from "@thonder/domain";
 import { EntryType, tokenizeName } from "@thonder/transit";
 
-import { groupSameNameStops } from "../../naming/assignDirections";
-import { groupBy } from "../../naming/clusterByKey";
 import { removeLeadingTown } from "../../naming/stopNameParts";
 import type { NetworkStop } from "../../network/network";
 import type { StopFacts } from "../../overrides/applyOverrides";
@@ -19,8 +18,6 @@ const CONTEXT_WORDS_BY_KIND: Partial<Record<MergedPlace["kind"], string[]>> = {
   parkAndRide: ["car", "park", "and", "ride", "parking"],
   bikeStation: ["bikes", "station", "dock"],
 };
-/** Lowers each further stop of one name, so that a street with many stops leaves room for others. */
-const REPEATED_STOP_PENALTY = 3;
 
 function getLocalityTokens(
   name: string | null,
@@ -35,19 +32,12 @@ function getLocalityTokens(
   );
 }
 
-function listStopNames(
-  { name, locality, isStation }: NetworkStop,
-  children: NetworkStop[],
-  aliases: string[],
-): Set<string> {
-  return new Set([
-    name,
-    name.replace(/ [([].*/, ""),
-    ...(name.includes("~") ? name.split("~") : []),
-    isStation ? removeLeadingTown(name, locality) : name,
-    ...children.map((child) => child.name),
-    ...aliases,
-  ]);
+/** Returns the name and its short forms, which a complete query would otherwise cover only in part. */
+function listStopNames({ name, locality, isStation }: NetworkStop): string[] {
+  const bareName = name.replace(/ [([].*/, "");
+  if (isStation)
+    return [...new Set([name, bareName, removeLeadingTown(name, locality), ...name.split("~")])];
+  return bareName === name ? [name] : [name, bareName];
 }
 
 function getStopContextTokens({ stop, service, localities }: ListedStop): readonly string[] {
@@ -60,54 +50,51 @@ function getStopContextTokens({ stop, service, localities }: ListedStop): readon
   ];
 }
 
+/** "Belfast" alone is not a search for "Belfast Central", so only the words that changed are keys. */
+function createFormerNameEntry(entry: SearchEntry, formerName: FormerName): SearchEntry {
+  const currentTokens = new Set([...entry.nameTokens, ...entry.contextTokens]);
+  const nameTokens = tokenizeName(formerName.name);
+  return {
+    ...entry,
+    nameTokens,
+    keyTokens: nameTokens.filter((token) => !currentTokens.has(token)),
+    formerName,
+  };
+}
+
+/** A station is also found by the names, aliases and former names of its children. */
 export function listStopEntries(
   stops: readonly NetworkStop[],
   rankedStops: readonly ListedStop[],
   factsByStop: Map<number, StopFacts>,
 ): SearchEntry[] {
-  const childIndexesByParent = groupBy(stops.keys(), (stopIndex) => stops[stopIndex].parentIndex);
-  const repeatCounts = new Map<NetworkStop, number>();
-  for (const group of groupSameNameStops(rankedStops.map(({ stop }) => stop)))
-    for (const [index, stop] of group.entries()) repeatCounts.set(stop, index);
-
   const entries: SearchEntry[] = [];
+  const mainEntryIndexes = new Int32Array(stops.length).fill(-1);
   for (const listed of rankedStops) {
-    const { stop, stopIndex } = listed;
-    const childIndexes = childIndexesByParent.get(stopIndex) ?? [];
-    const facts = [stopIndex, ...childIndexes]
-      .map((index) => factsByStop.get(index))
-      .filter((fact) => fact !== undefined);
-    const contextTokens = getStopContextTokens(listed);
-    const importance = Math.max(
-      getStopImportance(listed) - REPEATED_STOP_PENALTY * (repeatCounts.get(stop) ?? 0),
-      0,
-    );
-    const createEntry = (name: string): SearchEntry => ({
-      type: EntryType.stop,
-      rowIndex: stopIndex,
-      position: stop,
-      importance,
-      nameTokens: tokenizeName(name),
-      contextTokens,
-    });
-    const children = childIndexes.map((index) => stops[index]);
-    for (const name of listStopNames(
-      stop,
-      children,
-      facts.flatMap(({ aliases }) => aliases),
-    ))
-      entries.push(createEntry(name));
-    for (const formerName of facts.flatMap(({ formerNames }) => formerNames)) {
-      // "Belfast" alone is not a search for "Belfast Central".
-      const currentTokens = new Set([...tokenizeName(stop.name), ...contextTokens]);
-      const entry = createEntry(formerName.name);
+    mainEntryIndexes[listed.stopIndex] = entries.length;
+    for (const name of listStopNames(listed.stop)) {
       entries.push({
-        ...entry,
-        formerName,
-        keyTokens: entry.nameTokens.filter((token) => !currentTokens.has(token)),
+        type: EntryType.stop,
+        rowIndex: listed.stopIndex,
+        position: listed.stop,
+        importance: getStopImportance(listed),
+        nameTokens: tokenizeName(name),
+        contextTokens: getStopContextTokens(listed),
       });
     }
   }
+  stops.forEach(({ name, parentIndex }, stopIndex) => {
+    const entryIndex = mainEntryIndexes[parentIndex === -1 ? stopIndex : parentIndex];
+    if (entryIndex === -1) return;
+    const entry = entries[entryIndex];
+    if (name !== stops[entry.rowIndex].name)
+      entries.push({ ...entry, nameTokens: tokenizeName(name) });
+    const facts = factsByStop.get(stopIndex);
+    if (facts === undefined) return;
+    for (const alias of facts.aliases) entries.push({ ...entry, nameTokens: tokenizeName(alias) });
+    for (const formerName of facts.formerNames)
+      entries.push(createFormerNameEntry(entry, formerName));
+  });
   return entries;
 }
 

@@ -6,7 +6,7 @@ export interface SearchEntry {
   type: number;
   rowIndex: number;
   position: Position;
-  /** Points that are added to the entry's score, from 0 to about 45. */
+  /** Whole points that are added to the entry's score, from 0 to about 45. */
   importance: number;
   nameTokens: readonly string[];
   /** Words that narrow a match but do not make one, such as the town. */

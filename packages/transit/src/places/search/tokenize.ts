@@ -1,6 +1,10 @@
 /** Longer words are truncated, in names and in queries alike. */
 const MAX_WORD_LENGTH = 32;
 
+/** Most names are short ASCII words with single spaces, which need no Unicode folding. */
+const PLAIN_TEXT_PATTERN = /^[a-z\d]{1,32}(?: [a-z\d]{1,32})*$/i;
+const PHRASE_SEPARATOR = /[,/()@]| - /;
+
 const ABBREVIATIONS = new Map(
   Object.entries({
     av: "avenue",
@@ -44,15 +48,14 @@ const WORDS_BEFORE_SAINT = new Set(["and", "at", "of", "the", "mount", "old", "u
 
 /** Splits `text` into lower-case words without accents or apostrophes. */
 export function splitWords(text: string): string[] {
-  const foldedText = /^[\w ]*$/.test(text)
-    ? text.toLowerCase()
-    : text
-        .replace(/['’‘`´ʼ]/g, "")
-        .normalize("NFKD")
-        .replace(/\p{M}/gu, "")
-        .toLowerCase()
-        .replace(/\bp ?[&+] ?r\b/g, "park and ride")
-        .replace(/[&+]/g, " and ");
+  if (PLAIN_TEXT_PATTERN.test(text)) return text.toLowerCase().split(" ");
+  const foldedText = text
+    .replace(/['’‘`´ʼ]/g, "")
+    .normalize("NFKD")
+    .replace(/\p{M}/gu, "")
+    .toLowerCase()
+    .replace(/\bp ?[&+] ?r\b/g, "park and ride")
+    .replace(/[&+]/g, " and ");
   const words = foldedText.match(/[\p{L}\p{N}]+/gu) ?? [];
   return words.map((word) =>
     word.length > MAX_WORD_LENGTH ? Array.from(word).slice(0, MAX_WORD_LENGTH).join("") : word,
@@ -76,10 +79,8 @@ function expandWord(word: string, index: number, words: string[]): string {
 
 /** Returns the canonical words of a place name, with abbreviations expanded. */
 export function tokenizeName(name: string): string[] {
-  const tokens: string[] = [];
-  for (const phrase of name.split(/[,/()@]| - /))
-    tokens.push(...splitWords(phrase).map(expandWord));
-  return tokens;
+  if (!PHRASE_SEPARATOR.test(name)) return splitWords(name).map(expandWord);
+  return name.split(PHRASE_SEPARATOR).flatMap((phrase) => splitWords(phrase).map(expandWord));
 }
 
 /** Returns a key that is equal for spellings of one name, such as "St Anne's" and "Saint Annes". */
