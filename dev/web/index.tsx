@@ -9,6 +9,7 @@ import { createApp } from "@/createApp";
 import { connectToEmulators } from "../app/connectToEmulators";
 import { activateControlOnSpace } from "./activateControlOnSpace";
 import { HtmlDateTimePicker } from "./HtmlDateTimePicker";
+import { MapLibreView } from "./map/MapLibreView";
 
 document.addEventListener("keydown", activateControlOnSpace);
 
@@ -18,5 +19,6 @@ registerRootComponent(
       initializeAuth(initializeApp(options), { persistence: browserLocalPersistence }),
     ),
     DateTimePicker: HtmlDateTimePicker,
+    MapView: MapLibreView,
   }),
 );

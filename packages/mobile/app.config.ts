@@ -17,6 +17,13 @@ const config: ExpoConfig = {
   plugins: [
     "expo-router",
     [
+      "react-native-maps",
+      {
+        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
+        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
+      },
+    ],
+    [
       "expo-location",
       {
         locationWhenInUsePermission:

@@ -5,6 +5,7 @@ export function createTestServices(overrides = {}) {
   return {
     backend: { functionsUrl: "https://functions.test", getIdToken: async () => "test-token" },
     DateTimePicker: NativeDateTimePicker,
+    MapView: () => null,
     ...overrides,
   };
 }

@@ -1,2 +1,3 @@
+export * from "./createPositionPlace";
 export * from "./place";
 export * from "./placeEndpoints";

@@ -1,5 +1,7 @@
 import type { ComponentType } from "react";
 
+import type { MapViewProps } from "@/components/map/mapModel";
+
 import type { BackendConnection } from "./BackendConnection";
 import type { DateTimePickerProps } from "./dateTimePicker";
 
@@ -7,6 +9,7 @@ import type { DateTimePickerProps } from "./dateTimePicker";
 export interface AppServices {
   backend: BackendConnection;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  MapView: ComponentType<MapViewProps>;
   /** Views that a port draws above every screen, such as a payment sheet. */
   overlays?: readonly ComponentType[];
 }

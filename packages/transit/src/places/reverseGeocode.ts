@@ -1,4 +1,10 @@
-import { type Place, PLACE_CATEGORIES, type PlaceCategory, type Position } from "@thonder/domain";
+import {
+  createPositionPlace,
+  type Place,
+  PLACE_CATEGORIES,
+  type PlaceCategory,
+  type Position,
+} from "@thonder/domain";
 
 import type { Dataset } from "../dataset";
 import { getStopPlace } from "../timetable";
@@ -67,14 +73,5 @@ function describePosition(
 export function reverseGeocode(dataset: Dataset, { lat, lon }: Position): Place | null {
   const description = describePosition(dataset, { lat, lon });
   if (description === null) return null;
-  return {
-    id: `position:${lat.toFixed(5)},${lon.toFixed(5)}`,
-    kind: "address",
-    category: "position",
-    ...description,
-    lat,
-    lon,
-    operatorCodes: [],
-    stepFree: null,
-  };
+  return { ...createPositionPlace({ lat, lon }, description.name), locality: description.locality };
 }

@@ -1,0 +1,25 @@
+import { idSchema } from "@thonder/domain";
+import { useLocalSearchParams, useRouter } from "expo-router";
+import type { ReactNode } from "react";
+
+import { LiveMapView } from "@/features/map/components/LiveMapView";
+import { updatePlanDraft } from "@/store/planDraftStore";
+
+export default function MapRoute(): ReactNode {
+  const router = useRouter();
+  const params = useLocalSearchParams();
+  return (
+    <LiveMapView
+      trackedVehicleId={idSchema.safeParse(params.vehicleId).data ?? null}
+      onTrackVehicle={(vehicleId) => router.setParams({ vehicleId: vehicleId ?? undefined })}
+      onOpenStop={(stopId) => router.push({ pathname: "/stop/[stopId]", params: { stopId } })}
+      onOpenTrip={({ tripId, serviceDate }) =>
+        router.push({ pathname: "/trip/[tripId]", params: { tripId, serviceDate } })
+      }
+      onChoosePlace={(end, place) => {
+        updatePlanDraft({ [end]: place });
+        router.navigate("/");
+      }}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Chip, Row } from "@/components/ui";
+import { spacing } from "@/theme";
+
+import type { MapData } from "../hooks/useMapData";
+import type { MapLayers } from "../lib/buildMarkers";
+import { strings } from "../strings";
+import { MapNotice } from "./MapNotice";
+
+const LAYER_NAMES = ["vehicles", "stops", "bikes"] as const;
+
+interface MapHeaderProps {
+  data: MapData;
+  layers: MapLayers;
+  onLayersChange: (layers: MapLayers) => void;
+}
+
+export function MapHeader({ data, layers, onLayersChange }: MapHeaderProps): ReactNode {
+  const { top } = useSafeAreaInsets();
+  const isLive =
+    data.realtimeStatus === "live" && !data.vehicles.some(({ estimated }) => estimated);
+  return (
+    <View style={[styles.header, { top: top + spacing.md }]}>
+      <Row wrap role="group" aria-label={strings.layers.group} style={styles.chips}>
+        {LAYER_NAMES.map((name) => (
+          <Chip
+            key={name}
+            label={
+              name === "vehicles" && isLive ? strings.layers.liveVehicles : strings.layers[name]
+            }
+            selected={layers[name]}
+            onPress={() => onLayersChange({ ...layers, [name]: !layers[name] })}
+          />
+        ))}
+      </Row>
+      <MapNotice data={data} showsVehicles={layers.vehicles} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    position: "absolute",
+    left: spacing.lg,
+    right: spacing.lg,
+    gap: spacing.sm,
+    pointerEvents: "box-none",
+  },
+  chips: { pointerEvents: "box-none" },
+});

@@ -1,0 +1,59 @@
+import {
+  type BoundingBox,
+  HOUR_MS,
+  type Place,
+  type RealtimeStatus,
+  VEHICLE_REFRESH_INTERVAL_MS,
+} from "@thonder/domain";
+import { useDebounce } from "use-debounce";
+
+import { useApiQuery } from "@/api/useApiQuery";
+
+import { getRequestBounds } from "../lib/getRequestBounds";
+import type { VehicleReport } from "../lib/tracking";
+import { useLastResponse } from "./useLastResponse";
+
+const BOUNDS_DEBOUNCE_MS = 150;
+const MAX_PLACE_COUNT = 500;
+
+export interface MapData extends VehicleReport {
+  places: Place[];
+  bikeStations: Place[];
+  /** Null until the first response. */
+  realtimeStatus: RealtimeStatus | null;
+  /** The device time of the last `vehicles` response. */
+  updatedAtMs: number | null;
+  error: Error | null;
+  retry: () => void;
+}
+
+/** Loads what is inside `bounds`, and the vehicle `vehicleId` wherever it is. */
+export function useMapData(bounds: BoundingBox, vehicleId: string | null): MapData {
+  const [bbox] = useDebounce(getRequestBounds(bounds).join(","), BOUNDS_DEBOUNCE_MS);
+  const vehiclesQuery = useApiQuery(
+    "vehicles",
+    { bbox, ...(vehicleId !== null && { vehicleId }) },
+    { pollIntervalMs: VEHICLE_REFRESH_INTERVAL_MS, staleTimeMs: 0 },
+  );
+  const placesQuery = useApiQuery(
+    "findNearbyPlaces",
+    { bbox, limit: MAX_PLACE_COUNT },
+    { staleTimeMs: HOUR_MS },
+  );
+  const lastVehicles = useLastResponse(vehiclesQuery, vehicleId);
+  const lastPlaces = useLastResponse(placesQuery, bbox);
+
+  return {
+    vehicles: lastVehicles?.data.vehicles ?? [],
+    requestedVehicleId: lastVehicles?.input ?? null,
+    bikeStations: lastVehicles?.data.bikeStations ?? [],
+    places: (placesQuery.data ?? lastPlaces?.data)?.places ?? [],
+    realtimeStatus: lastVehicles?.data.realtimeStatus ?? null,
+    updatedAtMs: lastVehicles?.updatedAtMs ?? null,
+    error: vehiclesQuery.error ?? placesQuery.error,
+    retry: () => {
+      void vehiclesQuery.refetch();
+      if (placesQuery.isError) void placesQuery.refetch();
+    },
+  };
+}

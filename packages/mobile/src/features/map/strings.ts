@@ -1,0 +1,95 @@
+import { formatCount } from "@/lib/format";
+
+export const strings = {
+  map: "Map",
+  close: "Close",
+  layers: {
+    group: "Show on the map",
+    liveVehicles: "Live buses",
+    vehicles: "Buses",
+    stops: "Stops",
+    bikes: "Bikes",
+  },
+  controls: {
+    list: "List what's on the map",
+    pin: "Drop a pin at the centre",
+    locate: "Show my location",
+  },
+  markers: {
+    device: "Your location",
+    vehicle: (line: string, headsign: string): string => `${line} to ${headsign}`,
+    vehicleStates: {
+      live: "live position",
+      estimated: "estimated position",
+      stale: "no recent signal",
+    },
+    vehicles: (count: number): string => `${count} buses`,
+    stops: (count: number): string => `${count} stops`,
+    stations: (count: number): string => `${count} stations`,
+    bikeStations: (count: number): string => `${count} bike stations`,
+    stop: (name: string, towards?: string): string =>
+      towards ? `${name} stop, towards ${towards}` : `${name} stop`,
+    station: (name: string): string => `${name} station`,
+    bikeStation: (name: string, counts: string): string => `${name} bike station, ${counts}`,
+  },
+  notices: {
+    estimated: "Positions estimated from the timetable",
+    partlyEstimated: "Dashed buses are timetable estimates",
+    loading: "Finding buses…",
+    feedStale: "Live positions have stopped updating",
+    noVehicles: "No city buses in this area just now",
+  },
+  location: {
+    denied: "Location is off. You can allow it in your phone's settings.",
+    outsideRegion: "You're outside the area we cover, so the map shows Belfast.",
+    unavailable: "We couldn't find your location. Please try again.",
+  },
+  list: {
+    title: "On the map",
+    chooseTitle: "Which one?",
+    empty: "There's nothing to list here. Move the map, or zoom in to see stops.",
+    nextStop: (name: string): string => `Next stop ${name}`,
+  },
+  place: {
+    droppedPin: "Dropped pin",
+    finding: "Finding the address…",
+    from: "From here",
+    to: "To here",
+  },
+  bikes: {
+    station: "Bike station",
+    bikes: (count: number): string => formatCount(count, "bike"),
+    docks: (count: number): string => formatCount(count, "dock"),
+    freeBikes: "Free bikes",
+    emptyDocks: "Empty docks",
+    unknownCount: "?",
+    unknown: "Availability unknown",
+    notLive: "These counts are not live",
+    updated: (age: string): string => `Updated ${age}`,
+  },
+  age: {
+    seconds: (seconds: number): string => `${seconds} s ago`,
+    duration: (duration: string): string => `${duration} ago`,
+  },
+  tracking: {
+    label: "Vehicle tracking",
+    stop: "Stop tracking",
+    locating: "Finding your vehicle",
+    nextStop: "Next stop",
+    due: "Due",
+    expected: (time: string): string => `Expected ${time}`,
+    timetabled: (time: string): string => `Timetable ${time}`,
+    live: (age: string): string => `Live · updated ${age}`,
+    stale: (age: string): string => `No signal · last seen ${age}`,
+    estimated: "Estimated from the timetable",
+    allStops: "All stops",
+    endedTitle: "Tracking ended",
+    endReasons: {
+      signalLost: "We haven't heard from this vehicle for 5 minutes. It may still be running.",
+      finished: "This vehicle has finished its journey or stopped sharing its position.",
+      notFound:
+        "We can't find this vehicle. It may not have set off yet, or it has finished its journey.",
+    },
+    departuresFrom: (name: string): string => `Departures from ${name}`,
+  },
+} as const;
