@@ -1227,6 +1227,9 @@ components:
             - type: string
               maxLength: 200
             - type: "null"
+        street:
+          type: string
+          maxLength: 200
         category:
           anyOf:
             - type: string

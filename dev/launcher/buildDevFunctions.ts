@@ -1,14 +1,12 @@
-import { mkdir, writeFile } from "node:fs/promises";
+import { mkdir } from "node:fs/promises";
 import { join } from "node:path";
 
 import { DATASET_FILE_NAME } from "@thonder/backend/handlers";
 import { context as createBuildContext } from "esbuild";
 import { execaNode } from "execa";
 
-import {
-  EXTERNAL_PACKAGES,
-  getFunctionsBuildOptions,
-} from "../../packages/cli/src/deploy/functionsBuildOptions";
+import { writeFunctionsManifest } from "../../packages/cli/src/deploy/buildFunctionsBundle";
+import { getFunctionsBuildOptions } from "../../packages/cli/src/deploy/functionsBuildOptions";
 import { LauncherError } from "./LauncherError";
 import { resolveProjectPath } from "./resolveProjectPath";
 import type { Supervisor } from "./Supervisor";
@@ -40,13 +38,7 @@ export async function buildDevFunctions(
   functionsDirectory: string,
   { watch }: { watch: boolean },
 ): Promise<void> {
-  const manifest = {
-    private: true,
-    main: "index.js",
-    engines: { node: "22" },
-    dependencies: Object.fromEntries(EXTERNAL_PACKAGES.map((name) => [name, "*"])),
-  };
-  await writeFile(join(functionsDirectory, "package.json"), JSON.stringify(manifest));
+  await writeFunctionsManifest(functionsDirectory);
   const buildContext = await createBuildContext(
     getFunctionsBuildOptions(resolveProjectPath("dev/functions/main.ts"), functionsDirectory),
   );

@@ -1,5 +1,8 @@
 import { createFunctionContext, type PlatformDependencies } from "./firebase/functionContext";
-import { createRealtimeFunctions } from "./realtime/realtimeFunctions";
+import { createNetworkFunctions } from "./network/networkFunctions";
+import { createPlaceHandlers } from "./places/placeHandlers";
+import { createPlanHandlers } from "./planning/planHandlers";
+import { createLiveQueryDependencies, createRealtimeFunctions } from "./realtime/realtimeFunctions";
 import { createTicketFunctions, type TicketDependencies } from "./tickets/ticketFunctions";
 
 export type FunctionDependencies = PlatformDependencies & TicketDependencies;
@@ -8,7 +11,11 @@ export type FunctionDependencies = PlatformDependencies & TicketDependencies;
 export function createFunctions(dependencies: FunctionDependencies): Record<string, unknown> {
   const context = createFunctionContext(dependencies);
   return {
-    ...context.defineEndpoints({}),
+    ...createNetworkFunctions(context),
+    ...context.defineEndpoints(
+      createPlaceHandlers(createLiveQueryDependencies(context, ["stationStatus"])),
+    ),
+    ...context.defineEndpoints(createPlanHandlers(createLiveQueryDependencies(context))),
     ...createRealtimeFunctions(context),
     ...createTicketFunctions(context, dependencies),
   };

@@ -13,3 +13,4 @@ export type * from "./tickets/paymentProcessor";
 export * from "./tickets/signingKey";
 export * from "./tickets/ticketIssuer";
 export * from "./vehicles/vehicleHandlers";
+export * from "./createDatasetHandlers";

@@ -1,0 +1,33 @@
+import { readFile } from "node:fs/promises";
+import { join } from "node:path";
+
+import { DATASET_FILE_NAME, openDatasetFile } from "@thonder/backend/handlers";
+import { countDaysUntil } from "@thonder/domain";
+
+import { BUNDLE_INPUTS_FILE_NAME } from "./buildFunctionsBundle";
+
+const NON_PRODUCTION_PATH = /^(dev|test|bench)\/|^packages\/.*\.test\.tsx?$/;
+
+/** Returns each reason not to deploy the bundle in `bundleDirectory` at `nowMs`. */
+export async function listBundleProblems(
+  bundleDirectory: string,
+  nowMs: number,
+): Promise<string[]> {
+  const dataset = openDatasetFile(join(bundleDirectory, DATASET_FILE_NAME));
+  dataset.verifySections();
+  const { sample, feeds } = dataset.metadata;
+  const inputPaths: string[] = JSON.parse(
+    await readFile(join(bundleDirectory, BUNDLE_INPUTS_FILE_NAME), "utf8"),
+  );
+  return [
+    ...(sample ? ['the dataset holds sample data: its sources file has "sample": true'] : []),
+    ...feeds
+      .filter(({ lastDate }) => countDaysUntil(lastDate, nowMs) < 0)
+      .map(
+        ({ sourceId, lastDate }) => `the timetable of source "${sourceId}" expired on ${lastDate}`,
+      ),
+    ...inputPaths
+      .filter((path) => NON_PRODUCTION_PATH.test(path))
+      .map((path) => `the bundle contains ${path}, which is not production code`),
+  ];
+}
