@@ -43,8 +43,8 @@ export function compileDataset(
   );
 
   onProgress?.({ step: "Building the street graph" });
-  const streetMap = buildStreetMap(inputs.streetWays ?? []);
-  if (streetMap !== null) addMissingShapes(network, streetMap, report);
+  const streetMap = buildStreetMap(network, inputs.streetWays);
+  if (streetMap.streets !== null) addMissingShapes(network, streetMap.streets, report);
 
   onProgress?.({ step: "Finding transfers" });
   const footpaths = buildFootpaths(network, streetMap);
@@ -53,7 +53,7 @@ export function compileDataset(
   const sections = [
     ...compileTimetable(network, footpaths),
     ...compilePlaces(network, gazetteer, report),
-    ...compileStreets(network, streetMap),
+    ...compileStreets(streetMap),
     ...compileFares(network, inputs.fareRecords ?? [], report),
   ];
   return encodeDataset(createMetadata(network, inputs, sections), sections);

@@ -72,10 +72,8 @@ function getSpeedKph(tags: OsmTags, { speedKph }: HighwayClass): number {
   );
 }
 
-function getBarrierFlag(tags: OsmTags): number {
-  return ["bridge", "tunnel"].every((key) => (tags.get(key) ?? "no") === "no")
-    ? EdgeFlag.barrier
-    : 0;
+function isAtGroundLevel(tags: OsmTags): boolean {
+  return ["bridge", "tunnel"].every((key) => (tags.get(key) ?? "no") === "no");
 }
 
 function getHighwayAttributes(tags: OsmTags, highway: HighwayClass): WayAttributes | null {
@@ -88,7 +86,9 @@ function getHighwayAttributes(tags: OsmTags, highway: HighwayClass): WayAttribut
   const hasCycleLane = CYCLEWAY_KEYS.some((key) =>
     hasTagValue(tags, key, "lane", "track", "share_busway"),
   );
-  let flags = isMotorOnly ? getBarrierFlag(tags) : 0;
+  let flags = 0;
+  if (highway.motor && isAtGroundLevel(tags))
+    flags |= isMotorOnly ? EdgeFlag.barrier : EdgeFlag.road;
   if (tags.get("highway") === "steps") flags |= EdgeFlag.steps;
   if (highway.isMainRoad && !hasCycleLane) flags |= EdgeFlag.heavyTraffic;
   return {
@@ -109,7 +109,7 @@ function getBarrierAttributes(tags: OsmTags, permissions: number): WayAttributes
     forwardPermissions: permissions,
     backwardPermissions: permissions,
     snapPermissions: permissions,
-    flags: tags.get("railway") === "tram" ? 0 : getBarrierFlag(tags),
+    flags: tags.get("railway") !== "tram" && isAtGroundLevel(tags) ? EdgeFlag.barrier : 0,
     // Sidings, yards and crossovers have a `service` tag; a lower speed keeps trains off them.
     speedKph: tags.has("service") ? MAX_MOTOR_SPEED_KPH / 2 : MAX_MOTOR_SPEED_KPH,
     isSidewalk: false,

@@ -3,14 +3,14 @@ import { toGeometry } from "@thonder/transit";
 
 import type { Network } from "../network/network";
 import type { BuildReport } from "../report";
-import type { StreetMap } from "./buildStreetMap";
+import type { Streets } from "./buildStreets";
 import { groupTripsByStops } from "./groupTripsByStops";
 import { ShapeMatcher } from "./ShapeMatcher";
 
 /** Gives each trip without a shape one that follows roads or track. Mutates `network`. */
 export function addMissingShapes(
   network: Network,
-  { snapper }: StreetMap,
+  { snapper }: Streets,
   report: BuildReport,
 ): void {
   const { stops, routes, trips, shapes } = network;

@@ -4,17 +4,9 @@ import {
   getDistanceMetres,
   MAX_WALK_LIMIT_METRES,
 } from "@thonder/domain";
-import {
-  DETOUR_FACTOR,
-  type StopDistance,
-  StopSpatialIndex,
-  type StreetMode,
-  StreetRouter,
-} from "@thonder/transit";
+import { DETOUR_FACTOR, type StopDistance, type StreetMode, StreetRouter } from "@thonder/transit";
 
 import type { Footpath, Network, NetworkStop } from "../network/network";
-import { buildStopEntrances } from "./buildStopEntrances";
-import { buildStopLocations } from "./buildStopLocations";
 import type { StreetMap } from "./buildStreetMap";
 import { groupTripsByStops } from "./groupTripsByStops";
 import { listRequiredTransfers } from "./listRequiredTransfers";
@@ -58,18 +50,16 @@ function isInStation({ isStation, parentIndex }: NetworkStop): boolean {
 }
 
 /** Returns the walks between boarding points that a change may need, ordered by origin. */
-export function buildFootpaths(network: Network, streetMap: StreetMap | null = null): Footpath[] {
+export function buildFootpaths(
+  network: Network,
+  { spatialIndex, entrances, streets }: StreetMap,
+): Footpath[] {
   const { stops } = network;
-  const snapper = streetMap?.snapper ?? null;
-  const locations = buildStopLocations(network);
-  const router = new StreetRouter(
-    new StopSpatialIndex(locations),
-    buildStopEntrances(network, snapper),
-    snapper,
-  );
+  const { isServed } = spatialIndex.stops;
+  const router = new StreetRouter(spatialIndex, entrances, streets?.snapper ?? null);
 
   const walks = stops.map((stop, stopIndex) => {
-    if (locations.isServed[stopIndex] === 0) return [];
+    if (isServed[stopIndex] === 0) return [];
     if (!isInStation(stop)) return findWalks(router, stopIndex, "walk", DEFAULT_MAX_WALK_METRES);
     return findWalks(router, stopIndex, "walk", MAX_STATION_TO_STATION_METRES).filter(
       (walk) =>
@@ -77,12 +67,12 @@ export function buildFootpaths(network: Network, streetMap: StreetMap | null = n
     );
   });
   const stepFreeWalks = stops.map(({ stepFree, parentIndex }, stopIndex) =>
-    locations.isServed[stopIndex] === 0 || (stepFree ?? stops[parentIndex]?.stepFree) === false
+    isServed[stopIndex] === 0 || (stepFree ?? stops[parentIndex]?.stepFree) === false
       ? []
       : findWalks(router, stopIndex, "stepFreeWalk", ACCESSIBLE_MAX_WALK_METRES),
   );
 
-  const transfers = listRequiredTransfers(network, locations.isServed);
+  const transfers = listRequiredTransfers(network, isServed);
   const patterns = groupTripsByStops(network.trips).map(([trip]) => trip);
   const usefulWalks = selectUsefulWalks(walks, patterns, transfers);
   const usefulStepFreeWalks = selectUsefulWalks(stepFreeWalks, patterns, transfers);

@@ -1,20 +1,40 @@
 import type { Position } from "@thonder/domain";
-import { type StopEntrances, STREET_MODES, type StreetSnapper } from "@thonder/transit";
+import {
+  type StopEntrances,
+  type StopSpatialIndex,
+  STREET_MODES,
+  type StreetSnapper,
+} from "@thonder/transit";
 
 import type { Network } from "../network/network";
-import { buildRowOffsets } from "../timetable/flattenRows";
+import { buildRowOffsets, flattenRows } from "../timetable/flattenRows";
+
+/** Streets this close to an uncovered stop are cut off by the edge of the extract. */
+const COVERAGE_MARGIN_METRES = 400;
 
 type Entrance = Position & { stepFree: boolean | null };
 
-function listSnapEdgeIndexes(snapper: StreetSnapper | null, position: Position): number[] {
-  return STREET_MODES.map((mode) => {
-    const snap = snapper?.findSnap(position, mode);
-    return snap && snapper?.isCovered(position, snap) ? snap.edgeIndex : -1;
+function listStopCoverage(
+  stops: readonly Position[],
+  spatialIndex: StopSpatialIndex,
+  snapper: StreetSnapper,
+): boolean[] {
+  const hasStreets = stops.map((stop) => {
+    const snaps = snapper.findSnaps(stop, "walk");
+    return snaps.length > 0 && snapper.isCovered(stop, snaps[0]);
   });
+  return stops.map(
+    (stop, index) =>
+      hasStreets[index] &&
+      spatialIndex
+        .findNear(stop, COVERAGE_MARGIN_METRES)
+        .every(({ stopIndex }) => hasStreets[stopIndex]),
+  );
 }
 
 export function buildStopEntrances(
   { stops, entrances }: Network,
+  spatialIndex: StopSpatialIndex,
   snapper: StreetSnapper | null,
 ): StopEntrances {
   const stationEntrances: Entrance[][] = stops.map(() => []);
@@ -27,6 +47,18 @@ export function buildStopEntrances(
     const row = stationEntrances[stationIndexes[stopIndex]];
     return row.length > 0 ? row : [{ lat, lon, stepFree: null }];
   });
+  const coverage = snapper === null ? [] : listStopCoverage(stops, spatialIndex, snapper);
+  const snapRows: number[][] = [];
+  for (const [stopIndex, row] of rows.entries()) {
+    const stopSnapper = coverage[stopIndex] ? snapper : null;
+    for (const entrance of row) {
+      for (const mode of STREET_MODES)
+        snapRows.push(
+          stopSnapper?.findSnaps(entrance, mode).map(({ edgeIndex }) => edgeIndex) ?? [],
+        );
+    }
+  }
+  const snaps = flattenRows(snapRows);
   const values = rows.flat();
   return {
     stationIndexes,
@@ -34,8 +66,7 @@ export function buildStopEntrances(
     lats: Float64Array.from(values, ({ lat }) => lat),
     lons: Float64Array.from(values, ({ lon }) => lon),
     hasSteps: Uint8Array.from(values, ({ stepFree }) => Number(stepFree === false)),
-    snapEdgeIndexes: Int32Array.from(
-      values.flatMap((entrance) => listSnapEdgeIndexes(snapper, entrance)),
-    ),
+    snapOffsets: snaps.offsets,
+    snapEdgeIndexes: snaps.values,
   };
 }

@@ -7,23 +7,17 @@ import {
   streetNamesSection,
 } from "@thonder/transit";
 
-import type { Network } from "../network/network";
-import { buildStopEntrances } from "./buildStopEntrances";
-import { buildStopLocations } from "./buildStopLocations";
 import type { StreetMap } from "./buildStreetMap";
 
-export function compileStreets(
-  network: Network,
-  streetMap: StreetMap | null = null,
-): EncodedSection[] {
+export function compileStreets({ spatialIndex, entrances, streets }: StreetMap): EncodedSection[] {
   const sections = [
-    encodeSection(stopLocationsSection, buildStopLocations(network)),
-    encodeSection(stopEntrancesSection, buildStopEntrances(network, streetMap?.snapper ?? null)),
+    encodeSection(stopLocationsSection, spatialIndex.stops),
+    encodeSection(stopEntrancesSection, entrances),
   ];
-  if (streetMap !== null)
+  if (streets !== null)
     sections.push(
-      encodeSection(streetGraphSection, streetMap.graph),
-      encodeSection(streetNamesSection, streetMap.names),
+      encodeSection(streetGraphSection, streets.graph),
+      encodeSection(streetNamesSection, streets.names),
     );
   return sections;
 }

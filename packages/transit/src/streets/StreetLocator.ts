@@ -66,13 +66,13 @@ export class StreetLocator {
       );
       return this.locateStop(childIndex ?? stopIndexes[0], mode);
     }
-    const snap = this.snapper?.findSnap(position, mode) ?? null;
+    const snaps = this.snapper?.findSnaps(position, mode) ?? [];
     return {
       position,
       stationIndex: -1,
       entrances: [position],
-      snaps: snap === null ? [] : [createEntranceSnap(position, position, snap)],
-      isCovered: snap !== null && this.snapper?.isCovered(position, snap) === true,
+      snaps: snaps.map((snap) => createEntranceSnap(position, position, snap)),
+      isCovered: snaps.length > 0 && this.snapper?.isCovered(position, snaps[0]) === true,
     };
   }
 
@@ -87,7 +87,8 @@ export class StreetLocator {
   }
 
   private readStopLocation(stopIndex: number, mode: StreetMode): StreetLocation {
-    const { stationIndexes, offsets, lats, lons, hasSteps, snapEdgeIndexes } = this.entrances;
+    const { stationIndexes, offsets, lats, lons, hasSteps, snapOffsets, snapEdgeIndexes } =
+      this.entrances;
     const { stops } = this.spatialIndex;
     const position = { lat: stops.lats[stopIndex], lon: stops.lons[stopIndex] };
     const entrances: Position[] = [];
@@ -96,15 +97,12 @@ export class StreetLocator {
       if (mode === "stepFreeWalk" && hasSteps[index] === 1) continue;
       const entrance = { lat: lats[index], lon: lons[index] };
       entrances.push(entrance);
-      const edgeIndex = snapEdgeIndexes[index * STREET_MODES.length + STREET_MODES.indexOf(mode)];
-      if (this.snapper === null || edgeIndex === -1) continue;
-      snaps.push(
-        createEntranceSnap(
-          position,
-          entrance,
-          projectOntoEdge(this.snapper.graph, edgeIndex, entrance),
-        ),
-      );
+      if (this.snapper === null) continue;
+      const rowIndex = index * STREET_MODES.length + STREET_MODES.indexOf(mode);
+      for (let offset = snapOffsets[rowIndex]; offset < snapOffsets[rowIndex + 1]; offset++) {
+        const snap = projectOntoEdge(this.snapper.graph, snapEdgeIndexes[offset], entrance);
+        snaps.push(createEntranceSnap(position, entrance, snap));
+      }
     }
     return {
       position,

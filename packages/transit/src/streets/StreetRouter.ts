@@ -30,7 +30,7 @@ export interface ReachOptions {
 }
 
 /** A route in the order of travel: `startPoints`, then `traversals`, then `endPoints`. */
-export interface StreetRoute {
+export interface MeasuredRoute {
   /** Both are whole numbers. A walk is timed at the default walking speed. */
   distanceMetres: number;
   durationSeconds: number;
@@ -79,7 +79,7 @@ export class StreetRouter {
     origin: StreetLocation,
     targets: readonly StreetLocation[],
     options: ReachOptions,
-  ): (StreetRoute | null)[] {
+  ): (MeasuredRoute | null)[] {
     const goal = targets.length === 1 ? targets[0].position : undefined;
     this.streets?.search.start(origin.snaps, { ...options, goal });
     return targets.map((target) => {
@@ -110,7 +110,7 @@ export class StreetRouter {
     origin: StreetLocation,
     target: StreetLocation,
     options: ReachOptions,
-  ): StreetRoute | null {
+  ): MeasuredRoute | null {
     const { mode, direction } = options;
     const [from, to] = direction === "access" ? [origin, target] : [target, origin];
     if (this.streets === null || needsEstimate(from, to))
@@ -138,14 +138,17 @@ export class StreetRouter {
     return {
       distanceMetres: Math.round(distanceMetres),
       durationSeconds: Math.round(durationSeconds),
-      estimated: [fromSnap, toSnap].some(
-        (snap) => getDistanceMetres(snap.entrance, snap) > MAX_EXACT_CONNECTOR_METRES,
-      ),
+      estimated: isFarFromStreet(from) || isFarFromStreet(to),
       startPoints: [from.position, fromSnap.entrance, fromSnap],
       traversals,
       endPoints: [toSnap, toSnap.entrance, to.position],
     };
   }
+}
+
+/** A stop's long connector runs through its station, and so is no guess. */
+function isFarFromStreet({ stationIndex, snaps }: StreetLocation): boolean {
+  return stationIndex === -1 && snaps[0].connectorMetres > MAX_EXACT_CONNECTOR_METRES;
 }
 
 /** The extra half metre admits every distance that rounds to the limit. */
@@ -157,7 +160,7 @@ function createEstimatedRoute(
   from: StreetLocation,
   to: StreetLocation,
   mode: StreetMode,
-): StreetRoute | null {
+): MeasuredRoute | null {
   const { distanceMetres, points } = estimateRoute(from, to);
   if (distanceMetres === Infinity) return null;
   return {

@@ -10,9 +10,11 @@ import { EdgeFlag, Permission, type StreetGraph } from "./streetSections";
 /** A longer connector is a guess, so its leg is marked as estimated. */
 export const MAX_EXACT_CONNECTOR_METRES = 100;
 const MAX_CONNECTOR_METRES = 1000;
-const SEARCH_RADII_METRES = [40, 160, 400, MAX_CONNECTOR_METRES];
+const SEARCH_RADII_METRES = [30, 160, 400, MAX_CONNECTOR_METRES];
 /** A step-free street that is farther than this beyond the nearest one may lie past the steps. */
 const MAX_STEP_FREE_EXTRA_METRES = 30;
+/** A road that is this close behind the nearest path is open to the position as well. */
+const MAX_ROAD_EXTRA_METRES = 20;
 const ALL_QUADRANTS = 0b1111;
 
 /** Finds where a position joins the street graph. */
@@ -33,15 +35,18 @@ export class StreetSnapper {
       .sort((first, second) => first.connectorMetres - second.connectorMetres);
   }
 
-  /** Returns the nearest connected street that no barrier separates from `position`. */
-  findSnap(position: Position, mode: StreetMode): StreetSnap | null {
-    const snap = this.findUnobstructedSnap(position, mode);
-    if (mode !== "stepFreeWalk") return snap;
-    const walkSnap = this.findUnobstructedSnap(position, "walk");
-    if (snap === null || walkSnap === null) return walkSnap;
-    return snap.connectorMetres - walkSnap.connectorMetres <= MAX_STEP_FREE_EXTRA_METRES
-      ? snap
-      : walkSnap;
+  /**
+   * Returns the nearest connected way that no barrier separates from `position`. If that is a
+   * path, the road beside it follows, since a mapped sidewalk often joins its road only rarely.
+   */
+  findSnaps(position: Position, mode: StreetMode): StreetSnap[] {
+    const snaps = this.findUnobstructedSnaps(position, mode);
+    if (mode !== "stepFreeWalk") return snaps;
+    const walkSnaps = this.findUnobstructedSnaps(position, "walk");
+    if (snaps.length === 0 || walkSnaps.length === 0) return walkSnaps;
+    return snaps[0].connectorMetres - walkSnaps[0].connectorMetres <= MAX_STEP_FREE_EXTRA_METRES
+      ? snaps
+      : walkSnaps;
   }
 
   /** A position is covered when it is beside a street, or has streets all around it, as in a park. */
@@ -63,26 +68,37 @@ export class StreetSnapper {
     return quadrants === ALL_QUADRANTS;
   }
 
-  private findUnobstructedSnap(position: Position, mode: StreetMode): StreetSnap | null {
-    let obstructedSnap: StreetSnap | null = null;
+  private findUnobstructedSnaps(position: Position, mode: StreetMode): StreetSnap[] {
+    const { graph } = this;
+    let obstructedSnaps: StreetSnap[] = [];
     for (const radiusMetres of SEARCH_RADII_METRES) {
-      const snaps = this.listSnaps(position, mode, radiusMetres);
-      if (snaps.length === 0) continue;
+      const outerRadiusMetres = radiusMetres + MAX_ROAD_EXTRA_METRES;
+      const snaps = this.listSnaps(position, mode, outerRadiusMetres);
+      if (snaps.length === 0 || snaps[0].connectorMetres > radiusMetres) continue;
       const barriers = this.findEdges(
         position,
-        radiusMetres,
-        this.graph.edgeFlags,
+        outerRadiusMetres,
+        graph.edgeFlags,
         EdgeFlag.barrier,
-      ).map((edgeIndex) => listEdgePoints(this.graph, edgeIndex));
-      const snap = snaps.find(
-        (candidate) => !barriers.some((points) => crossesPolyline(position, candidate, points)),
+      ).map((edgeIndex) => listEdgePoints(graph, edgeIndex));
+      const clearSnaps = snaps.filter(
+        (snap) => !barriers.some((points) => crossesPolyline(position, snap, points)),
       );
-      if (snap !== undefined) return snap;
+      if (clearSnaps.length > 0) return this.selectNearestAndRoad(clearSnaps);
       // Barriers at two radii enclose the position, as tracks do an island platform.
-      if (obstructedSnap !== null) break;
-      obstructedSnap = snaps[0];
+      if (obstructedSnaps.length > 0) break;
+      obstructedSnaps = [snaps[0]];
     }
-    return obstructedSnap;
+    return obstructedSnaps;
+  }
+
+  private selectNearestAndRoad(snaps: readonly StreetSnap[]): StreetSnap[] {
+    const maxMetres = snaps[0].connectorMetres + MAX_ROAD_EXTRA_METRES;
+    const roadIndex = snaps.findIndex(
+      ({ edgeIndex, connectorMetres }) =>
+        connectorMetres <= maxMetres && this.graph.edgeFlags[edgeIndex] & EdgeFlag.road,
+    );
+    return roadIndex > 0 ? [snaps[0], snaps[roadIndex]] : [snaps[0]];
   }
 
   private findEdges(

@@ -4,14 +4,14 @@ import type { Dataset } from "../dataset";
 import { getGeometryLengthMetres, simplifyGeometry } from "../timetable";
 import { buildDirections, type RouteStretch } from "./buildDirections";
 import { type EdgeTraversal, getTraversalMetres, listTraversalPoints } from "./edgeGeometry";
-import type { StreetRoute } from "./StreetRouter";
+import type { MeasuredRoute } from "./StreetRouter";
 import { EdgeFlag, streetGraphSection, streetNamesSection } from "./streetSections";
 
 /** Removes repeated points and the junctions along a straight street. */
 const GEOMETRY_TOLERANCE_METRES = 1;
 
 export interface StreetPath extends Pick<
-  StreetRoute,
+  MeasuredRoute,
   "distanceMetres" | "durationSeconds" | "estimated"
 > {
   geometry: Geometry;
@@ -39,7 +39,7 @@ function createStretch(dataset: Dataset, traversal: EdgeTraversal): RouteStretch
 }
 
 /** Adds geometry and directions to a route. */
-export function describeStreetRoute(dataset: Dataset, route: StreetRoute): StreetPath {
+export function describeStreetRoute(dataset: Dataset, route: MeasuredRoute): StreetPath {
   const { distanceMetres, durationSeconds, estimated, startPoints, traversals, endPoints } = route;
   const stretches = traversals.map((traversal) => createStretch(dataset, traversal));
   const points = startPoints.concat(...stretches.map((stretch) => stretch.points), endPoints);

@@ -11,7 +11,8 @@ interface EstimatedRoute {
 }
 
 function isSameStation(first: StreetLocation, second: StreetLocation): boolean {
-  return first.stationIndex !== -1 && first.stationIndex === second.stationIndex;
+  if (first.stationIndex !== -1 && first.stationIndex === second.stationIndex) return true;
+  return first.position.lat === second.position.lat && first.position.lon === second.position.lon;
 }
 
 /** Returns true when the street graph cannot describe the way between two locations. */

@@ -4,7 +4,7 @@ import { type Dataset, memoizePerDataset } from "../dataset";
 import { describeStreetRoute, getEdgeName, type StreetPath } from "./describeStreetRoute";
 import { type StopDistance, StopSpatialIndex } from "./StopSpatialIndex";
 import type { StreetMode } from "./streetMode";
-import { type ReachOptions, type StreetRoute, StreetRouter } from "./StreetRouter";
+import { type ReachOptions, type MeasuredRoute, StreetRouter } from "./StreetRouter";
 import { stopEntrancesSection, stopLocationsSection, streetGraphSection } from "./streetSections";
 import { StreetSnapper } from "./StreetSnapper";
 
@@ -53,7 +53,7 @@ export function findStreetRoutes(
   position: Position,
   targets: readonly Position[],
   options: ReachOptions,
-): (StreetRoute | null)[] {
+): (MeasuredRoute | null)[] {
   const router = getStreetRouter(dataset);
   return router.findRoutes(
     router.locator.locatePosition(position, options.mode),

@@ -11,8 +11,14 @@ export const Permission = {
   ride: 64,
 } as const;
 
-/** A `barrier` is a motorway, railway or river at ground level, which no connector may cross. */
-export const EdgeFlag = { steps: 1, barrier: 2, heavyTraffic: 4 } as const;
+export const EdgeFlag = {
+  steps: 1,
+  /** A motorway, railway or river at ground level, which no connector may cross. */
+  barrier: 2,
+  heavyTraffic: 4,
+  /** A carriageway at ground level. */
+  road: 8,
+} as const;
 
 /**
  * An edge joins two junctions. Edge `i` has the arcs `2i` (in the order of its points) and
@@ -77,7 +83,8 @@ export const stopEntrancesSection = {
     lats: "float64",
     lons: "float64",
     hasSteps: "uint8",
-    /** Per entrance, one edge for each of `STREET_MODES`; -1 outside street coverage. */
+    /** One row of edges per entrance and each of `STREET_MODES`; empty outside street coverage. */
+    snapOffsets: "int32",
     snapEdgeIndexes: "int32",
   },
 } as const satisfies SectionDefinition;
