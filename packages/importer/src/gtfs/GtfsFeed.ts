@@ -1,7 +1,6 @@
 import { posix } from "node:path";
-import type { Readable } from "node:stream";
 
-import { type BuildReport, ImportError, toImportError } from "../report";
+import { type BuildReport, ImportError } from "../report";
 import { assertByteLimit, LIMITS } from "../sources";
 import {
   assertLineCount,
@@ -10,7 +9,7 @@ import {
   type TableColumns,
   type TableRow,
 } from "../table";
-import type { FeedArchive } from "./feedArchive";
+import type { FeedEntries } from "./listFeedEntries";
 
 const REQUIRED_TABLES = [
   ["stop_times.txt"],
@@ -31,9 +30,9 @@ export class GtfsFeed {
   readonly sourceId: string;
   readonly name: string;
   readonly report: BuildReport;
-  private readonly entries: FeedArchive["entries"];
+  private readonly entries: FeedEntries;
 
-  constructor(sourceId: string, name: string, { entries }: FeedArchive, report: BuildReport) {
+  constructor(sourceId: string, name: string, entries: FeedEntries, report: BuildReport) {
     this.sourceId = sourceId;
     this.name = name;
     this.report = report;
@@ -58,6 +57,10 @@ export class GtfsFeed {
     return posix.join(this.name, tableName);
   }
 
+  getByteCount(tableName: string): number {
+    return this.entries.get(tableName)?.byteCount ?? 0;
+  }
+
   /** Streams the rows of a table. An absent table has no rows. */
   async readRows<Column extends string>(
     tableName: string,
@@ -70,13 +73,9 @@ export class GtfsFeed {
     const maxRowCount = LARGE_TABLES.includes(tableName)
       ? LIMITS.largeTableRowCount
       : LIMITS.rowCount;
-    const openStream = (): Promise<Readable> =>
-      entry.openStream().catch((error: unknown) => {
-        throw toImportError(error, fileName, "cannot be read");
-      });
     if (entry.byteCount > 2 * maxRowCount)
-      await assertLineCount(await openStream(), fileName, maxRowCount);
-    await readTable(await openStream(), { fileName, columns, maxRowCount }, onRow);
+      await assertLineCount(entry.openStream(), fileName, maxRowCount);
+    await readTable(entry.openStream(), { fileName, columns, maxRowCount }, onRow);
   }
 
   /** Parses a value that the timetable works without: an invalid one is reported and left out. */

@@ -26,6 +26,7 @@ function splitBlocks(transfers: readonly InSeatTransfer[], trips: readonly Netwo
     splitTimes.push(toTrip.departureSeconds[0]);
     splitTimesByBlock.set(toTrip.blockId, splitTimes);
   }
+  if (splitTimesByBlock.size === 0) return;
   for (const trip of trips) {
     const earlierSplits = splitTimesByBlock
       .get(trip.blockId)

@@ -122,7 +122,8 @@ export function assignServiceTypes(
         isRailService(agencySetting) === isRailService(defaultType)
       )
         return { setting: agencySetting, origin: "serviceTypes.agencies" };
-    } else if (defaultType && serviceTypes) suggestions.set(agency.name, defaultType);
+    } else if (defaultType && serviceTypes && !suggestions.has(agency.name))
+      suggestions.set(agency.name, defaultType);
     return { setting: defaultType, origin: "route_type" };
   });
 

@@ -5,9 +5,9 @@ import type { SourceFile } from "../sources";
 import { isRailService } from "./assignServiceTypes";
 import { calculateValidity } from "./calculateValidity";
 import { expandFrequencies } from "./expandFrequencies";
-import { openFeedArchive } from "./feedArchive";
 import { GtfsFeed } from "./GtfsFeed";
 import type { GtfsSource } from "./gtfsSourceSchema";
+import { listFeedEntries } from "./listFeedEntries";
 import { readAgencies } from "./readAgencies";
 import { readRoutes } from "./readRoutes";
 import { readServices } from "./readServices";
@@ -89,13 +89,9 @@ export async function readGtfs(
   file: SourceFile,
   report: BuildReport,
 ): Promise<Network> {
-  const archive = await openFeedArchive(file);
-  try {
-    const network = await readNetwork(new GtfsFeed(source.id, file.name, archive, report), source);
-    markRailStations(network);
-    addCounts(network, report);
-    return network;
-  } finally {
-    archive.close();
-  }
+  const feed = new GtfsFeed(source.id, file.name, await listFeedEntries(file), report);
+  const network = await readNetwork(feed, source);
+  markRailStations(network);
+  addCounts(network, report);
+  return network;
 }

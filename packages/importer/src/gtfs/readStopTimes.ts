@@ -26,12 +26,15 @@ const COLUMNS = {
   required: ["trip_id", "arrival_time", "departure_time", "stop_id", "stop_sequence"],
   optional: ["pickup_type", "drop_off_type", "shape_dist_traveled", "stop_headsign"],
 } as const;
-const INITIAL_CAPACITY = 4096;
+type StopTimeRow = RowOf<typeof COLUMNS>;
+
+/** Sizes the columns so that they rarely grow. Capacity that is never written takes no memory. */
+const SHORT_ROW_BYTES = 32;
 
 /** Codes 2 and 3 are stops made on request, which a traveller can use. */
 const parseAvailability = createEnumParser([true, false, true, true]);
 
-function storeRow(columns: StopTimeColumns, index: number, row: RowOf<typeof COLUMNS>): void {
+function storeRow(columns: StopTimeColumns, index: number, row: StopTimeRow): void {
   const arrivalSeconds = row.parseOptional("arrival_time", parseGtfsTime);
   const departureSeconds = row.parseOptional("departure_time", parseGtfsTime);
   const canBoard = row.parseOptional("pickup_type", parseAvailability) ?? true;
@@ -46,13 +49,37 @@ function storeRow(columns: StopTimeColumns, index: number, row: RowOf<typeof COL
   columns.lineNumbers[index] = row.lineNumber;
 }
 
-/** An undefined stop is reported and stored as the stop index -1. */
+/**
+ * Returns a function that gives a row's stop index, or reports the row and gives -1. Trips repeat
+ * stop sequences, so it first tries the stop that last followed the previous row's stop.
+ */
+function createStopLookup(
+  feed: GtfsFeed,
+  { indexesById }: StopTable,
+): (row: StopTimeRow) => number {
+  const stopIds = [...indexesById.keys()];
+  const successorIndexes = new Int32Array(stopIds.length);
+  let previousIndex = 0;
+  return (row) => {
+    let stopIndex = successorIndexes[previousIndex];
+    if (stopIds[stopIndex] !== row.cells[row.header.columnIndexes.stop_id]) {
+      stopIndex = feed.resolveReference(row, "stop_id", indexesById, "stops.txt") ?? -1;
+      if (stopIndex < 0) return stopIndex;
+      successorIndexes[previousIndex] = stopIndex;
+    }
+    previousIndex = stopIndex;
+    return stopIndex;
+  };
+}
+
 async function readColumns(
   feed: GtfsFeed,
   trips: TripTable,
   stops: StopTable,
 ): Promise<{ columns: StopTimeColumns; rowCount: number }> {
-  let columns = createStopTimeColumns(INITIAL_CAPACITY);
+  const estimatedRowCount = Math.ceil(feed.getByteCount("stop_times.txt") / SHORT_ROW_BYTES);
+  const findStopIndex = createStopLookup(feed, stops);
+  let columns = createStopTimeColumns(Math.min(estimatedRowCount, LIMITS.largeTableRowCount));
   let rowCount = 0;
   let tripId: string | undefined;
   let tripIndex = -1;
@@ -67,8 +94,7 @@ async function readColumns(
     if (tripIndex < 0) return;
     if (rowCount === columns.tripIndexes.length) columns = doubleCapacity(columns);
     columns.tripIndexes[rowCount] = tripIndex;
-    columns.stopIndexes[rowCount] =
-      feed.resolveReference(row, "stop_id", stops.indexesById, "stops.txt") ?? -1;
+    columns.stopIndexes[rowCount] = findStopIndex(row);
     storeRow(columns, rowCount++, row);
   });
   return { columns, rowCount };

@@ -1,7 +1,8 @@
 import { createWriteStream } from "node:fs";
+import { PassThrough } from "node:stream";
 import { pipeline } from "node:stream/promises";
 
-import { toImportError } from "../report";
+import { ImportError, toImportError } from "../report";
 import { assertByteLimit, formatByteCount, LIMITS } from "./limits";
 import type { ProgressListener } from "./progress";
 
@@ -24,21 +25,23 @@ export function redactUrl(url: string): string {
 async function requestBody(
   url: string,
   options: DownloadOptions,
+  signal: AbortSignal,
 ): Promise<{ body: NodeJS.ReadableStream; byteCount: number; isCached: boolean }> {
   const { cacheDirectory, offline = false, idleTimeoutMs = 30_000, retryCount = 2 } = options;
   // Loaded on demand: it is slow to load, and most builds download nothing.
   const { default: fetchWithCache } = await import("make-fetch-happen");
-  const response = await fetchWithCache(url, {
+  const fetchOptions = {
     cachePath: cacheDirectory,
     cache: offline ? "only-if-cached" : "no-cache",
     compress: false,
     timeout: idleTimeoutMs,
     retry: retryCount,
-  });
-  if (!response.ok) {
-    response.body.resume();
-    throw new Error(`HTTP ${response.status} ${response.statusText}`);
-  }
+    signal,
+  } as const;
+  const response = await fetchWithCache(url, fetchOptions);
+  // Aborting a body that nothing reads emits an error, which must not end the process.
+  response.body.on("error", () => {});
+  if (!response.ok) throw new Error(`HTTP ${response.status} ${response.statusText}`);
   const cacheStatus = response.headers.get("x-local-cache-status");
   // The library answers a failed revalidation from its cache, which would ship an old timetable.
   if (cacheStatus === "stale" && !offline)
@@ -60,17 +63,17 @@ export async function downloadFile(
   const name = redactUrl(url);
   const step = `Downloading ${name}`;
   onProgress?.({ step });
+  const abortController = new AbortController();
   try {
-    const { body, byteCount, isCached } = await requestBody(url, options);
+    const { body, byteCount, isCached } = await requestBody(url, options, abortController.signal);
+    assertByteLimit(name, byteCount, maxByteCount);
     const total = byteCount > 0 ? ` of ${formatByteCount(byteCount)}` : "";
 
-    async function* countBytes(
-      chunks: AsyncIterable<string | Buffer>,
-    ): AsyncGenerator<string | Buffer> {
+    async function* countBytes(chunks: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
       let receivedByteCount = 0;
       for await (const chunk of chunks) {
         receivedByteCount += chunk.length;
-        assertByteLimit(name, Math.max(receivedByteCount, byteCount), maxByteCount);
+        assertByteLimit(name, receivedByteCount, maxByteCount);
         onProgress?.({
           step,
           detail: isCached ? "cached" : formatByteCount(receivedByteCount) + total,
@@ -79,8 +82,11 @@ export async function downloadFile(
       }
     }
 
-    await pipeline(body, countBytes, createWriteStream(outputPath));
+    // The body's own async iterator leaks a listener per chunk, so a Node stream is iterated.
+    await pipeline(body, new PassThrough(), countBytes, createWriteStream(outputPath));
   } catch (error) {
-    throw toImportError(error, name, "download failed");
+    abortController.abort();
+    const { issue } = toImportError(error, name, "download failed");
+    throw new ImportError({ ...issue, reason: issue.reason.replaceAll(new URL(url).href, name) });
   }
 }

@@ -1,16 +1,20 @@
-import { normaliseLabel } from "./tableColumns";
 import { type CellParser, InvalidCell } from "./TableRow";
+
+/** Keeps punctuation that can carry meaning, as in "-1" and "yes?". */
+function normaliseChoice(text: string): string {
+  return text.toLowerCase().replace(/(?<!^)[\s_\p{Pd}]/gu, "");
+}
 
 /** Returns a parser for the keys of `valuesByLabel`, in any letter case and spacing. */
 export function createChoiceParser<const Value>(
   valuesByLabel: Readonly<Record<string, Value>>,
 ): CellParser<Value> {
   const values = new Map(
-    Object.entries(valuesByLabel).map(([label, value]) => [normaliseLabel(label), value]),
+    Object.entries(valuesByLabel).map(([label, value]) => [normaliseChoice(label), value]),
   );
   const invalidCell = new InvalidCell(`is not one of: ${Object.keys(valuesByLabel).join(", ")}`);
   return (text) => {
-    const value = values.get(normaliseLabel(text));
+    const value = values.get(normaliseChoice(text));
     return value === undefined ? invalidCell : value;
   };
 }

@@ -1,5 +1,6 @@
 import { type CellParser, InvalidCell } from "./TableRow";
 
+const PLAIN_DECIMAL_PATTERN = /^-?\d+\.\d+$/;
 const DECIMAL_PATTERN = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
 /** Captures the integer part, its group separator, and a fraction after another separator. */
 const GROUPED_PATTERN = /^([+-]?[1-9]\d{0,2}([.,'’\s])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
@@ -7,6 +8,7 @@ const AMBIGUOUS_PATTERN = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** Returns the value of a number with a decimal point or comma and no grouping, or NaN. */
 function convertDecimal(text: string): number {
+  if (PLAIN_DECIMAL_PATTERN.test(text)) return Number(text);
   const asciiText = text.replace(/^[−–]/, "-");
   return DECIMAL_PATTERN.test(asciiText) ? Number(asciiText.replace(",", ".")) : NaN;
 }

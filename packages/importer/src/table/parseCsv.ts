@@ -56,6 +56,8 @@ export async function parseCsv(
       input.on("error", (error) => reject(toImportError(error, fileName, "cannot be read")));
       Papa.parse<string[]>(input, {
         delimiter,
+        // Reads LF, CRLF and a mixture of both: the CR is trimmed with the last cell.
+        newline: "\n",
         // Fast mode calls String.split per row, which measures slower than the full parser.
         fastMode: false,
         beforeFirstChunk: (text) => text.replace(/^\uFEFF/, ""),

@@ -48,17 +48,6 @@ function isRepeatedHeader({ cells, header }: TableRow): boolean {
   return header.names.every((name, index) => name === cells[index]?.trim());
 }
 
-/** An unquoted delimiter, such as a decimal comma, would shift every later value by one column. */
-function assertCellCount({ cells, header, lineNumber }: TableRow, delimiter: string): void {
-  if (cells.slice(header.names.length).every((cell) => cell.trim() === "")) return;
-  throw new ImportError({
-    fileName: header.fileName,
-    lineNumber,
-    value: cells.join(delimiter),
-    reason: `has ${cells.length} values but the header has ${header.names.length}; quote any value that contains ${JSON.stringify(delimiter)}`,
-  });
-}
-
 /**
  * Reads a table as a spreadsheet saves it: with any common delimiter, title rows above the header,
  * empty rows, and any letter case or spacing in the header. Whitespace in a cell is collapsed.
@@ -69,13 +58,12 @@ export async function parseSpreadsheet<Column extends string>(
   columns: TableColumns<Column>,
 ): Promise<TableRow<Column>[]> {
   const text = content.normalize("NFC").replace(/\r\n?/g, "\n");
-  if (text.trim() === "") throw new ImportError({ fileName, reason: "is empty" });
+  if (!/[^\s,;|"]/.test(text)) throw new ImportError({ fileName, reason: "is empty" });
   const layout = findLayout(text, columns);
   const rows: TableRow<Column>[] = [];
   const input = Readable.from(splitIntoChunks(text), { objectMode: false });
   await readTable(input, { fileName, columns, ...layout }, (row) => {
     if (isRepeatedHeader(row)) return;
-    assertCellCount(row, layout.delimiter);
     rows.push(
       new TableRow(
         row.header,

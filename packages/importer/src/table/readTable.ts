@@ -1,5 +1,6 @@
 import type { Readable } from "node:stream";
 
+import { ImportError } from "../report";
 import { LIMITS } from "../sources";
 import { parseCsv } from "./parseCsv";
 import { parseHeader, type TableColumns } from "./tableColumns";
@@ -16,6 +17,17 @@ export interface TableOptions<Column extends string> {
 
 function isBlankCell(cell: string): boolean {
   return cell.trim() === "";
+}
+
+/** An unquoted delimiter, such as a decimal comma, would shift every later value by one column. */
+function assertCellCount({ cells, header, lineNumber }: TableRow, delimiter: string): void {
+  if (cells.slice(header.names.length).every(isBlankCell)) return;
+  throw new ImportError({
+    fileName: header.fileName,
+    lineNumber,
+    value: cells.join(delimiter),
+    reason: `has ${cells.length} values but the header has ${header.names.length}; quote any value that contains ${JSON.stringify(delimiter)}`,
+  });
 }
 
 /** Streams the non-empty data rows of a CSV table to `onRow`. */
@@ -35,7 +47,12 @@ export async function readTable<Column extends string>(
   let recordCount = 0;
   await parseCsv(input, { fileName, delimiter, maxRowCount }, (cells, lineNumber) => {
     if (recordCount++ < titleRowCount || cells.every(isBlankCell)) return;
-    if (header) onRow(new TableRow(header, cells, lineNumber));
-    else header = parseHeader(cells, columns, { fileName, lineNumber });
+    if (!header) {
+      header = parseHeader(cells, columns, { fileName, lineNumber });
+      return;
+    }
+    const row = new TableRow(header, cells, lineNumber);
+    if (cells.length > header.names.length) assertCellCount(row, delimiter);
+    onRow(row);
   });
 }
