@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
-import { Screen } from "@/components/layout";
+import { HomeView } from "@/features/home/components/HomeView";
 
 export default function HomeRoute(): ReactNode {
-  return <Screen title="Where to?">{null}</Screen>;
+  return <HomeView />;
 }

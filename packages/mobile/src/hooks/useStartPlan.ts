@@ -14,6 +14,8 @@ import {
 import { addRecentSearch } from "@/store/recentsStore";
 import { useSettingsStore } from "@/store/settingsStore";
 
+import { useGoHome } from "./useGoHome";
+
 /** Replaces an empty end, or an earlier "Current location", with the device's present position. */
 async function resolveJourneyEnd(place: Place | null): Promise<Place | null> {
   if (place && !isCurrentLocation(place)) return place;
@@ -22,13 +24,16 @@ async function resolveJourneyEnd(place: Place | null): Promise<Place | null> {
 }
 
 async function resolveDraft(draft: PlanDraft): Promise<PlanSearch | PlanDraftError> {
-  if (!draft.from && !isLocationUsable(useLocationStore.getState())) return "missing_from";
+  const hasDefaultFrom =
+    isLocationUsable(useLocationStore.getState()) && !isCurrentLocation(draft.to);
+  if (!draft.from && !hasDefaultFrom) return "missing_from";
   if (!draft.to) return "missing_to";
   const from = await resolveJourneyEnd(draft.from);
   const to = await resolveJourneyEnd(draft.to);
   if (!from || !to) return "location_unavailable";
 
   const { time, timeMode, modes } = draft;
+  const parkedAt = modes.includes("parkAndRide") ? draft.parkedAt : undefined;
   const nowMs = getNowMs();
   const accessible = draft.accessible ?? useSettingsStore.getState().accessibleDefault;
   return (
@@ -39,6 +44,7 @@ async function resolveDraft(draft: PlanDraft): Promise<PlanSearch | PlanDraftErr
       timeMode,
       modes,
       accessible,
+      parkedAt,
     }
   );
 }
@@ -49,13 +55,13 @@ async function resolveDraft(draft: PlanDraft): Promise<PlanSearch | PlanDraftErr
  */
 export function useStartPlan(): (changes?: Partial<PlanDraft>) => Promise<void> {
   const router = useRouter();
+  const goHome = useGoHome();
   return async (changes) => {
-    updatePlanDraft({ ...changes });
+    updatePlanDraft(changes ? { parkedAt: undefined, ...changes } : {});
     const result = await resolveDraft(usePlanDraftStore.getState());
     if (typeof result === "string") {
       updatePlanDraft({ error: result });
-      if (router.canDismiss()) router.dismissAll();
-      router.navigate("/");
+      goHome();
       return;
     }
     addRecentSearch(result);

@@ -5,6 +5,7 @@ import {
   type InstantLike,
   MINUTE_MS,
   toEpochMs,
+  type TransitMode,
 } from "@thonder/domain";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
@@ -81,4 +82,14 @@ export function joinDetails(
   separator = " · ",
 ): string {
   return details.filter(Boolean).join(separator);
+}
+
+/** Returns "Lisburn to Portrush". */
+export function formatJourneyEnds({ from, to }: Record<"from" | "to", { name: string }>): string {
+  return `${from.name} to ${to.name}`;
+}
+
+/** Returns "Platform 4" for rail, and otherwise "Stand 9". */
+export function formatPlatform(platformCode: string, mode: TransitMode): string {
+  return `${mode === "rail" ? strings.platform : strings.stand} ${platformCode}`;
 }

@@ -3,4 +3,6 @@ export const strings = {
   yesterday: "Yesterday",
   today: "Today",
   tomorrow: "Tomorrow",
+  platform: "Platform",
+  stand: "Stand",
 } as const;

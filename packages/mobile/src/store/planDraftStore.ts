@@ -6,7 +6,8 @@ export type PlanDraftError =
   | "missing_to"
   | "same_place"
   | "date_too_far"
-  | "location_unavailable";
+  | "location_unavailable"
+  | "invalid_link";
 
 export interface PlanDraft extends Pick<PlanRequest, "timeMode" | "modes"> {
   /** Null stands for the current location where that is available. */
@@ -16,7 +17,9 @@ export interface PlanDraft extends Pick<PlanRequest, "timeMode" | "modes"> {
   time: string | null;
   /** Null follows the default in Settings. */
   accessible: boolean | null;
-  /** Why the last attempt to plan the draft was refused; any edit clears it. */
+  /** The site where the car is parked, for a park and ride return trip. */
+  parkedAt: Place | undefined;
+  /** Why the last attempt to plan was refused; any edit clears it. */
   error: PlanDraftError | null;
 }
 
@@ -27,6 +30,7 @@ export const usePlanDraftStore = create<PlanDraft>(() => ({
   timeMode: "depart",
   modes: [...TRANSIT_MODES],
   accessible: null,
+  parkedAt: undefined,
   error: null,
 }));
 

@@ -5,3 +5,4 @@ export * from "./SampleLabel";
 export * from "./StaleDataBanner";
 export * from "./ToastHost";
 export * from "./describeError";
+export * from "./InvalidLinkRedirect";

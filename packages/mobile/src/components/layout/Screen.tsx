@@ -1,13 +1,14 @@
 import { BottomTabBarHeightContext } from "expo-router/js-tabs";
-import { type ReactNode, type Ref, use, useState } from "react";
-import { RefreshControl, ScrollView, View } from "react-native";
+import { type ReactNode, type Ref, use } from "react";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SheetSurface } from "@/components/ui";
-import { createStyleHook, spacing, useTheme } from "@/theme";
+import { createStyleHook, spacing } from "@/theme";
 
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 import { useGoBack } from "./useGoBack";
+import { useRefreshControl } from "./useRefreshControl";
 
 interface ScreenProps extends Omit<ScreenHeaderProps, "onBack"> {
   showBack?: boolean;
@@ -31,25 +32,11 @@ export function Screen({
   ...headerProps
 }: ScreenProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottomPadding = { paddingBottom: spacing.lg + (isAboveTabBar ? 0 : insets.bottom) };
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  const refreshControl = onRefresh && (
-    <RefreshControl
-      refreshing={isRefreshing}
-      tintColor={colors.primary}
-      colors={[colors.primary]}
-      progressBackgroundColor={colors.card}
-      onRefresh={() => {
-        setIsRefreshing(true);
-        void onRefresh().finally(() => setIsRefreshing(false));
-      }}
-    />
-  );
+  const refreshControl = useRefreshControl(onRefresh);
 
   return (
     <View style={styles.screen}>

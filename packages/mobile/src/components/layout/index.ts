@@ -1,3 +1,4 @@
 export * from "./Screen";
 export * from "./ScreenHeader";
 export * from "./useGoBack";
+export * from "./useRefreshControl";

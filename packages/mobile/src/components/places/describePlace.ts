@@ -20,11 +20,11 @@ function describePlaceKind({ kind, category, serviceTypes = [] }: Place): string
 
 /** Returns the kind, town, direction and distance of `place`, as far as they are known. */
 export function describePlace(place: Place): string {
-  const { name, locality, towards, distanceMetres } = place;
+  const { name, street, locality, towards, distanceMetres } = place;
   return joinDetails([
     distanceMetres !== undefined && formatDistance(distanceMetres),
     describePlaceKind(place),
-    locality !== name && locality,
+    joinDetails([street, locality !== name && locality], ", "),
     towards && strings.towards(towards),
   ]);
 }

@@ -27,7 +27,7 @@ export const strings = {
   busKinds: { stop: "Bus stop", station: "Bus station" },
   railStation: "Rail station",
   interchange: "Bus and rail station",
-  bikeStation: "Bike dock",
+  bikeStation: "Bike station",
   categories: {
     town: "Town",
     street: "Street",

@@ -2,15 +2,18 @@ import Radio from "lucide-react-native/icons/radio";
 import type { ReactNode } from "react";
 
 import { Badge, Icon, Row, Text } from "@/components/ui";
+import { joinDetails } from "@/lib/format";
 
 import { describeLiveStatus, type LiveTimes } from "./describeLiveStatus";
 
 interface LiveStatusProps extends LiveTimes {
   /** Replaces "3 min late" or "1 min early", for example with the expected time. */
   deviationText?: string;
+  /** Names the line that a live status concerns, where several are shown together. */
+  lineName?: string;
 }
 
-export function LiveStatus({ deviationText, ...times }: LiveStatusProps): ReactNode {
+export function LiveStatus({ deviationText, lineName, ...times }: LiveStatusProps): ReactNode {
   const { status, text } = describeLiveStatus(times);
   if (status === "cancelled") return <Badge label={text} tone="danger" />;
   if (status === "timetable")
@@ -25,7 +28,7 @@ export function LiveStatus({ deviationText, ...times }: LiveStatusProps): ReactN
     <Row gap="xs">
       <Icon icon={Radio} size={14} color={color} />
       <Text variant="small" color={color}>
-        {isOnTime ? text : (deviationText ?? text)}
+        {joinDetails([lineName, isOnTime ? text : (deviationText ?? text)], ": ")}
       </Text>
     </Row>
   );

@@ -1,0 +1,1 @@
+export { InvalidLinkRedirect as default } from "@/components/feedback";

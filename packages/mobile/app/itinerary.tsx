@@ -1,0 +1,13 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+
+import { InvalidLinkRedirect } from "@/components/feedback";
+import { ItineraryView } from "@/features/planning/components/ItineraryView";
+import { decodePlanSearch } from "@/lib/planLink";
+
+export default function ItineraryRoute(): ReactNode {
+  const params = useLocalSearchParams();
+  const search = decodePlanSearch(params);
+  if (!search || typeof params.id !== "string") return <InvalidLinkRedirect />;
+  return <ItineraryView key={params.id} search={search} itineraryId={params.id} />;
+}

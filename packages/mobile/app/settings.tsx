@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+
+import { SettingsView } from "@/features/settings/components/SettingsView";
+
+export default function SettingsRoute(): ReactNode {
+  return <SettingsView />;
+}

@@ -1,0 +1,56 @@
+import { getRegionalDate, type PlanRequest } from "@thonder/domain";
+import Moon from "lucide-react-native/icons/moon";
+import RadioOff from "lucide-react-native/icons/radio-off";
+import type { ReactNode } from "react";
+
+import { Banner } from "@/components/ui";
+import { countMinutesBetween, formatTimeWithDay } from "@/lib/format";
+
+import type { PlanResults } from "../hooks/usePlanResults";
+import { strings } from "../strings";
+
+/** A shorter wait across midnight is still the same night's service. */
+const MIN_OVERNIGHT_GAP_MINUTES = 120;
+
+function isAfterEndOfService({ time, timeMode }: PlanRequest, firstDeparture: string): boolean {
+  return (
+    timeMode === "depart" &&
+    getRegionalDate(firstDeparture) !== getRegionalDate(time) &&
+    countMinutesBetween(time, firstDeparture) >= MIN_OVERNIGHT_GAP_MINUTES
+  );
+}
+
+export function ResultsNotices({
+  results,
+  nowMs,
+}: {
+  results: PlanResults;
+  nowMs: number;
+}): ReactNode {
+  const { request, response } = results;
+  const { itineraries, modesWithoutTimetable, realtimeStatus } = response;
+  if (itineraries.length === 0) return null;
+  const isToday = getRegionalDate(request.time) === getRegionalDate(nowMs);
+  const firstDeparture = itineraries[0].departAt;
+  return (
+    <>
+      {modesWithoutTimetable.length > 0 && (
+        <Banner
+          tone="warning"
+          message={strings.noTimetable(modesWithoutTimetable)}
+          detail={strings.noTimetableDetail}
+        />
+      )}
+      {isToday && (realtimeStatus === "stale" || realtimeStatus === "unavailable") && (
+        <Banner tone="neutral" icon={RadioOff} message={strings.liveUnavailable} />
+      )}
+      {isAfterEndOfService(request, firstDeparture) && (
+        <Banner
+          icon={Moon}
+          message={isToday ? strings.noMoreToday : strings.noMoreThatDay}
+          detail={strings.nextJourney(formatTimeWithDay(firstDeparture, nowMs))}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import {
+  type DirectionStep,
+  formatRegionalTime,
+  type Place,
+  type StreetLeg,
+} from "@thonder/domain";
+
+import { formatDistance, joinDetails } from "@/lib/format";
+
+import { detailStrings as strings } from "../strings";
+
+export function describeDirection(
+  { turn, streetName, distanceMetres, hasSteps }: DirectionStep,
+  mode: StreetLeg["mode"],
+): string {
+  return joinDetails([
+    `${strings.turns[turn]} ${streetName ?? strings.unnamedWay[mode]}`,
+    formatDistance(distanceMetres),
+    hasSteps && strings.steps,
+  ]);
+}
+
+/** Returns null unless the count comes from a feed, since a bundled count says nothing about today. */
+function describeDockCount(
+  { bikeAvailability }: Place,
+  field: "freeBikes" | "emptyDocks",
+): string | null {
+  if (!bikeAvailability?.updatedAt || bikeAvailability[field] === null) return null;
+  return `${strings[field](bikeAvailability[field])} ${strings.countsAt(formatRegionalTime(bikeAvailability.updatedAt))}`;
+}
+
+/** Lists what to do with the car or hired bike on the leg at `legIndex`. */
+export function listVehicleInstructions(
+  { carPark, bikeShare }: StreetLeg,
+  legIndex: number,
+): string[] {
+  if (carPark)
+    return [legIndex === 0 ? strings.parkAt(carPark.name) : strings.collectCarAt(carPark.name)];
+  if (!bikeShare) return [];
+  const { pickUp, dropOff } = bikeShare;
+  return [
+    joinDetails([strings.pickUpBike(pickUp.name), describeDockCount(pickUp, "freeBikes")]),
+    joinDetails([strings.dropOffBike(dropOff.name), describeDockCount(dropOff, "emptyDocks")]),
+  ];
+}
