@@ -6,10 +6,13 @@ import { deviceServices } from "@/adapters/deviceServices";
 import { createApp } from "@/createApp";
 
 import { connectToEmulators } from "../app/connectToEmulators";
+import { testPaymentGateway, TestPaymentSheet } from "../app/TestPaymentSheet";
 
 registerRootComponent(
   createApp({
     ...deviceServices,
     backend: connectToEmulators(createDeviceAuth),
+    paymentGateway: testPaymentGateway,
+    overlays: [TestPaymentSheet],
   }),
 );

@@ -7,9 +7,11 @@ import { browserLocalPersistence, initializeAuth } from "firebase/auth";
 import { createApp } from "@/createApp";
 
 import { connectToEmulators } from "../app/connectToEmulators";
+import { testPaymentGateway, TestPaymentSheet } from "../app/TestPaymentSheet";
 import { activateControlOnSpace } from "./activateControlOnSpace";
 import { HtmlDateTimePicker } from "./HtmlDateTimePicker";
 import { MapLibreView } from "./map/MapLibreView";
+import { pageDisplay } from "./pageDisplay";
 
 document.addEventListener("keydown", activateControlOnSpace);
 
@@ -20,5 +22,8 @@ registerRootComponent(
     ),
     DateTimePicker: HtmlDateTimePicker,
     MapView: MapLibreView,
+    display: pageDisplay,
+    paymentGateway: testPaymentGateway,
+    overlays: [TestPaymentSheet],
   }),
 );

@@ -17,5 +17,6 @@ registerRootComponent(
       createDeviceAuth(firebaseConfig),
       `https://${FUNCTIONS_REGION}-${firebaseConfig.projectId}.cloudfunctions.net`,
     ),
+    paymentGateway: null,
   }),
 );

@@ -6,6 +6,8 @@ export function createTestServices(overrides = {}) {
     backend: { functionsUrl: "https://functions.test", getIdToken: async () => "test-token" },
     DateTimePicker: NativeDateTimePicker,
     MapView: () => null,
+    display: { setScanMode: jest.fn() },
+    paymentGateway: null,
     ...overrides,
   };
 }

@@ -3,6 +3,7 @@ import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type ReactNode, useEffect } from "react";
 
 import { AppFrame } from "@/components/shell/AppFrame";
+import { ConfirmationPoller } from "@/features/wallet/components/ConfirmationPoller";
 import { useTheme } from "@/theme";
 
 // A screen that a link opens has the tabs beneath it.
@@ -18,6 +19,7 @@ export default function RootLayout(): ReactNode {
       <Stack
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
       />
+      <ConfirmationPoller />
     </AppFrame>
   );
 }

@@ -1,5 +1,6 @@
 import type { AppServices } from "@/services/AppServices";
 
+import { createDeviceDisplay } from "./createDeviceDisplay";
 import { GoogleMapView } from "./google-map/GoogleMapView";
 import { NativeDateTimePicker } from "./NativeDateTimePicker";
 
@@ -7,4 +8,5 @@ import { NativeDateTimePicker } from "./NativeDateTimePicker";
 export const deviceServices = {
   DateTimePicker: NativeDateTimePicker,
   MapView: GoogleMapView,
+  display: createDeviceDisplay(),
 } satisfies Partial<AppServices>;

@@ -28,3 +28,7 @@ export class RequestError extends Error {
 export function isTransientError({ kind, code }: RequestError): boolean {
   return kind !== "refused" || code === "rate_limited" || code === "unauthenticated";
 }
+
+export function getErrorCode(error: unknown): string | undefined {
+  return error instanceof RequestError ? error.code : undefined;
+}

@@ -4,12 +4,17 @@ import type { MapViewProps } from "@/components/map/mapModel";
 
 import type { BackendConnection } from "./BackendConnection";
 import type { DateTimePickerProps } from "./dateTimePicker";
+import type { DisplayControl } from "./DisplayControl";
+import type { PaymentGateway } from "./paymentGateway";
 
 /** The ports that an entry point passes to `createApp`. */
 export interface AppServices {
   backend: BackendConnection;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   MapView: ComponentType<MapViewProps>;
+  display: DisplayControl;
+  /** Null until a card processor is connected. */
+  paymentGateway: PaymentGateway | null;
   /** Views that a port draws above every screen, such as a payment sheet. */
   overlays?: readonly ComponentType[];
 }

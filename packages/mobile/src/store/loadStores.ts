@@ -2,8 +2,9 @@ import { loadClock } from "./clockStore";
 import { loadFavourites } from "./favouritesStore";
 import { loadRecents } from "./recentsStore";
 import { loadSettings } from "./settingsStore";
+import { loadWallet } from "./wallet";
 
 /** Waits for the stores that the first screen reads. Never rejects. */
 export async function loadStores(): Promise<void> {
-  await Promise.all([loadClock(), loadFavourites(), loadRecents(), loadSettings()]);
+  await Promise.all([loadClock(), loadFavourites(), loadRecents(), loadSettings(), loadWallet()]);
 }

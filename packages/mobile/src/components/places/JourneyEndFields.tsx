@@ -13,6 +13,7 @@ import { strings } from "./strings";
 interface JourneyEnd {
   /** Undefined shows a placeholder. */
   name: string | undefined;
+  placeholder?: string;
   icon?: LucideIcon;
   /** Draws the name and icon in the primary colour. */
   highlighted?: boolean;
@@ -29,13 +30,14 @@ interface JourneyEndFieldsProps {
 function JourneyEndField({
   field,
   name,
+  placeholder,
   icon,
   highlighted,
   error,
   onPress,
 }: JourneyEnd & { field: "from" | "to" }): ReactNode {
   const color = highlighted ? "primary" : "text";
-  const valueText = name ?? strings[`${field}Placeholder`];
+  const valueText = name ?? placeholder ?? strings[`${field}Placeholder`];
   return (
     <>
       <Touchable

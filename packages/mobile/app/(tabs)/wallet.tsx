@@ -1,0 +1,1 @@
+export { WalletView as default } from "@/features/wallet/components/WalletView";

@@ -1,0 +1,118 @@
+import { type FareQuote, formatPrice, type TicketSelection } from "@thonder/domain";
+import { useNavigation, useRouter } from "expo-router";
+import { type ReactNode, useEffect } from "react";
+
+import { RequestError } from "@/api/RequestError";
+import { Banner, Button, Column, Row, Text } from "@/components/ui";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { getTicketHref } from "@/lib/ticketLink";
+import { ticketStrings } from "@/lib/ticketStrings";
+import type { PaymentGateway } from "@/services/paymentGateway";
+
+import { type FailedPurchase, useCheckout } from "../hooks/useCheckout";
+import { useQuote } from "../hooks/useQuote";
+import { strings } from "../strings";
+import { QuoteCountdown } from "./QuoteCountdown";
+import { RepeatPurchaseDialog } from "./RepeatPurchaseDialog";
+import { RetryBanner } from "./RetryBanner";
+
+const OFFLINE_ERROR = new RequestError("offline", "The device has no network connection");
+
+interface CheckoutPanelProps {
+  gateway: PaymentGateway;
+  selection: TicketSelection | null;
+  /** The price in the fare list, which is shown until the quote arrives. */
+  listedAmountMinor: number | null;
+  isAdditional: boolean;
+  refreshFare: () => unknown;
+}
+
+function describeFailure(
+  { failure, quote: failedQuote }: FailedPurchase,
+  quote: FareQuote | undefined,
+): string {
+  if (quote && quote.amountMinor !== failedQuote.amountMinor)
+    return strings.priceChanged(
+      formatPrice(failedQuote.amountMinor),
+      formatPrice(quote.amountMinor),
+    );
+  if (quote && failure === "expired") return strings.priceUnchanged(formatPrice(quote.amountMinor));
+  return strings.failures[failure].message;
+}
+
+export function CheckoutPanel({
+  gateway,
+  selection,
+  listedAmountMinor,
+  isAdditional,
+  refreshFare,
+}: CheckoutPanelProps): ReactNode {
+  const router = useRouter();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { quote, error: quoteError, renewQuote } = useQuote(selection);
+  const checkout = useCheckout({
+    gateway,
+    quote,
+    isAdditional,
+    onFailed: renewQuote,
+    onSubmitted(ticketId) {
+      if (navigation.isFocused()) router.replace(getTicketHref(ticketId));
+    },
+  });
+
+  const isFareListOutdated =
+    quote !== undefined && listedAmountMinor !== null && quote.amountMinor !== listedAmountMinor;
+  useEffect(() => {
+    if (isFareListOutdated) refreshFare();
+  }, [isFareListOutdated, refreshFare]);
+
+  function retryPricing(): void {
+    refreshFare();
+    renewQuote();
+  }
+
+  const { failedPurchase, earlierPurchase } = checkout;
+  const error = isOnline ? quoteError : OFFLINE_ERROR;
+  const amountMinor = quote?.amountMinor ?? listedAmountMinor;
+  return (
+    <>
+      {error && <RetryBanner error={error} onRetry={retryPricing} />}
+      {failedPurchase && !error && (
+        <Banner
+          tone="warning"
+          message={strings.failures[failedPurchase.failure].title}
+          detail={describeFailure(failedPurchase, quote)}
+        />
+      )}
+      {selection && !error && (
+        <Row wrap justify="space-between" gap="none">
+          <Column>
+            <Text variant="bodyStrong">{ticketStrings.product(selection)}</Text>
+            <Text variant="caption" color="textSecondary" tabular>
+              {quote ? <QuoteCountdown quote={quote} /> : strings.gettingPrice}
+            </Text>
+          </Column>
+          {amountMinor !== null && (
+            <Text variant="display" tabular maxFontSizeMultiplier={1.2}>
+              {formatPrice(amountMinor)}
+            </Text>
+          )}
+        </Row>
+      )}
+      <Button
+        label={quote ? strings.payPrice(formatPrice(quote.amountMinor)) : strings.pay}
+        disabled={!quote || !isOnline}
+        loading={checkout.isPaying}
+        onPress={checkout.requestPayment}
+      />
+      {earlierPurchase && (
+        <RepeatPurchaseDialog
+          earlierPurchase={earlierPurchase}
+          onConfirm={checkout.confirmPayment}
+          onCancel={checkout.dismissWarning}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { findCoveringTicket, formatPrice, type RailRun } from "@thonder/domain";
+import Ticket from "lucide-react-native/icons/ticket";
+import TicketCheck from "lucide-react-native/icons/ticket-check";
+import type { ReactNode } from "react";
+
+import { Icon, Row, Skeleton, Text } from "@/components/ui";
+import { joinDetails } from "@/lib/format";
+import { ticketStrings } from "@/lib/ticketStrings";
+import { useWalletTickets } from "@/store/wallet";
+import { typography } from "@/theme";
+
+import { useFare } from "../hooks/useFares";
+import { strings } from "../strings";
+
+const SUMMARY_TYPES = ["single", "dayReturn"] as const;
+
+/** One line with the adult fares of `run`, or the fact that the wallet already covers it. */
+export function RailFare({ run }: { run: RailRun }): ReactNode {
+  const isCovered = findCoveringTicket(useWalletTickets(), run) !== undefined;
+  const { data, isLoading } = useFare(run);
+  if (isCovered) {
+    return (
+      <Row>
+        <Icon icon={TicketCheck} size={16} color="primary" />
+        <Text variant="label" color="primary">
+          {strings.itinerary.inWallet}
+        </Text>
+      </Row>
+    );
+  }
+  if (isLoading) return <Skeleton width="60%" height={typography.caption.lineHeight} />;
+
+  const priceText = joinDetails(
+    SUMMARY_TYPES.map((type) => {
+      const amountMinor = data?.fare?.prices.adult[type];
+      return amountMinor
+        ? `${formatPrice(amountMinor)} ${ticketStrings.typeNames[type].toLowerCase()}`
+        : null;
+    }),
+  );
+  if (priceText === "") return null;
+  return (
+    <Row>
+      <Icon icon={Ticket} size={16} color="textSecondary" />
+      <Text variant="caption" color="textSecondary">
+        {strings.itinerary.fare(priceText)}
+      </Text>
+    </Row>
+  );
+}

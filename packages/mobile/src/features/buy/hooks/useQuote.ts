@@ -1,0 +1,27 @@
+import { skipToken, useQuery } from "@tanstack/react-query";
+import type { FareQuote, TicketSelection } from "@thonder/domain";
+import { useId, useState } from "react";
+
+import { useApi } from "@/api/ApiContext";
+import { callAsInstall } from "@/api/callAsInstall";
+
+interface QuoteState {
+  quote: FareQuote | undefined;
+  error: Error | null;
+  /** Discards the quote at once, and fetches another. */
+  renewQuote: () => void;
+}
+
+/** A quote is never replaced in the background, so the price on screen is the price that is paid. */
+export function useQuote(selection: TicketSelection | null): QuoteState {
+  const api = useApi();
+  const formId = useId();
+  const [renewalCount, setRenewalCount] = useState(0);
+  const { data, error } = useQuery({
+    queryKey: ["quote", selection, formId, renewalCount],
+    queryFn: selection === null ? skipToken : () => callAsInstall(api, "quote", selection),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  return { quote: data, error, renewQuote: () => setRenewalCount((count) => count + 1) };
+}

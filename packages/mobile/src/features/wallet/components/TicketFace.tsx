@@ -1,0 +1,61 @@
+import Undo2 from "lucide-react-native/icons/undo-2";
+import type { ReactNode } from "react";
+import { ActivityIndicator } from "react-native";
+
+import { Badge, Card, Column, Icon, Text } from "@/components/ui";
+import { ticketStrings } from "@/lib/ticketStrings";
+import { createStyleHook, radius, spacing, useTheme } from "@/theme";
+
+import type { WalletItem } from "../lib/walletItem";
+import { strings } from "../strings";
+import { TicketBarcode } from "./TicketBarcode";
+
+function NoBarcodeNotice({ state }: { state: keyof typeof strings.detail.notices }): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { title, message } = strings.detail.notices[state];
+  return (
+    <Column role="status" aria-live="polite" align="center" gap="sm" style={styles.notice}>
+      {state === "refunded" ? (
+        <Icon icon={Undo2} size={32} color="textSecondary" />
+      ) : (
+        <ActivityIndicator aria-hidden size="large" color={colors.primary} />
+      )}
+      <Text variant="heading" align="center">
+        {title}
+      </Text>
+      <Text variant="caption" color="textSecondary" align="center">
+        {message}
+      </Text>
+    </Column>
+  );
+}
+
+export function TicketFace({ item: { state, details, ticket } }: { item: WalletItem }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Card style={styles.card}>
+      <Text variant="title" align="center">
+        {ticketStrings.route(details, "\n")}
+      </Text>
+      {details.sample && <Badge tone="warning" label={strings.sampleTicket} />}
+      {state === "checking" || state === "pending" || state === "refunded" ? (
+        <NoBarcodeNotice state={state} />
+      ) : (
+        ticket && <TicketBarcode ticket={ticket} />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  card: { alignItems: "center" },
+  notice: {
+    alignSelf: "stretch",
+    justifyContent: "center",
+    minHeight: 240,
+    padding: spacing.xl,
+    borderRadius: radius.tile,
+    backgroundColor: colors.sunken,
+  },
+}));

@@ -1,0 +1,3 @@
+export * from "./useWalletTickets";
+export * from "./walletEntry";
+export * from "./walletStore";
