@@ -1,11 +1,14 @@
 import { resolve } from "node:path";
 
+import { ROLES } from "@thonder/domain";
 import { Argument, program } from "commander";
 
 import { APP_PORT, getFunctionsUrl, LOOPBACK_HOST } from "../emulatorConfig";
+import { writeTestCredentials } from "../emulators/writeTestCredentials";
 import { connectSimulator } from "../simulator/connectSimulator";
 import { checkPortsAreFree } from "./checkPrerequisites";
 import { findLanAddress } from "./findLanAddress";
+import { resolveProjectPath } from "./resolveProjectPath";
 import { runUntilInterrupted } from "./runUntilInterrupted";
 import { startPhoneApp, startWebApp } from "./startApp";
 import { SAMPLE_SOURCES_PATH, startBackend, warmUpFunctions } from "./startBackend";
@@ -30,6 +33,9 @@ await runUntilInterrupted(async (supervisor) => {
     sourcesPath: resolve(options.sources),
     host,
   });
+  await Promise.all(
+    ROLES.map((role) => writeTestCredentials(resolveProjectPath("build/dev"), role)),
+  );
   const simulator = await connectSimulator(datasetPath);
   await Promise.all([warmUpFunctions(["network", "places", "plan"]), simulator.publishFeeds()]);
   simulator.resume();

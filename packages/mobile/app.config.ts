@@ -13,7 +13,11 @@ const config: ExpoConfig = {
     // The wallet is in AsyncStorage, which iOS leaves out of backups by default.
     infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
   },
-  android: { package: APPLICATION_ID },
+  android: {
+    package: APPLICATION_ID,
+    // expo-brightness declares it, but raising the brightness of one window does not need it.
+    blockedPermissions: ["android.permission.WRITE_SETTINGS"],
+  },
   plugins: [
     "expo-router",
     [

@@ -3,12 +3,22 @@ import { Command } from "commander";
 import { createClientCommand, revokeClientCommand } from "../operator/clientCommands";
 import { OperatorError } from "../operator/OperatorError";
 import { publishFeedCommand } from "../operator/publishFeedCommand";
+import {
+  createSigningKeyCommand,
+  redeemTicketCommand,
+  refundTicketCommand,
+  verifyTicketCommand,
+} from "../operator/ticketCommands";
 
 const program = new Command("npm run operator --")
   .description("Manage a deployed service.")
   .addCommand(createClientCommand)
   .addCommand(revokeClientCommand)
-  .addCommand(publishFeedCommand);
+  .addCommand(publishFeedCommand)
+  .addCommand(createSigningKeyCommand)
+  .addCommand(verifyTicketCommand)
+  .addCommand(redeemTicketCommand)
+  .addCommand(refundTicketCommand);
 
 try {
   await program.parseAsync();
