@@ -2,6 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { InvalidLinkRedirect } from "@/components/feedback";
+import { ItineraryFares } from "@/features/buy/components/ItineraryFares";
 import { ResultsView } from "@/features/planning/components/ResultsView";
 import { decodePlanSearch } from "@/lib/planLink";
 
@@ -13,6 +14,7 @@ export default function ResultsRoute(): ReactNode {
     <ResultsView
       key={JSON.stringify(search)}
       search={search}
+      renderItineraryNotes={({ itinerary }) => <ItineraryFares itinerary={itinerary} />}
       isReplacement={params.replacement === "true"}
     />
   );
