@@ -75,6 +75,8 @@ const streetLegSchema = legBaseSchema.extend({
   bikeShare: z
     .object({ pickUp: placeSchema, dropOff: placeSchema, availabilityConfirmed: z.boolean() })
     .optional(),
+  /** Where the traveller's own bike is during the transit legs. */
+  ownBike: z.enum(["parked", "onTrain"]).optional(),
   /** The site where a car leg parks or collects the car. */
   carPark: placeSchema.optional(),
 });

@@ -90,10 +90,11 @@ export function explainNoJourney(context: PlanContext, lacksTimetable: boolean):
   if (lacksTimetable) return { reason: "no_timetable" };
 
   const { rules, request } = context;
+  const usesCar = request.modes.includes("parkAndRide");
   if (rules.modes.length === 0)
-    return {
-      reason: request.modes.includes("parkAndRide") ? "no_park_and_ride" : "no_service_for_modes",
-    };
+    return { reason: usesCar ? "no_park_and_ride" : "no_service_for_modes" };
+  if (usesCar && request.parkedAt && findEndpointWithoutStop(context, rules) !== "from")
+    return { reason: "no_park_and_ride" };
 
   const restriction = findBlockingRestriction(context);
   if (restriction === undefined) {

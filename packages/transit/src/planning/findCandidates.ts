@@ -72,16 +72,20 @@ function searchWindow(
 
 /**
  * Returns the variant's selection. The search ends once it has `count` journeys or has covered 24
- * hours, and with none by then goes on for up to 7 days.
+ * hours, and with none by then goes on for up to `maxWindowSeconds`, by default 7 days.
  */
 export function findCandidates(
   context: PlanContext,
   variant: SearchVariant,
   count = MAX_ITINERARY_COUNT,
+  maxWindowSeconds = LOOK_AHEAD_SECONDS,
 ): Candidate[] {
-  const windowSeconds = variant.directRoutes.length > 0 ? DIRECT_ROUTE_WINDOW_SECONDS : DAY_SECONDS;
+  const windowSeconds = Math.min(
+    variant.directRoutes.length > 0 ? DIRECT_ROUTE_WINDOW_SECONDS : DAY_SECONDS,
+    maxWindowSeconds,
+  );
   const selection = searchWindow(context, variant, windowSeconds, count);
-  return selection.length > 0
+  return selection.length > 0 || windowSeconds === maxWindowSeconds
     ? selection
-    : searchWindow(context, variant, LOOK_AHEAD_SECONDS, count);
+    : searchWindow(context, variant, maxWindowSeconds, count);
 }

@@ -5,12 +5,11 @@ import { EMPTY_OVERLAY, type RealtimeOverlay } from "../realtime/realtimeOverlay
 import { getServiceDay, listModesWithoutTimetable } from "../timetable";
 import { buildItinerary } from "./buildItinerary";
 import type { Candidate } from "./candidate";
+import { combineVariants } from "./combineVariants";
 import { explainNoJourney } from "./explainNoJourney";
-import { findCandidates } from "./findCandidates";
 import { listSearchVariants } from "./listSearchVariants";
 import { createPlanContext, type PlanContext } from "./planContext";
 import type { SearchVariant } from "./searchVariant";
-import { mergeSelections } from "./selectCandidates";
 
 /** Checks the requested day, and the day of the first journey in case the search has moved on. */
 function listMissingModes(
@@ -32,10 +31,7 @@ export function planJourneys(
 ): PlanResult {
   const context = createPlanContext(dataset, request, overlay);
   const variants = listSearchVariants(context);
-  const candidates = mergeSelections(
-    variants.map((variant) => findCandidates(context, variant)),
-    context.timeMs,
-  );
+  const candidates = combineVariants(context, variants);
   const modesWithoutTimetable = listMissingModes(context, variants, candidates);
   return {
     itineraries: candidates.map((candidate) => buildItinerary(context, candidate)),

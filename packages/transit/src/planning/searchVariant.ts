@@ -17,6 +17,8 @@ export type StopConnection = StopAccess & StreetRoute;
 /** One way to combine streets and transit, such as walk and ride, or park and ride. */
 export interface SearchVariant {
   rules: TravelRules;
+  /** What the traveller uses on the streets, besides walking. */
+  vehicle?: "car" | "ownBike" | "bikeShare";
   access: StopConnection[];
   egress: StopConnection[];
   /** The ways from end to end without transit. */

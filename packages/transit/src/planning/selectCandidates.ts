@@ -1,4 +1,4 @@
-import { MAX_ITINERARY_COUNT, SECOND_MS } from "@thonder/domain";
+import { SECOND_MS } from "@thonder/domain";
 
 import { type Candidate, getDurationSeconds } from "./candidate";
 
@@ -21,7 +21,7 @@ export function getNearSideSeconds({ departureMs, arrivalMs }: Candidate, timeMs
   return Math.min(Math.abs(departureMs - timeMs), Math.abs(arrivalMs - timeMs)) / SECOND_MS;
 }
 
-function getFarSideSeconds(candidate: Candidate, timeMs: number): number {
+export function getFarSideSeconds(candidate: Candidate, timeMs: number): number {
   return getNearSideSeconds(candidate, timeMs) + getDurationSeconds(candidate);
 }
 
@@ -45,7 +45,7 @@ function getLossSeconds(alternative: Candidate, candidate: Candidate, timeMs: nu
 }
 
 /** Tells whether anyone who considers `candidate` would rather take `alternative`. */
-function supersedes(alternative: Candidate, candidate: Candidate, timeMs: number): boolean {
+export function supersedes(alternative: Candidate, candidate: Candidate, timeMs: number): boolean {
   const savedVehicleCount = candidate.vehicleCount - alternative.vehicleCount;
   const lossSeconds = getLossSeconds(alternative, candidate, timeMs);
   if (lossSeconds <= 0 && savedVehicleCount >= 0) return true;
@@ -118,32 +118,4 @@ export function selectCandidates(candidates: readonly Candidate[], timeMs: numbe
     (first, second) => getNearSideSeconds(first, timeMs) - getNearSideSeconds(second, timeMs),
   );
   return [leader, ...others];
-}
-
-/**
- * Takes candidates from each variant's selection in turn, and returns them in order of departure.
- * A transit journey is left out when one of an earlier variant supersedes it.
- */
-export function mergeSelections(selections: readonly Candidate[][], timeMs: number): Candidate[] {
-  const ranked: { candidate: Candidate; rank: number }[] = [];
-  for (const selection of selections) {
-    const rivals = ranked
-      .map(({ candidate }) => candidate)
-      .filter(({ vehicleCount }) => vehicleCount > 0);
-    selection
-      .filter(
-        (candidate) =>
-          candidate.vehicleCount === 0 ||
-          !rivals.some((rival) => supersedes(rival, candidate, timeMs)),
-      )
-      .forEach((candidate, rank) => ranked.push({ candidate, rank }));
-  }
-  return ranked
-    .sort((first, second) => first.rank - second.rank)
-    .slice(0, MAX_ITINERARY_COUNT)
-    .map(({ candidate }) => candidate)
-    .sort(
-      (first, second) =>
-        first.departureMs - second.departureMs || first.arrivalMs - second.arrivalMs,
-    );
 }
