@@ -7,7 +7,7 @@ import { decodeRecord, encodeRecord } from "@/store/persistence/recordFormat";
 
 export const MAX_CACHE_AGE_MS = 7 * DAY_MS;
 /** Android gives AsyncStorage 6 MB in all, and the wallet must always fit. */
-export const MAX_CACHE_BYTES = 900_000;
+const MAX_CACHE_BYTES = 900_000;
 
 const cacheEntrySchema = z.object({
   queryKey: z.tuple([z.string(), z.unknown()]),

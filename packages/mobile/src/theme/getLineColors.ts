@@ -30,9 +30,11 @@ interface LineColors {
 
 function getStrokeColor(fill: string, theme: Theme): string {
   const step = theme.name === "dark" ? LIGHTNESS_STEP : -LIGHTNESS_STEP;
-  let stroke = colord(fill);
-  while (stroke.contrast(theme.colors.card) < MIN_GRAPHIC_CONTRAST) stroke = stroke.lighten(step);
-  return stroke.toHex();
+  let stroke = fill;
+  while (colord(stroke).contrast(theme.colors.card) < MIN_GRAPHIC_CONTRAST) {
+    stroke = colord(stroke).lighten(step).toHex();
+  }
+  return stroke;
 }
 
 export function getLineColors(

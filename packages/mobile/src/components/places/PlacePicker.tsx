@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
+import { SampleLabelFrame } from "@/components/feedback";
 import { ScreenHeader } from "@/components/layout";
 import { ModalLayer } from "@/components/ui";
 import { createStyleHook, spacing } from "@/theme";
@@ -39,7 +40,9 @@ export function PlacePicker({
   return (
     <ModalLayer label={title} onClose={onClose}>
       <SafeAreaView edges={["bottom"]} style={styles.picker}>
-        <ScreenHeader title={title} onBack={onClose} />
+        <SampleLabelFrame>
+          <ScreenHeader title={title} onBack={onClose} />
+        </SampleLabelFrame>
         <View style={styles.field}>
           <PlaceSearchField autoFocus scope={scope} value={text} onChangeText={setText} />
         </View>

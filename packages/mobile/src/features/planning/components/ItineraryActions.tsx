@@ -4,9 +4,10 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { MODE_ICONS } from "@/components/transit";
-import { Button, Row } from "@/components/ui";
+import { Button, Icon, Row, Text } from "@/components/ui";
 import { getReturnSearch } from "@/lib/getReturnSearch";
 import { addRecentSearch, isSameSearch, useRecentsStore } from "@/store/recentsStore";
+import { MIN_TARGET_SIZE, spacing } from "@/theme";
 
 import { useEditSearch } from "../hooks/useEditSearch";
 import { detailStrings as strings } from "../strings";
@@ -24,15 +25,23 @@ export function ItineraryActions({
   const editReturnSearch = useEditSearch(returnSearch);
   return (
     <Row wrap align="stretch">
-      <Button
-        label={isSaved ? strings.savedToRecents : strings.saveToRecents}
-        icon={isSaved ? Check : History}
-        variant="secondary"
-        size="small"
-        disabled={isSaved}
-        onPress={() => addRecentSearch(request)}
-        style={styles.action}
-      />
+      {isSaved ? (
+        <Row role="status" justify="center" style={[styles.action, styles.saved]}>
+          <Icon icon={Check} size={18} color="success" />
+          <Text variant="label" color="success">
+            {strings.savedToRecents}
+          </Text>
+        </Row>
+      ) : (
+        <Button
+          label={strings.saveToRecents}
+          icon={History}
+          variant="secondary"
+          size="small"
+          onPress={() => addRecentSearch(request)}
+          style={styles.action}
+        />
+      )}
       {returnSearch.parkedAt && (
         <Button
           label={strings.planReturn}
@@ -48,4 +57,7 @@ export function ItineraryActions({
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+  saved: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: spacing.lg },
+});

@@ -91,7 +91,7 @@ export function ItineraryCard({
             )}
           </Row>
         )}
-        <Row wrap justify="space-between" style={styles.textRow}>
+        <Row wrap align="baseline" justify="space-between" style={styles.textRow}>
           <Text variant="numeral">{formatTimeRange(itinerary)}</Text>
           <DurationText minutes={getItineraryMinutes(itinerary)} />
         </Row>

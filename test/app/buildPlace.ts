@@ -1,0 +1,12 @@
+export function buildPlace(name, overrides = {}) {
+  return {
+    id: `test:${name}`,
+    kind: "stop",
+    name,
+    lat: 54.6,
+    lon: -5.93,
+    operatorCodes: [],
+    stepFree: null,
+    ...overrides,
+  };
+}

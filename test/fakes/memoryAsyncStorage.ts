@@ -1,0 +1,8 @@
+import { vi } from "vitest";
+
+export const storedItems = new Map();
+
+export const memoryAsyncStorage = {
+  getItem: vi.fn(async (key) => storedItems.get(key) ?? null),
+  setItem: vi.fn(async (key, value) => void storedItems.set(key, value)),
+};
