@@ -27,8 +27,12 @@ const { STOPPED_AT } = bindings.transit_realtime.VehiclePosition.VehicleStopStat
 
 /** Small, so that the timetable only decides between two passes along the same road. */
 const METRES_PER_SECOND_OF_DEVIATION = 0.02;
+const AT_STOP_RADIUS_METRES = 40;
 
-/** Returns the second stop of the pair between which `position` is the smallest detour. */
+/**
+ * Returns the second stop of the pair between which `position` is the smallest detour, or the
+ * index after it when the vehicle is at that stop.
+ */
 function inferNextPatternStopIndex(
   dataset: Dataset,
   { tripIndex, serviceDay }: TripRun,
@@ -48,7 +52,9 @@ function inferNextPatternStopIndex(
     const deviationSeconds = Math.abs(getArrivalSeconds(dataset, tripIndex, index) - seconds);
     return detourMetres + deviationSeconds * METRES_PER_SECOND_OF_DEVIATION;
   };
-  return findMinimum(stopIndexes.keys(), getCostMetres) ?? 1;
+  const index = findMinimum(stopIndexes.keys(), getCostMetres) ?? 1;
+  const distanceMetres = getDistanceMetres(position, getStopPosition(dataset, stopIndexes[index]));
+  return index + Number(distanceMetres <= AT_STOP_RADIUS_METRES);
 }
 
 /** Returns the direction of the pair of stops that ends at `patternStopIndex`, or of the first. */
@@ -87,13 +93,12 @@ export function matchVehiclePosition(
     stopId: report.stopId,
     stopSequence: report.currentStopSequence,
   });
-  const nextPatternStopIndex =
+  const nextPatternStopIndex = Math.min(
     currentIndex === -1
       ? inferNextPatternStopIndex(dataset, run, position, updatedAtMs)
-      : Math.min(
-          currentIndex + Number(report.currentStatus === STOPPED_AT),
-          stopIndexes.length - 1,
-        );
+      : currentIndex + Number(report.currentStatus === STOPPED_AT),
+    stopIndexes.length - 1,
+  );
   const reportedBearing = Math.round(report.position?.bearing ?? NaN);
   return {
     vehicleId,

@@ -1,7 +1,8 @@
-import { formatInstant, SECOND_MS } from "@thonder/domain";
+import { SECOND_MS } from "@thonder/domain";
 
 import type { Dataset } from "../dataset";
 import { getArrivalSeconds, getDepartureSeconds, getServiceDayStartMs } from "../timetable";
+import { formatCachedInstant } from "./cachedTimeFormats";
 import { StopTimeState, type TripPrediction } from "./realtimeOverlay";
 
 /** One trip on one service day. */
@@ -34,11 +35,14 @@ export function getStopEventInstants(
 ): { scheduled: string; expected: string | null } {
   const dayStartMs = getServiceDayStartMs(dataset, serviceDay);
   const getSeconds = event === "arrival" ? getArrivalSeconds : getDepartureSeconds;
-  const scheduled = formatInstant(
+  const scheduled = formatCachedInstant(
     dayStartMs + getSeconds(dataset, tripIndex, patternStopIndex) * SECOND_MS,
   );
   if (prediction?.stopTimeStates[patternStopIndex] !== StopTimeState.predicted)
     return { scheduled, expected: null };
   const seconds = event === "arrival" ? prediction.arrivalSeconds : prediction.departureSeconds;
-  return { scheduled, expected: formatInstant(dayStartMs + seconds[patternStopIndex] * SECOND_MS) };
+  return {
+    scheduled,
+    expected: formatCachedInstant(dayStartMs + seconds[patternStopIndex] * SECOND_MS),
+  };
 }

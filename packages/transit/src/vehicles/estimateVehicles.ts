@@ -2,18 +2,18 @@ import { MAP_VEHICLE_SERVICE_TYPES } from "@thonder/domain";
 
 import type { Dataset } from "../dataset";
 import type { LiveOverlay } from "../realtime/buildLiveOverlay";
-import { getSourceId, type LocatedVehicle } from "../realtime/realtimeFeed";
+import type { LocatedVehicle } from "../realtime/realtimeFeed";
 import type { TripRun } from "../realtime/tripRun";
-import { findTripIndex, getLine, getTripId, getTripLineIndex, isTripActive } from "../timetable";
+import { findTripIndex, isTripActive } from "../timetable";
 import { interpolateRun } from "./interpolateRun";
 import { listRunsInService } from "./listRunsInService";
+import { getTripLabels } from "./vehicleLabels";
 
 /** An estimated vehicle is named by its service day and trip id. */
 const ESTIMATE_ID_PATTERN = /^estimate-(\d+)-(.+)$/;
 
 export function isMapRun(dataset: Dataset, { tripIndex }: TripRun): boolean {
-  const { serviceType } = getLine(dataset, getTripLineIndex(dataset, tripIndex));
-  return MAP_VEHICLE_SERVICE_TYPES.includes(serviceType);
+  return MAP_VEHICLE_SERVICE_TYPES.includes(getTripLabels(dataset, tripIndex).line.serviceType);
 }
 
 /** An estimate never stands in for a feed that is silent, or that could not be read. */
@@ -32,8 +32,8 @@ export function estimateVehicle(
   const prediction = overlay.findPrediction(tripIndex, serviceDay);
   const location = prediction?.cancelled ? null : interpolateRun(dataset, run, prediction, nowMs);
   if (location === null) return null;
-  const tripId = getTripId(dataset, tripIndex);
-  if (!canEstimateSource(overlay, getSourceId(tripId))) return null;
+  const { tripId, sourceId } = getTripLabels(dataset, tripIndex);
+  if (!canEstimateSource(overlay, sourceId)) return null;
   return {
     vehicleId: `estimate-${serviceDay}-${tripId}`,
     tripIndex,

@@ -1,27 +1,14 @@
-import {
-  containsPosition,
-  type EndpointRequest,
-  formatEpochDay,
-  formatInstant,
-  type VehiclePosition,
-} from "@thonder/domain";
+import { containsPosition, type EndpointRequest, type VehiclePosition } from "@thonder/domain";
 
 import type { Dataset } from "../dataset";
 import type { LiveOverlay } from "../realtime/buildLiveOverlay";
+import { formatCachedEpochDay, formatCachedInstant } from "../realtime/cachedTimeFormats";
 import type { LocatedVehicle } from "../realtime/realtimeFeed";
 import { StopTimeState } from "../realtime/realtimeOverlay";
 import { getStopEventInstants } from "../realtime/tripRun";
-import {
-  getLine,
-  getStopId,
-  getStopName,
-  getTripHeadsign,
-  getTripId,
-  getTripLineIndex,
-  getTripStopIndexes,
-  roundCoordinate,
-} from "../timetable";
+import { getTripStopIndexes, roundCoordinate } from "../timetable";
 import { estimateVehicles, findEstimatedVehicle, isMapRun } from "./estimateVehicles";
+import { getStopLabels, getTripLabels } from "./vehicleLabels";
 
 function describeVehicle(
   dataset: Dataset,
@@ -38,21 +25,27 @@ function describeVehicle(
   )
     nextIndex++;
   const arrival = getStopEventInstants(dataset, vehicle, prediction, nextIndex, "arrival");
+  const { tripId, headsign, line } = getTripLabels(dataset, tripIndex);
+  const nextStop = getStopLabels(dataset, stopIndexes[nextIndex]);
   return {
     vehicleId: vehicle.vehicleId,
     lat: roundCoordinate(vehicle.lat),
     lon: roundCoordinate(vehicle.lon),
     bearing: vehicle.bearing,
-    updatedAt: formatInstant(vehicle.updatedAtMs),
+    updatedAt: formatCachedInstant(vehicle.updatedAtMs),
     estimated: vehicle.estimated,
-    tripId: getTripId(dataset, tripIndex),
-    serviceDate: formatEpochDay(serviceDay),
-    headsign: getTripHeadsign(dataset, tripIndex),
-    nextStopId: getStopId(dataset, stopIndexes[nextIndex]),
-    nextStopName: getStopName(dataset, stopIndexes[nextIndex]),
+    tripId,
+    serviceDate: formatCachedEpochDay(serviceDay),
+    headsign,
+    nextStopId: nextStop.stopId,
+    nextStopName: nextStop.name,
     scheduledArrival: arrival.scheduled,
     expectedArrival: arrival.expected,
-    ...getLine(dataset, getTripLineIndex(dataset, tripIndex)),
+    lineId: line.lineId,
+    line: line.line,
+    operator: line.operator,
+    serviceType: line.serviceType,
+    lineColour: line.lineColour,
   };
 }
 
