@@ -48,7 +48,7 @@ const WATERWAYS = [
 const ROADS = [
   { kind: "street", minzoom: 11, width: interpolateWidth(11, 0.6, 13, 2.5, 17, 16) },
   { kind: "secondary", minzoom: 7, width: interpolateWidth(7, 0.6, 10, 1.6, 13, 5, 17, 26) },
-  { kind: "primary", minzoom: 5, width: interpolateWidth(5, 0.8, 10, 3, 13, 7, 17, 32) },
+  { kind: "primary", minzoom: 5, width: interpolateWidth(5, 1.2, 10, 3.5, 13, 7, 17, 32) },
 ];
 
 function createRoadLayers(palette: MapPalette): LayerSpecification[] {
@@ -58,7 +58,9 @@ function createRoadLayers(palette: MapPalette): LayerSpecification[] {
     minzoom,
   }));
   const surfaces = ROADS.map(({ kind, minzoom, width }) => ({
-    ...createLineLayer(kind, palette.road, { "line-width": width }),
+    ...createLineLayer(kind, kind === "primary" ? palette.mainRoad : palette.road, {
+      "line-width": width,
+    }),
     minzoom,
   }));
   return [...casings, ...surfaces];

@@ -25,6 +25,7 @@ export function createGoogleMapStyle(palette: MapPalette): MapStyleElement[] {
     createColourRule("poi.park", "geometry", palette.park),
     createColourRule("road", "geometry.fill", palette.road),
     createColourRule("road", "geometry.stroke", palette.roadCasing),
+    createColourRule("road.highway", "geometry.fill", palette.mainRoad),
     createColourRule("transit.line", "geometry", palette.rail),
     createColourRule("water", "geometry", palette.water),
     createColourRule("water", "labels.text.fill", palette.waterLabel),

@@ -4,7 +4,15 @@ import { View } from "react-native";
 
 import { MODE_ICONS } from "@/components/transit";
 import { Icon, Text } from "@/components/ui";
-import { type ColorName, createStyleHook, MIN_TARGET_SIZE, radius, spacing } from "@/theme";
+import {
+  type ColorName,
+  createStyleHook,
+  getLineColors,
+  MIN_TARGET_SIZE,
+  radius,
+  spacing,
+  useTheme,
+} from "@/theme";
 
 import type { MarkerGlyph } from "./mapModel";
 import { VehicleGlyph } from "./VehicleGlyph";
@@ -24,15 +32,23 @@ function GlyphText({ text, color }: { text: string | number; color?: ColorName }
   );
 }
 
+function VehicleClusterGlyph({ count }: { count: number }): ReactNode {
+  const styles = useStyles();
+  const { stroke } = getLineColors({ serviceType: "cityBus", lineColour: null }, useTheme());
+  return (
+    <View style={[styles.pill, styles.vehicleCluster, { borderColor: stroke }]}>
+      <MODE_ICONS.bus size={14} color={stroke} />
+      <GlyphText text={count} />
+    </View>
+  );
+}
+
 function StaticGlyph({ glyph }: { glyph: Exclude<MarkerGlyph, { type: "vehicle" }> }): ReactNode {
   const styles = useStyles();
   switch (glyph.type) {
     case "cluster":
       return glyph.content === "vehicles" ? (
-        <View style={[styles.pill, styles.vehicleCluster]}>
-          <Icon icon={MODE_ICONS.bus} size={14} color="card" />
-          <GlyphText text={glyph.count} color="card" />
-        </View>
+        <VehicleClusterGlyph count={glyph.count} />
       ) : (
         <View style={[styles.ring, styles.stopCluster]}>
           <GlyphText text={glyph.count} color="primary" />
@@ -117,15 +133,10 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingHorizontal: spacing.sm,
     borderRadius: radius.pill,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.outline,
     backgroundColor: colors.card,
   },
-  vehicleCluster: {
-    height: 30,
-    borderWidth: 2,
-    borderColor: colors.card,
-    backgroundColor: colors.text,
-  },
+  vehicleCluster: { height: 30, borderWidth: 2.5 },
   stopCluster: { minWidth: 28, height: 28, paddingHorizontal: spacing.xs, borderWidth: 2 },
   stop: { width: 13, height: 13, borderWidth: 3 },
   routeEnd: { width: 18, height: 18, borderWidth: 5 },

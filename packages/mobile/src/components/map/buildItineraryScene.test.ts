@@ -31,7 +31,7 @@ describe("buildItineraryScene", () => {
   it("draws a walk dotted and a ride in its line's colour", () => {
     expect(buildItineraryScene([walk, ride], lightTheme).lines).toMatchObject([
       { isDotted: true },
-      { isDotted: false, colour: "#22303F" },
+      { isDotted: false, colour: "#22303f" },
     ]);
   });
 

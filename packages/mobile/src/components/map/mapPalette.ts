@@ -5,6 +5,7 @@ export interface MapPalette {
   park: string;
   water: string;
   road: string;
+  mainRoad: string;
   roadCasing: string;
   rail: string;
   label: string;
@@ -14,11 +15,12 @@ export interface MapPalette {
 
 export const MAP_PALETTES: Record<"light" | "dark", MapPalette> = {
   light: {
-    land: "#E8EEE4",
-    urban: "#EEEFEC",
-    park: "#D3E5CD",
-    water: "#BBDAF2",
+    land: "#E3EBDE",
+    urban: "#E9EBE8",
+    park: "#D0E4CA",
+    water: "#B3D6F2",
     road: "#FFFFFF",
+    mainRoad: "#FFF3C9",
     roadCasing: "#D3D8DA",
     rail: "#9AA4B2",
     label: "#2F3A4A",
@@ -26,15 +28,16 @@ export const MAP_PALETTES: Record<"light" | "dark", MapPalette> = {
     waterLabel: "#2F5F8A",
   },
   dark: {
-    land: "#161E26",
-    urban: "#1C232F",
-    park: "#1A2E2A",
-    water: "#0D2740",
-    road: "#364256",
+    land: "#1B242D",
+    urban: "#222A37",
+    park: "#1D3330",
+    water: "#11365A",
+    road: "#38445A",
+    mainRoad: "#4D5970",
     roadCasing: "#131922",
     rail: "#5D6A7E",
     label: "#D5DCE7",
     minorLabel: "#A3AEBF",
-    waterLabel: "#7FA9D1",
+    waterLabel: "#93B9DE",
   },
 };

@@ -17,13 +17,15 @@ import { type ItemMarker, MARKER_Z_INDEX } from "./mapItem";
 
 /** With the tracked vehicle, the pin and the device, the counts add up to 200 markers. */
 const CLUSTERING = {
-  vehicles: { radius: 30, maxCount: 90 },
+  vehicles: { radius: 48, maxCount: 90 },
   stops: { radius: 36, maxCount: 62 },
   stations: { radius: 36, maxCount: 25 },
   bikes: { radius: 52, maxCount: 20 },
 } as const;
 
-const MIN_STOP_ZOOM = 13.5;
+/** From this zoom stops appear, and vehicles merge only where one would hide another. */
+const MIN_DETAIL_ZOOM = 13.5;
+const DETAIL_VEHICLE_RADIUS = 22;
 const MIN_BIKE_ZOOM = 12.5;
 const MIN_BIKE_DETAIL_ZOOM = 15.5;
 
@@ -50,7 +52,11 @@ function buildVehicleMarkers(
     ({ vehicleId, updatedAt }) =>
       vehicleId !== trackedVehicle?.vehicleId && !isLiveDataExpired(updatedAt, nowMs),
   );
-  return clusterItems(untrackedVehicles, viewport, CLUSTERING.vehicles).map((cluster) =>
+  const options =
+    viewport.zoom < MIN_DETAIL_ZOOM
+      ? CLUSTERING.vehicles
+      : { ...CLUSTERING.vehicles, radius: DETAIL_VEHICLE_RADIUS };
+  return clusterItems(untrackedVehicles, viewport, options).map((cluster) =>
     createVehicleMarker(cluster, nowMs),
   );
 }
@@ -58,7 +64,7 @@ function buildVehicleMarkers(
 function buildPlaceMarkers({ places, route }: MapContent, viewport: Viewport): ItemMarker[] {
   const stations = places.filter(({ kind }) => kind === "station");
   const stops =
-    route || viewport.zoom < MIN_STOP_ZOOM ? [] : places.filter(({ kind }) => kind === "stop");
+    route || viewport.zoom < MIN_DETAIL_ZOOM ? [] : places.filter(({ kind }) => kind === "stop");
   return [
     ...clusterItems(stations, viewport, CLUSTERING.stations).map(createStationMarker),
     ...clusterItems(stops, viewport, CLUSTERING.stops).map(createStopMarker),
