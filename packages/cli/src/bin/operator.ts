@@ -1,7 +1,6 @@
 import { Command } from "commander";
 
 import { createClientCommand, revokeClientCommand } from "../operator/clientCommands";
-import { OperatorError } from "../operator/OperatorError";
 import { publishFeedCommand } from "../operator/publishFeedCommand";
 import {
   createSigningKeyCommand,
@@ -9,6 +8,7 @@ import {
   refundTicketCommand,
   verifyTicketCommand,
 } from "../operator/ticketCommands";
+import { runProgram } from "../runProgram";
 
 const program = new Command("npm run operator --")
   .description("Manage a deployed service.")
@@ -20,10 +20,4 @@ const program = new Command("npm run operator --")
   .addCommand(redeemTicketCommand)
   .addCommand(refundTicketCommand);
 
-try {
-  await program.parseAsync();
-} catch (error) {
-  // File system and Admin SDK errors have a `code`, and a message that names the cause.
-  if (!(error instanceof OperatorError || (error instanceof Error && "code" in error))) throw error;
-  program.error(`error: ${error.message}`);
-}
+await runProgram(program);

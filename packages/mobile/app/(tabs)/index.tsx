@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 
+import { FavouriteStops } from "@/features/favourites/components/FavouriteStops";
 import { HomeView } from "@/features/home/components/HomeView";
 
 export default function HomeRoute(): ReactNode {
-  return <HomeView />;
+  return <HomeView afterForm={<FavouriteStops />} />;
 }

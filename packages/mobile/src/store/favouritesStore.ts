@@ -69,3 +69,19 @@ export function moveFavourite(placeId: string, toIndex: number): void {
     return moved ? insertFavourite(favourites, moved, Math.max(0, toIndex)) : favourites;
   });
 }
+
+/** Points the favourite `placeId` at `place`, which a new timetable lists under another id. */
+export function replaceFavouritePlace(placeId: string, place: Place): void {
+  updateFavourites((favourites) => {
+    const replaced = favourites.find((favourite) => favourite.placeId === placeId);
+    if (!replaced) return favourites;
+    const replacement = { ...replaced, placeId: place.id, place: toStoredPlace(place) };
+    return insertFavourite(omitFavourite(favourites, placeId), replacement, replaced.sortOrder);
+  });
+}
+
+export function useFavourite(placeId: string): Favourite | undefined {
+  return useFavouritesStore(({ favourites }) =>
+    favourites.find((favourite) => favourite.placeId === placeId),
+  );
+}

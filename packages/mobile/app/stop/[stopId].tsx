@@ -1,0 +1,16 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+
+import { BoardView } from "@/features/departures/components/BoardView";
+import { FavouriteButton } from "@/features/favourites/components/FavouriteButton";
+
+export default function StopRoute(): ReactNode {
+  const { stopId } = useLocalSearchParams<{ stopId: string }>();
+  return (
+    <BoardView
+      key={stopId}
+      stopId={stopId}
+      renderHeaderAction={(stop) => <FavouriteButton place={stop} />}
+    />
+  );
+}

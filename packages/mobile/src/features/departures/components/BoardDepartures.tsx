@@ -1,0 +1,47 @@
+import CalendarOff from "lucide-react-native/icons/calendar-off";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import type { ReactNode } from "react";
+
+import type { ApiQueryResult } from "@/api/useApiQuery";
+import { Banner, Button, SkeletonList } from "@/components/ui";
+
+import type { Board } from "../hooks/useBoard";
+import { strings } from "../strings";
+import { DepartureList } from "./DepartureList";
+import { FindStopState } from "./FindStopState";
+
+interface BoardDeparturesProps {
+  board: Board;
+  query: ApiQueryResult<"departures">;
+  nowMs: number;
+}
+
+export function BoardDepartures({ board, query, nowMs }: BoardDeparturesProps): ReactNode {
+  const { departures, modesWithoutTimetable } = board;
+  const timetableNotice =
+    modesWithoutTimetable.length > 0 ? strings.noTimetable(modesWithoutTimetable) : null;
+
+  if (departures.length === 0) {
+    if (!query.data) return query.isPending && <SkeletonList />;
+    return (
+      <FindStopState
+        icon={CalendarOff}
+        title={timetableNotice ?? strings.noDeparturesTitle}
+        message={strings.noDeparturesMessage}
+      />
+    );
+  }
+  return (
+    <>
+      {timetableNotice && <Banner tone="warning" message={timetableNotice} />}
+      <DepartureList departures={departures} nowMs={nowMs} />
+      <Button
+        label={strings.refresh}
+        icon={RefreshCw}
+        variant="ghost"
+        size="small"
+        onPress={query.refetch}
+      />
+    </>
+  );
+}

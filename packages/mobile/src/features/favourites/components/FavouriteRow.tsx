@@ -1,0 +1,82 @@
+import type { Departure, Place } from "@thonder/domain";
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import {
+  DepartureCountdown,
+  describeDeparture,
+  getDepartureTime,
+  listCurrentDepartures,
+  PlanStopButtons,
+  useBoardQuery,
+  useStopResolution,
+} from "@/components/departures";
+import { describePlace, PlaceIcon } from "@/components/places";
+import { LiveStatus } from "@/components/transit";
+import { Column, ListRow, Skeleton } from "@/components/ui";
+import { getStopHref } from "@/lib/departureLinks";
+import { formatDayMarker, formatPlatform, joinDetails } from "@/lib/format";
+import { correctDeviceTime } from "@/store/clockStore";
+import { spacing } from "@/theme";
+
+import { strings } from "../strings";
+
+/** A train is known by its destination, and a bus by its line. */
+function summarizeDeparture(departure: Departure, nowMs: number): string {
+  const { mode, line, destination, platform } = departure;
+  return joinDetails([
+    formatDayMarker(getDepartureTime(departure), nowMs),
+    mode === "rail" ? destination : `${line} ${destination}`,
+    platform && formatPlatform(platform, mode),
+  ]);
+}
+
+export function FavouriteRow({ place, nowMs }: { place: Place; nowMs: number }): ReactNode {
+  const router = useRouter();
+  const { data, dataUpdatedAt, error, isPending } = useBoardQuery({ stopId: place.id });
+  const isRemoved = useStopResolution(place.id, error) === "removed";
+  const departures = data && !isRemoved ? data.departures : [];
+  const nextDeparture = listCurrentDepartures(
+    departures,
+    correctDeviceTime(dataUpdatedAt),
+    nowMs,
+  ).find(({ cancelled }) => !cancelled);
+
+  function getSubtitle(): string {
+    if (nextDeparture) return summarizeDeparture(nextDeparture, nowMs);
+    if (isRemoved) return strings.stopRemoved;
+    return data?.departures.length === 0 ? strings.noDepartures : describePlace(place);
+  }
+
+  const subtitle = getSubtitle();
+  return (
+    <View testID="favourite">
+      <ListRow
+        title={place.name}
+        subtitle={subtitle}
+        label={`${place.name}, ${nextDeparture ? describeDeparture(nextDeparture, nowMs) : subtitle}`}
+        leading={<PlaceIcon place={place} />}
+        trailing={
+          nextDeparture ? (
+            <Column align="flex-end">
+              <DepartureCountdown departure={nextDeparture} nowMs={nowMs} />
+              <LiveStatus scheduled={nextDeparture.scheduled} expected={nextDeparture.expected} />
+            </Column>
+          ) : (
+            isPending && <Skeleton width={56} height={24} />
+          )
+        }
+        onPress={() => router.push(getStopHref(place.id))}
+      />
+      <View style={styles.planButtons}>
+        <PlanStopButtons place={place} variant="ghost" />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Aligns the first button's icon with the title, and tucks the buttons into the row's padding.
+  planButtons: { marginLeft: 44, marginTop: -spacing.md, marginRight: -spacing.lg },
+});
