@@ -1,4 +1,4 @@
-import { encodePlanSearch } from "../../../packages/mobile/src/lib/planLink";
+import { buildPlace } from "../../app/buildPlace";
 import { expect } from "../../support/e2eTest";
 
 export function getPlaceField(page, field) {
@@ -35,12 +35,30 @@ export async function planJourney(page, fromName, toName) {
   return (await response).json();
 }
 
-/** Returns the deep link to the results of `search`, or to one of its itineraries. */
-export function getPlanUrl(search, itineraryId) {
-  const params = new URLSearchParams(
-    encodePlanSearch({ time: null, modes: ["bus", "coach", "rail"], ...search }),
-  );
+const encodePlace = ({ name, lat, lon, kind, id, category }) =>
+  JSON.stringify([name, lat, lon, kind, id, category]);
+
+/** Returns a deep link to results or to one itinerary, in the format that shared links rely on. */
+export function getPlanUrl({ from, to, ...options }, itineraryId) {
+  const params = new URLSearchParams({ from: encodePlace(from), to: encodePlace(to), ...options });
   if (itineraryId === undefined) return `/plan?${params}`;
   params.set("id", itineraryId);
   return `/itinerary?${params}`;
 }
+
+function buildSamplePlace(id, kind, name, lat, lon) {
+  return buildPlace(name, { id: `sample:${id}`, kind, lat, lon });
+}
+
+export const SAMPLE_PLACES = {
+  bangor: buildSamplePlace("bangor", "station", "Bangor", 54.6586, -5.6722),
+  botanic: buildSamplePlace("botanic", "station", "Botanic", 54.5884, -5.9331),
+  stranmillis: buildSamplePlace(
+    "stranmillis-village-northbound",
+    "stop",
+    "Stranmillis Village",
+    54.5795,
+    -5.9365,
+  ),
+  sydenham: buildSamplePlace("sydenham", "station", "Sydenham", 54.6094, -5.8775),
+};

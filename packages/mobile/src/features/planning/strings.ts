@@ -58,6 +58,8 @@ export const detailStrings = {
   parkingTime: (minutes: number): string => `${formatDuration(minutes)} to park and board`,
   parkAt: (name: string): string => `Park at ${name}`,
   collectCarAt: (name: string): string => `Collect your car at ${name}`,
+  leaveBikeAt: (name: string): string => `Leave your bike at ${name}`,
+  takeBikeOnTrain: "Take your bike on the train",
   pickUpBike: (name: string): string => `Hire a bike at ${name}`,
   dropOffBike: (name: string): string => `Dock it at ${name}`,
   freeBikes: (count: number): string => `${formatCount(count, "bike")} free`,

@@ -29,13 +29,15 @@ function describeDockCount(
   return `${strings[field](bikeAvailability[field])} ${strings.countsAt(formatRegionalTime(bikeAvailability.updatedAt))}`;
 }
 
-/** Lists what to do with the car or hired bike on the leg at `legIndex`. */
+/** Lists what to do with the car or bike on the leg at `legIndex`. */
 export function listVehicleInstructions(
-  { carPark, bikeShare }: StreetLeg,
+  { carPark, bikeShare, ownBike, toName }: StreetLeg,
   legIndex: number,
 ): string[] {
   if (carPark)
     return [legIndex === 0 ? strings.parkAt(carPark.name) : strings.collectCarAt(carPark.name)];
+  if (ownBike === "parked") return [strings.leaveBikeAt(toName)];
+  if (ownBike === "onTrain" && legIndex === 0) return [strings.takeBikeOnTrain];
   if (!bikeShare) return [];
   const { pickUp, dropOff } = bikeShare;
   return [
