@@ -82,6 +82,11 @@ describe("a broken feed", () => {
   it.each([
     ["feed: has no stops.txt", { "stops.txt": undefined }],
     ["feed: has no calendar.txt or calendar_dates.txt", { "calendar.txt": undefined }],
+    [
+      'is separated by ";"; expected commas',
+      { "stops.txt": "stop_id;stop_name;stop_lat;stop_lon" },
+    ],
+    ["has CR line endings", { "stops.txt": "stop_id,stop_name,stop_lat,stop_lon\rA,A,54,-6\r" }],
     ["agency.txt: has no rows", { "agency.txt": "" }],
     [
       'stops.txt line 1: header "stop_id,stop_name,y,stop_lon" has no column "stop_lat"',

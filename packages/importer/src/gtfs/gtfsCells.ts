@@ -4,8 +4,8 @@ import { LIMITS } from "../sources";
 import { type CellParser, InvalidCell } from "../table";
 
 const MAX_INT32 = 2 ** 31 - 1;
-const MAX_HOURS = 99;
 const ZERO_CODE = 48;
+const COLON_CODE = 58;
 
 /** Returns the value of the digits from `start` up to `end`, or NaN. */
 function convertDigits(text: string, start: number, end: number): number {
@@ -18,21 +18,26 @@ function convertDigits(text: string, start: number, end: number): number {
   return value;
 }
 
-export function parseGtfsInteger(text: string): number | InvalidCell {
+/** Also accepts "1.0", as data frame libraries write an integer column that has blanks. */
+function convertInteger(text: string): number {
   const value = convertDigits(text, 0, text.length);
+  return Number.isNaN(value) && /^\d+\.0+$/.test(text) ? Number(text) : value;
+}
+
+export function parseGtfsInteger(text: string): number | InvalidCell {
+  const value = convertInteger(text);
   return value <= MAX_INT32 ? value : new InvalidCell(`is not an integer from 0 to ${MAX_INT32}`);
 }
 
 /** Parses `H:MM:SS` or `H:MM` into seconds. */
 export function parseGtfsTime(text: string): number | InvalidCell {
-  const hoursEnd = text[1] === ":" ? 1 : 2;
-  const hasSeconds = text.length === hoursEnd + 6 && text[hoursEnd + 3] === ":";
-  if (text[hoursEnd] === ":" && (hasSeconds || text.length === hoursEnd + 3)) {
+  const hoursEnd = text.charCodeAt(1) === COLON_CODE ? 1 : 2;
+  const hasSeconds = text.length === hoursEnd + 6 && text.charCodeAt(hoursEnd + 3) === COLON_CODE;
+  if (text.charCodeAt(hoursEnd) === COLON_CODE && (hasSeconds || text.length === hoursEnd + 3)) {
     const hours = convertDigits(text, 0, hoursEnd);
     const minutes = convertDigits(text, hoursEnd + 1, hoursEnd + 3);
     const seconds = hasSeconds ? convertDigits(text, hoursEnd + 4, text.length) : 0;
-    if (hours <= MAX_HOURS && minutes < 60 && seconds < 60)
-      return hours * 3600 + minutes * 60 + seconds;
+    if (hours >= 0 && minutes < 60 && seconds < 60) return hours * 3600 + minutes * 60 + seconds;
   }
   return new InvalidCell("is not a time in the form HH:MM:SS");
 }
@@ -74,7 +79,7 @@ export function parseGtfsColour(text: string): string | InvalidCell {
 export function createEnumParser<const Value>(values: readonly Value[]): CellParser<Value> {
   const invalidCell = new InvalidCell(`is not an integer from 0 to ${values.length - 1}`);
   return (text) => {
-    const code = convertDigits(text, 0, text.length);
+    const code = convertInteger(text);
     return code < values.length ? values[code] : invalidCell;
   };
 }

@@ -71,7 +71,7 @@ describe("stop times", () => {
       "stop_times.txt": joinLines(
         `${STOP_TIMES_HEADER},pickup_type,drop_off_type`,
         "t1,08:00:00,08:00:00,A,1,,1",
-        "t1,08:10:00,08:10:00,B,2,1,0",
+        "t1,08:10:00,08:10:00,B,2,1.0,0.0",
         "t1,08:20:00,08:20:00,C,3,3,2",
       ),
     });

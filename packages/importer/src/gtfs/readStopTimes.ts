@@ -62,7 +62,7 @@ function createStopLookup(
   let previousIndex = 0;
   return (row) => {
     let stopIndex = successorIndexes[previousIndex];
-    if (stopIds[stopIndex] !== row.cells[row.header.columnIndexes.stop_id]) {
+    if (stopIds[stopIndex] !== row.getText("stop_id")) {
       stopIndex = feed.resolveReference(row, "stop_id", indexesById, "stops.txt") ?? -1;
       if (stopIndex < 0) return stopIndex;
       successorIndexes[previousIndex] = stopIndex;

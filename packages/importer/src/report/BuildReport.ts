@@ -30,7 +30,7 @@ export class BuildReport {
 
   /** Adds `count` to the total under `label`, a plural noun such as "stop times". */
   addCount(label: string, count: number): void {
-    this.counts.set(label, (this.counts.get(label) ?? 0) + count);
+    if (count > 0) this.counts.set(label, (this.counts.get(label) ?? 0) + count);
   }
 
   addSkip(issue: ImportIssue): void {

@@ -17,11 +17,11 @@ interface Layout {
   titleRowCount: number;
 }
 
-/** Returns the delimiter and the first row under which most required columns are found. */
+/** The header is the first row with the most required columns, and then with the most cells. */
 function findLayout<Column extends string>(text: string, columns: TableColumns<Column>): Layout {
   let layout = { delimiter: ",", titleRowCount: 0 };
   let minMissingCount = columns.required.length;
-  let maxCellCount = Infinity;
+  let maxCellCount = 0;
   for (const delimiter of DELIMITERS) {
     const { data } = Papa.parse<string[]>(text.slice(0, CHUNK_LENGTH), {
       delimiter,

@@ -40,6 +40,14 @@ export function findMissingColumns<Column extends string>(
   );
 }
 
+/** Returns why a header was not split into its columns, if that is what happened. */
+function findFormatFault(names: readonly string[]): string | undefined {
+  if (names.some((name) => name.includes("\r")))
+    return "has CR line endings; save the file with LF or CRLF";
+  const delimiter = names.length === 1 ? /[;\t|]/.exec(names[0])?.[0] : undefined;
+  return delimiter && `is separated by ${quoteValue(delimiter)}; expected commas`;
+}
+
 /** Locates `columns` in a header row. Throws if one is missing or appears twice. */
 export function parseHeader<Column extends string>(
   cells: readonly string[],
@@ -51,7 +59,7 @@ export function parseHeader<Column extends string>(
     getHeaderNames(columns, column).map(quoteValue).join(" or "),
   );
   if (missingNames.length > 0) {
-    const reason = `has no column ${missingNames.join(", and no column ")}`;
+    const reason = findFormatFault(names) ?? `has no column ${missingNames.join(", ")}`;
     throw new ImportError({ ...location, column: "header", value: names.join(","), reason });
   }
 
