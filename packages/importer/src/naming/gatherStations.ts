@@ -1,6 +1,7 @@
 import { getDistanceMetres, type Position } from "@thonder/domain";
 import { splitWords, tokenizeName } from "@thonder/transit";
 
+import { getSourceId } from "../network/getSourceId";
 import type { NetworkStop } from "../network/network";
 import { clusterByKey } from "./clusterByKey";
 import { parseStationStopName, type StopNameParts } from "./stopNameParts";
@@ -13,7 +14,7 @@ interface Member extends Position, StopNameParts {
   stop: NetworkStop;
 }
 
-function getCentroid(members: Member[]): Position {
+function getCentroid(members: Position[]): Position {
   const getMean = (axis: keyof Position): number =>
     Number(
       (members.reduce((total, member) => total + member[axis], 0) / members.length).toFixed(6),
@@ -32,13 +33,9 @@ function belongsToStation(
   return hubType === "interchange" || stemTokens.every((token) => stationTokens.includes(token));
 }
 
-function createStation(members: Member[], usedIds: Set<string>): NetworkStop {
-  const name = members
-    .map(({ baseName }) => baseName)
-    .reduce((a, b) => (b.length < a.length ? b : a));
+function createStation(name: string, members: NetworkStop[], usedIds: Set<string>): NetworkStop {
   // The id comes from the name, so that it survives the renumbering of the stands.
-  const [sourceId] = members[0].stop.id.split(":");
-  const baseId = `${sourceId}:${splitWords(name).join("-").slice(0, 100)}`;
+  const baseId = `${getSourceId(members[0].id)}:${splitWords(name).join("-").slice(0, 100)}`;
   let id = baseId;
   for (let suffix = 2; usedIds.has(id); suffix++) id = `${baseId}-${suffix}`;
   usedIds.add(id);
@@ -65,38 +62,61 @@ export function joinStation(stops: NetworkStop[], stop: NetworkStop, stationInde
   stop.name = stops[stationIndex].name;
 }
 
-/**
- * Gathers the stands, platforms and bus station stops that have no parent. They join the station
- * of their name beside them; otherwise a new station is appended to `stops`.
- */
-export function gatherStations(stops: NetworkStop[]): void {
-  const stationIndexes = [...stops.keys()].filter((stopIndex) => stops[stopIndex].isStation);
-  const usedIds = new Set(stops.map(({ id }) => id));
+function listUngroupedStops(stops: NetworkStop[]): NetworkStop[] {
   const parentIndexes = new Set(stops.map(({ parentIndex }) => parentIndex));
-  const candidates = stops.flatMap((stop, stopIndex): Member[] => {
-    if (stop.parentIndex !== -1 || parentIndexes.has(stopIndex)) return [];
-    const parts = parseStationStopName(stop.name);
-    if (parts === null || (stop.isStation && parts.standCode === null)) return [];
-    return [{ ...parts, lat: stop.lat, lon: stop.lon, stop }];
-  });
-  const candidateStops = new Set(candidates.map(({ stop }) => stop));
+  return stops.filter(
+    ({ parentIndex }, stopIndex) => parentIndex === -1 && !parentIndexes.has(stopIndex),
+  );
+}
 
+/** Some feeds list a rail station once per platform, under one name and with no parent. */
+function gatherSameNamePlatforms(stops: NetworkStop[], usedIds: Set<string>): void {
+  const stations = listUngroupedStops(stops).filter(({ isStation }) => isStation);
+  const getKey = ({ id, name }: NetworkStop): string => `${getSourceId(id)}:${name}`;
+  for (const platforms of clusterByKey(stations, getKey, ADJACENT_RADIUS_METRES)) {
+    if (platforms.length === 1) continue;
+    const stationIndex = stops.push(createStation(platforms[0].name, platforms, usedIds)) - 1;
+    for (const platform of platforms) joinStation(stops, platform, stationIndex);
+  }
+}
+
+function gatherStands(stops: NetworkStop[], usedIds: Set<string>): void {
+  const candidates = new Map<NetworkStop, Member>();
+  for (const stop of listUngroupedStops(stops)) {
+    const parts = parseStationStopName(stop.name);
+    if (parts === null || (stop.isStation && parts.standCode === null)) continue;
+    candidates.set(stop, { ...parts, lat: stop.lat, lon: stop.lon, stop });
+  }
+  const stationIndexes = [...stops.keys()].filter(
+    (stopIndex) => stops[stopIndex].isStation && !candidates.has(stops[stopIndex]),
+  );
   for (const members of clusterByKey(
-    candidates,
+    candidates.values(),
     ({ stemTokens }) => stemTokens.join(""),
     STATION_RADIUS_METRES,
   )) {
     const [firstMember] = members;
     const centroid = getCentroid(members);
-    let stationIndex = stationIndexes.find(
-      (index) =>
-        !candidateStops.has(stops[index]) && belongsToStation(firstMember, centroid, stops[index]),
+    let stationIndex = stationIndexes.find((index) =>
+      belongsToStation(firstMember, centroid, stops[index]),
     );
     if (stationIndex === undefined && members.length === 1) {
       if (firstMember.hubType !== null) firstMember.stop.isStation = true;
       continue;
     }
-    stationIndex ??= stops.push(createStation(members, usedIds)) - 1;
-    for (const { stop } of members) joinStation(stops, stop, stationIndex);
+    const memberStops = members.map(({ stop }) => stop);
+    const { baseName } = members.reduce((a, b) => (b.baseName.length < a.baseName.length ? b : a));
+    stationIndex ??= stops.push(createStation(baseName, memberStops, usedIds)) - 1;
+    for (const stop of memberStops) joinStation(stops, stop, stationIndex);
   }
+}
+
+/**
+ * Gathers the stands, platforms and bus station stops that have no parent. They join the station
+ * of their name beside them; otherwise a new station is appended to `stops`.
+ */
+export function gatherStations(stops: NetworkStop[]): void {
+  const usedIds = new Set(stops.map(({ id }) => id));
+  gatherSameNamePlatforms(stops, usedIds);
+  gatherStands(stops, usedIds);
 }

@@ -40,7 +40,10 @@ export function toOrdinaryCase(name: string): string {
 export function createNameCleaner(names: readonly string[]): (name: string) => string {
   const keepsAcronyms = names.filter(isUpperCase).length * 2 <= names.length;
   return (name) => {
-    const text = name.replace(/[\s\p{Cc}]{2,}|[^\S ]|\p{Cc}/gu, " ").trim();
+    const text = name
+      .replace(/[\s\p{Cc}]{2,}|[^\S ]|\p{Cc}/gu, " ")
+      .replaceAll("’", "'")
+      .trim();
     const isAcronym = keepsAcronyms && text.length <= MAX_ACRONYM_LENGTH && isUpperCase(text);
     return (isAcronym ? text : toOrdinaryCase(text)).replace(/\bSt\. /g, "St ");
   };

@@ -101,10 +101,7 @@ export function buildTowns(
         localitiesByName.get(locality.name)?.length !== 1,
       ),
       stops: [...stations, ...centralStops],
-      callCount: (locality.isDistrict ? centralStops : ownStops).reduce(
-        (total, { service }) => total + service.tripCount,
-        0,
-      ),
+      callCount: ownStops.reduce((total, { service }) => total + service.tripCount, 0),
     };
   });
 }

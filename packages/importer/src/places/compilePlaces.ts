@@ -14,13 +14,14 @@ import {
 } from "./encodePlaceTables";
 import { mergePlaceRecords } from "./mergePlaceRecords";
 import { type ListedStop, rankListedStops } from "./rankListedStops";
+import { reconcilePlaces } from "./reconcilePlaces";
 import type { Gazetteer } from "./refineNetwork";
 import { encodeSearchIndex } from "./search/encodeSearchIndex";
 import { listPlaceEntries, listStopEntries, listTownEntries } from "./search/listSearchEntries";
 import { selectMainStations } from "./selectMainStations";
 import { summariseStopService } from "./summariseStopService";
 
-const STATION_TYPES = new Set(["station", "halt", "bus_station", "train_station"]);
+const STATION_TYPE_PATTERN = /^(?:halt|(?:bus|train|railway)?_?station)$/;
 const SAME_STATION_RADIUS_METRES = 400;
 
 function listStationCarParks({ stops }: Network, { factsByStop }: Gazetteer): PlaceRecord[] {
@@ -53,7 +54,7 @@ function removeStationDuplicates(
   return records.filter(
     (record) =>
       record.kind !== "poi" ||
-      !STATION_TYPES.has(record.type ?? "") ||
+      !STATION_TYPE_PATTERN.test(record.type ?? "") ||
       stations.every(({ stop }) => getDistanceMetres(stop, record) > SAME_STATION_RADIUS_METRES),
   );
 }
@@ -68,10 +69,10 @@ export function compilePlaces(
   const services = summariseStopService(network, gazetteer.tripGroups);
   const rankedStops = rankListedStops(network.stops, services, gazetteer);
   const towns = buildTowns(localityIndex, rankedStops);
-  const records = removeStationDuplicates(gazetteer.records, rankedStops).concat(
-    listStationCarParks(network, gazetteer),
+  const records = listStationCarParks(network, gazetteer).concat(
+    removeStationDuplicates(gazetteer.records, rankedStops),
   );
-  const places = mergePlaceRecords(records, localityIndex);
+  const places = reconcilePlaces(mergePlaceRecords(records, localityIndex));
   const carParks = places.filter(({ kind }) => kind === "parkAndRide");
   const bikeStations = places.filter(({ kind }) => kind === "bikeStation");
   const addresses = places.filter(({ kind }) => kind !== "parkAndRide" && kind !== "bikeStation");

@@ -3,6 +3,7 @@ import { tokenizeName } from "@thonder/transit";
 
 import { clusterByKey, groupBy } from "../naming/clusterByKey";
 import { createNameCleaner, toOrdinaryCase } from "../naming/letterCase";
+import { getSourceId } from "../network/getSourceId";
 import type { PlaceRecord } from "../network/placeRecord";
 import type { LocalityIndex, LocalityMatch } from "./localities/LocalityIndex";
 import { toOfficialTownName } from "./localities/regionalTowns";
@@ -15,7 +16,7 @@ const MERGE_RADIUS_METRES: Record<MergedKind, number> = {
   house: 200,
   postcode: Infinity,
   poi: 200,
-  parkAndRide: 500,
+  parkAndRide: 300,
   bikeStation: 50,
 };
 const STREET_PATTERN =
@@ -33,6 +34,8 @@ export interface MergedPlace {
   locality: string | null;
   localities: LocalityMatch;
   street: string | undefined;
+  /** For a street, the number of points of interest on it. */
+  addressCount: number;
   /** The merged records, in the order of their sources. */
   records: PlaceRecord[];
 }
@@ -44,10 +47,6 @@ interface NamedRecord {
   nameKey: string;
   lat: number;
   lon: number;
-}
-
-export function getSourceId(id: string): string {
-  return id.slice(0, id.indexOf(":"));
 }
 
 /** Returns "Sunnyside Street" for "Unit 2, 59 Sunnyside Street, Belfast". */
@@ -113,6 +112,7 @@ function mergeMembers(
         : toOfficialTownName(toOrdinaryCase(sourceLocality)),
     localities,
     street: kind === "poi" && address !== undefined ? extractStreet(address) : undefined,
+    addressCount: 0,
     records,
   };
 }
@@ -125,8 +125,10 @@ export function mergePlaceRecords(
   return [...groupBy(records, ({ kind }) => kind)].flatMap(([kind, kindRecords]) => {
     if (kind === "locality") return [];
     const namedRecords = nameRecords(kindRecords);
-    return clusterByKey(namedRecords, ({ nameKey }) => nameKey, MERGE_RADIUS_METRES[kind]).map(
-      (members) => mergeMembers(kind, members, localityIndex),
+    // Sources rarely agree on the name of a car park.
+    const getKey = ({ nameKey }: NamedRecord): string => (kind === "parkAndRide" ? "" : nameKey);
+    return clusterByKey(namedRecords, getKey, MERGE_RADIUS_METRES[kind]).map((members) =>
+      mergeMembers(kind, members, localityIndex),
     );
   });
 }

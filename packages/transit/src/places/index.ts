@@ -5,6 +5,7 @@ export * from "./placeSections";
 export { findPlaceStopIndexes } from "./placeStops";
 export { resolvePlace } from "./resolvePlace";
 export { reverseGeocode } from "./reverseGeocode";
+export { getTokenSignature } from "./search/getTokenSignature";
 export { getNameKey, splitWords, tokenizeName } from "./search/tokenize";
 export { searchPlaces } from "./searchPlaces";
 export { getMainStations } from "./towns";

@@ -94,6 +94,8 @@ export const searchIndexSection = {
     entryNameTokenCounts: "uint8",
     /** Bit `i` stands for name token `i`; a query must match at least one of the set bits. */
     entryKeyTokenMasks: "uint16",
+    /** The `getTokenSignature` bits of all tokens of the entry. */
+    entrySignatures: "int32",
     formerNameEntryIndexes: "int32",
     formerNames: "string",
     /** Indexes into `NAME_CHANGES`. */

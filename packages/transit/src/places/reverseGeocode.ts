@@ -7,6 +7,7 @@ import {
 } from "@thonder/domain";
 
 import type { Dataset } from "../dataset";
+import { findNearestStreetName } from "../streets/streetQueries";
 import { getStopPlace } from "../timetable";
 import { getAddressPlace } from "./addresses";
 import { findNearestStops } from "./findNearbyPlaces";
@@ -14,8 +15,13 @@ import { addressesSection, townsSection } from "./placeSections";
 import { findRowsNear } from "./placeTable";
 import { getTownPlace } from "./towns";
 
+const STREET_RADIUS_METRES = 60;
 /** A position within this distance of a place is at it. */
-const AT_RADIUS_METRES: Partial<Record<PlaceCategory, number>> = { house: 25, poi: 25, street: 60 };
+const AT_RADIUS_METRES: Partial<Record<PlaceCategory, number>> = {
+  house: 25,
+  poi: 25,
+  street: STREET_RADIUS_METRES,
+};
 const NEAR_RADIUS_METRES = 1000;
 const NEAR_TOWN_RADIUS_METRES = 5000;
 
@@ -56,7 +62,14 @@ function describePosition(
     ({ place: { category }, distanceMetres }) =>
       category && distanceMetres <= (AT_RADIUS_METRES[category] ?? 0),
   );
-  if (match !== undefined) return { name: match.place.name, locality: match.place.locality };
+  // The street graph knows the whole length of a street, and a gazetteer only one point of it.
+  const isAtBuilding = match !== undefined && match.place.category !== "street";
+  const streetName = isAtBuilding
+    ? null
+    : findNearestStreetName(dataset, position, STREET_RADIUS_METRES);
+  const name = streetName ?? match?.place.name;
+  if (name !== undefined)
+    return { name, locality: (match ?? candidates.at(0))?.place.locality ?? null };
   if (candidates.length > 0) {
     const [{ place }] = candidates;
     return { name: `Near ${place.name}`, locality: place.locality };

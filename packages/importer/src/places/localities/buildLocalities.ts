@@ -43,20 +43,19 @@ function getHalfDiagonalMetres([west, south, east, north]: BoundingBox): number 
 }
 
 /** "BELFAST CITY" and "OMAGH TOWN" are the "Belfast" and "Omagh" of another source. */
-function getMergeKey({ names }: LocalityRecord): string {
-  return getNameKey(names[0].replace(/ (?:city|town)$/i, ""));
+function getMergeKey(name: string): string {
+  return getNameKey(name.replace(/ (?:city|town)$/i, ""));
 }
 
 function mergeRecords(records: LocalityRecord[]): MergedLocality {
   const centreRecord = records.find(
     ({ bounds, type }) => bounds === undefined || type !== undefined,
   );
-  const { id, lat, lon, names } = centreRecord ?? records[0];
+  const { id, lat, lon } = centreRecord ?? records[0];
+  const { names } = records.find((record) => record.names.length > 1) ?? centreRecord ?? records[0];
   const bounds = records.find((record) => record.bounds !== undefined)?.bounds;
   const type = records.find((record) => record.type !== undefined)?.type?.toLowerCase() ?? "";
-  const isDistrict = records.every((record) =>
-    DISTRICT_TYPES.has(record.type?.toLowerCase() ?? ""),
-  );
+  const isDistrict = DISTRICT_TYPES.has(centreRecord?.type?.toLowerCase() ?? "");
   const typeRadiusMetres = isDistrict
     ? DISTRICT_RADIUS_METRES
     : (RADIUS_METRES_BY_TYPE.get(type) ?? DEFAULT_RADIUS_METRES);
@@ -119,9 +118,17 @@ export function buildLocalities(
     ...records.filter(({ kind }) => kind === "locality"),
     ...listServedCrossBorderTowns(stops),
   ].map((record) => ({ ...record, ...parseLocalityName(record.name) }));
-  const localities = clusterByKey(localityRecords, getMergeKey, SAME_TOWN_RADIUS_METRES).map(
-    mergeRecords,
+  // One source writes "KELLS / CONNOR" and another "KELLS CONNOR".
+  const firstNames = new Map(
+    localityRecords
+      .filter(({ names }) => names.length > 1)
+      .map(({ names }) => [names.join(" "), names[0]]),
   );
+  const localities = clusterByKey(
+    localityRecords,
+    ({ names: [name] }) => getMergeKey(firstNames.get(name) ?? name),
+    SAME_TOWN_RADIUS_METRES,
+  ).map(mergeRecords);
   shareConurbationBounds(localities);
   markDistricts(localities);
   // "Metropolitan Lisburn" is a part of Belfast, and not what a search for Lisburn means.

@@ -1,5 +1,6 @@
+import { getSourceId } from "../../network/getSourceId";
 import type { Town } from "../buildTowns";
-import { getSourceId, type MergedPlace } from "../mergePlaceRecords";
+import type { MergedPlace } from "../mergePlaceRecords";
 import type { ListedStop } from "../rankListedStops";
 
 const IMPORTANCE_BY_KIND: Record<MergedPlace["kind"], number> = {
@@ -11,7 +12,8 @@ const IMPORTANCE_BY_KIND: Record<MergedPlace["kind"], number> = {
   bikeStation: 8,
 };
 const LANDMARK_TYPE_PATTERN =
-  /^(?:aerodrome|airport|arena|attraction|castle|cathedral|college|ferry.terminal|hospital|mall|museum|stadium|theatre|townhall|university|zoo)/i;
+  /^(?:aerodrome|airport|arena|attraction|castle|cathedral|college|ferry_?terminal|hospital|mall|museum|stadium|theatre|townhall|university|zoo)/i;
+const DISTRICT_IMPORTANCE = 20;
 const LANDMARK_BONUS = 10;
 const STATION_BONUS = 10;
 const MULTIPLE_SOURCE_BONUS = 2;
@@ -26,22 +28,29 @@ export function getStopImportance({ stop, service, sameNameRank }: ListedStop): 
 }
 
 /** A town outranks its own stations, since it stands for all of them. */
-export function getTownImportance({ callCount, stops }: Town): number {
+export function getTownImportance({ locality, callCount, stops }: Town): number {
+  if (locality.isDistrict) return DISTRICT_IMPORTANCE;
   return Math.max(
-    14 + Math.round(1.5 * Math.log2(1 + callCount)),
+    8 + Math.round(2 * Math.log2(1 + callCount)),
     ...stops.map((stop) => getStopImportance(stop) + 2),
   );
 }
 
-export function getPlaceImportance({ id, kind, records }: MergedPlace): number {
-  const isLandmark =
+export function isLandmark({ kind, records }: MergedPlace): boolean {
+  return (
     kind === "poi" &&
-    records.some(({ type }) => type !== undefined && LANDMARK_TYPE_PATTERN.test(type));
+    records.some(({ type }) => type !== undefined && LANDMARK_TYPE_PATTERN.test(type))
+  );
+}
+
+export function getPlaceImportance(place: MergedPlace): number {
+  const { id, kind, records, addressCount } = place;
   const hasMultipleSources =
     records.length > 1 && records.some((record) => getSourceId(record.id) !== getSourceId(id));
   return (
     IMPORTANCE_BY_KIND[kind] +
-    (isLandmark ? LANDMARK_BONUS : 0) +
+    Math.round(Math.log(1 + addressCount)) +
+    (isLandmark(place) ? LANDMARK_BONUS : 0) +
     (hasMultipleSources ? MULTIPLE_SOURCE_BONUS : 0)
   );
 }

@@ -1,16 +1,17 @@
 import type { FormerName } from "@thonder/domain";
 import { EntryType, tokenizeName } from "@thonder/transit";
 
-import { removeLeadingTown } from "../../naming/stopNameParts";
+import { removeLeadingTown, removeStationSuffix } from "../../naming/stopNameParts";
 import type { NetworkStop } from "../../network/network";
 import type { StopFacts } from "../../overrides/applyOverrides";
 import type { Town } from "../buildTowns";
 import type { LocalityMatch } from "../localities/LocalityIndex";
 import type { MergedPlace } from "../mergePlaceRecords";
 import type { ListedStop } from "../rankListedStops";
-import { getPlaceImportance, getStopImportance, getTownImportance } from "./importance";
+import { getPlaceImportance, getStopImportance, getTownImportance, isLandmark } from "./importance";
 import type { SearchEntry } from "./searchEntry";
 
+const INITIALISM_LENGTH = 3;
 const TOWN_WORDS = ["town", "city", "village", "centre"];
 const RAIL_STATION_WORDS = ["station", "train", "railway"];
 const BUS_STATION_WORDS = ["station", "bus", "buscentre", "centre", "depot"];
@@ -33,11 +34,13 @@ function getLocalityTokens(
 }
 
 /** Returns the name and its short forms, which a complete query would otherwise cover only in part. */
-function listStopNames({ name, locality, isStation }: NetworkStop): string[] {
+function listStopNames({ stop: { name, locality, isStation }, service }: ListedStop): string[] {
   const bareName = name.replace(/ [([].*/, "");
-  if (isStation)
-    return [...new Set([name, bareName, removeLeadingTown(name, locality), ...name.split("~")])];
-  return bareName === name ? [name] : [name, bareName];
+  if (!isStation) return bareName === name ? [name] : [name, bareName];
+  const fullName = service.hasRail ? `${removeStationSuffix(name)} Train Station` : name;
+  return [
+    ...new Set([name, bareName, fullName, removeLeadingTown(name, locality), ...name.split("~")]),
+  ];
 }
 
 function getStopContextTokens({ stop, service, localities }: ListedStop): readonly string[] {
@@ -50,6 +53,17 @@ function getStopContextTokens({ stop, service, localities }: ListedStop): readon
   ];
 }
 
+function createStopEntry(listed: ListedStop, name: string): SearchEntry {
+  return {
+    type: EntryType.stop,
+    rowIndex: listed.stopIndex,
+    position: listed.stop,
+    importance: getStopImportance(listed),
+    nameTokens: tokenizeName(name),
+    contextTokens: getStopContextTokens(listed),
+  };
+}
+
 /** "Belfast" alone is not a search for "Belfast Central", so only the words that changed are keys. */
 function createFormerNameEntry(entry: SearchEntry, formerName: FormerName): SearchEntry {
   const currentTokens = new Set([...entry.nameTokens, ...entry.contextTokens]);
@@ -57,7 +71,7 @@ function createFormerNameEntry(entry: SearchEntry, formerName: FormerName): Sear
   return {
     ...entry,
     nameTokens,
-    keyTokens: nameTokens.filter((token) => !currentTokens.has(token)),
+    keyTokens: nameTokens.filter((token) => !currentTokens.has(token) && token !== "street"),
     formerName,
   };
 }
@@ -72,16 +86,7 @@ export function listStopEntries(
   const mainEntryIndexes = new Int32Array(stops.length).fill(-1);
   for (const listed of rankedStops) {
     mainEntryIndexes[listed.stopIndex] = entries.length;
-    for (const name of listStopNames(listed.stop)) {
-      entries.push({
-        type: EntryType.stop,
-        rowIndex: listed.stopIndex,
-        position: listed.stop,
-        importance: getStopImportance(listed),
-        nameTokens: tokenizeName(name),
-        contextTokens: getStopContextTokens(listed),
-      });
-    }
+    for (const name of listStopNames(listed)) entries.push(createStopEntry(listed, name));
   }
   stops.forEach(({ name, parentIndex }, stopIndex) => {
     const entryIndex = mainEntryIndexes[parentIndex === -1 ? stopIndex : parentIndex];
@@ -98,23 +103,39 @@ export function listStopEntries(
   return entries;
 }
 
+/** A town's name also finds its main stations, whatever they are called. */
 export function listTownEntries(towns: readonly Town[]): SearchEntry[] {
-  return towns.flatMap((town, rowIndex) =>
-    [town.locality.name, ...town.locality.aliases].map((name) => ({
-      type: EntryType.town,
-      rowIndex,
-      position: town.locality,
-      importance: getTownImportance(town),
-      nameTokens: tokenizeName(name),
-      contextTokens: [...TOWN_WORDS, ...(town.parent?.searchTokens ?? [])],
-    })),
-  );
+  return towns.flatMap((town, rowIndex) => {
+    const { locality, parent } = town;
+    const stations = locality.isDistrict ? [] : town.stops.filter(({ stop }) => stop.isStation);
+    return [locality.name, ...locality.aliases].flatMap((name) => [
+      {
+        type: EntryType.town,
+        rowIndex,
+        position: locality,
+        importance: getTownImportance(town),
+        nameTokens: tokenizeName(name),
+        contextTokens: [...TOWN_WORDS, ...(parent?.searchTokens ?? [])],
+      },
+      ...stations.map((station) => createStopEntry(station, name)),
+    ]);
+  });
+}
+
+/** Returns "city hall" for "Belfast City Hall", and "rvh" for the Royal Victoria Hospital. */
+function listShortNameTokens(place: MergedPlace): string[][] {
+  const localName = removeLeadingTown(place.name, place.locality);
+  const shortNames =
+    localName !== place.name && localName.includes(" ") ? [tokenizeName(localName)] : [];
+  if (place.nameTokens.length === INITIALISM_LENGTH && isLandmark(place))
+    shortNames.push([place.nameTokens.map(([initial]) => initial).join("")]);
+  return shortNames;
 }
 
 export function listPlaceEntries(type: number, places: readonly MergedPlace[]): SearchEntry[] {
   const entries: SearchEntry[] = [];
   for (const [rowIndex, place] of places.entries()) {
-    const { kind, name, nameTokens, locality, street } = place;
+    const { kind, nameTokens, locality, street } = place;
     const localityTokens = getLocalityTokens(locality, place.localities);
     const otherTokens = street === undefined ? CONTEXT_WORDS_BY_KIND[kind] : tokenizeName(street);
     const entry = {
@@ -129,8 +150,9 @@ export function listPlaceEntries(type: number, places: readonly MergedPlace[]): 
       keyTokens: kind === "house" ? nameTokens.slice(0, 1) : undefined,
     };
     entries.push(entry);
-    const localName = kind === "poi" ? removeLeadingTown(name, locality) : name;
-    if (localName !== name) entries.push({ ...entry, nameTokens: tokenizeName(localName) });
+    if (kind !== "poi") continue;
+    for (const shortName of listShortNameTokens(place))
+      entries.push({ ...entry, nameTokens: shortName });
   }
   return entries;
 }

@@ -5,6 +5,7 @@ const MAX_NAME_LENGTH = 200;
 const MAX_CAPACITY = 100_000;
 
 export function parseName(text: string): string | InvalidCell {
+  if (!/[\p{L}\p{N}]/u.test(text)) return new InvalidCell("has no letter or digit");
   return text.length <= MAX_NAME_LENGTH
     ? text
     : new InvalidCell(`is longer than ${MAX_NAME_LENGTH} characters`);

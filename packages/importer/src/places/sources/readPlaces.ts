@@ -4,7 +4,13 @@ import { splitWords } from "@thonder/transit";
 import type { PlaceRecord } from "../../network/placeRecord";
 import { type BuildReport, ImportError } from "../../report";
 import { readTextFile, type SourceFile } from "../../sources";
-import { parseLatitude, parseLongitude, parseSpreadsheet, type TableRow } from "../../table";
+import {
+  normaliseLabel,
+  parseLatitude,
+  parseLongitude,
+  parseSpreadsheet,
+  type TableRow,
+} from "../../table";
 import { parseGeoJsonRows } from "./parseGeoJsonRows";
 import { parseCapacity, parseName, parsePostcode } from "./placeCells";
 import { getPlaceColumns, type PlaceColumn, type PlacesSource } from "./placesSourceSchema";
@@ -21,7 +27,11 @@ function parseBounds(row: TableRow<PlaceColumn>): BoundingBox | undefined {
   return [west, south, east, north];
 }
 
-function parsePlace(row: TableRow<PlaceColumn>, { id: sourceId, kind }: PlacesSource): PlaceRecord {
+function parsePlace(
+  row: TableRow<PlaceColumn>,
+  { id: sourceId, kind }: PlacesSource,
+  report: BuildReport,
+): PlaceRecord {
   const name = row.parse("name", kind === "postcode" ? parsePostcode : parseName);
   const lat = row.parse("lat", parseLatitude);
   const lon = row.parse("lon", parseLongitude);
@@ -41,10 +51,11 @@ function parsePlace(row: TableRow<PlaceColumn>, { id: sourceId, kind }: PlacesSo
     lon,
     locality: row.parseOptional("locality", parseName),
     address: row.getText("address") || undefined,
-    type: row.getText("type") || undefined,
+    type: normaliseLabel(row.getText("type")) || undefined,
     bounds: kind === "locality" ? parseBounds(row) : undefined,
-    capacity: row.parseOptional("capacity", parseCapacity),
-    freeBikes: row.parseOptional("free_bikes", parseCapacity),
+    // A faulty count is reported and left unknown; the place is still usable.
+    capacity: report.readOrSkip(() => row.parseOptional("capacity", parseCapacity)),
+    freeBikes: report.readOrSkip(() => row.parseOptional("free_bikes", parseCapacity)),
   };
 }
 
@@ -65,13 +76,14 @@ export async function parsePlaces(
   if (rows.length === 0) throw new ImportError({ fileName, reason: "has no places" });
 
   const records: PlaceRecord[] = [];
-  const namesById = new Map<string, string>();
+  const recordsById = new Map<string, PlaceRecord>();
   function addRecord(row: TableRow<PlaceColumn>): number {
-    const record = parsePlace(row, source);
+    const record = parsePlace(row, source, report);
     if (row.getText("id") !== "") {
-      if ((namesById.get(record.id) ?? record.name) !== record.name)
+      const { name, lat, lon } = recordsById.get(record.id) ?? record;
+      if (name !== record.name || lat !== record.lat || lon !== record.lon)
         throw row.createError("id", "is already the id of another place");
-      namesById.set(record.id, record.name);
+      recordsById.set(record.id, record);
     }
     return records.push(record);
   }

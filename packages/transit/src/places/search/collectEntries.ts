@@ -1,6 +1,7 @@
 import { getCoordinateDistanceMetres, type Position } from "@thonder/domain";
 
 import { EntryType } from "../placeSections";
+import { getTokenSignature } from "./getTokenSignature";
 import type { QueryTerm } from "./queryTerms";
 import type { SearchIndex } from "./tokenDictionary";
 import type { TopEntries } from "./TopEntries";
@@ -25,7 +26,22 @@ export interface SearchContext {
 
 interface Query extends SearchContext {
   terms: QueryTerm[];
+  /** One token signature per required term. */
+  signatures: Int32Array;
   penalty: number;
+}
+
+function getTermSignature({ tokens }: SearchIndex, { matches }: QueryTerm): number {
+  return matches.reduce(
+    (signature, { start, end }) => signature | getTokenSignature(start, end, tokens.length),
+    0,
+  );
+}
+
+function intersectsAll(signature: number, signatures: Int32Array): boolean {
+  for (let index = 0; index < signatures.length; index++)
+    if ((signature & signatures[index]) === 0) return false;
+  return true;
 }
 
 function getTokenQuality({ matches }: QueryTerm, tokenIndex: number): number {
@@ -44,6 +60,7 @@ function scoreText({ index, terms }: Query, entryIndex: number): number {
   let usedTokenMask = 0;
   let totalQuality = 0;
   let nameMatchCount = 0;
+  let startsAlike = false;
   for (let termIndex = 0; termIndex < terms.length; termIndex++) {
     let bestQuality = 0;
     let bestSlot = -1;
@@ -61,6 +78,7 @@ function scoreText({ index, terms }: Query, entryIndex: number): number {
       return -Infinity;
     }
     usedTokenMask |= 1 << bestSlot;
+    startsAlike ||= bestSlot === 0 && nameMatchCount === 0;
     if (bestSlot < nameTokenCount) nameMatchCount++;
     totalQuality += bestSlot < nameTokenCount ? bestQuality : bestQuality * CONTEXT_QUALITY_FACTOR;
   }
@@ -68,7 +86,7 @@ function scoreText({ index, terms }: Query, entryIndex: number): number {
   return (
     (QUALITY_WEIGHT * totalQuality) / terms.length +
     (COVERAGE_WEIGHT * nameMatchCount) / nameTokenCount +
-    FIRST_WORD_WEIGHT * (usedTokenMask & 1)
+    (startsAlike ? FIRST_WORD_WEIGHT : 0)
   );
 }
 
@@ -80,13 +98,15 @@ function scanPostings(
   end: number,
   maxTextScore: number,
 ): void {
-  const { index, position, topEntries } = query;
+  const { index, position, topEntries, signatures, penalty, stopsOnly } = query;
+  const { entrySignatures, entryImportances } = index;
   for (let offset = start; offset < end; offset++) {
     const entryIndex = postings[offset];
-    const baseScore = index.entryImportances[entryIndex] - query.penalty;
+    if (!intersectsAll(entrySignatures[entryIndex], signatures)) continue;
+    const baseScore = entryImportances[entryIndex] - penalty;
     if (baseScore + maxTextScore + NEARNESS_WEIGHT <= topEntries.minScore) return;
     const entryType = index.entryTypes[entryIndex];
-    if (query.stopsOnly && entryType !== EntryType.stop) continue;
+    if (stopsOnly && entryType !== EntryType.stop) continue;
     const partialScore = baseScore + scoreText(query, entryIndex);
     if (partialScore + NEARNESS_WEIGHT <= topEntries.minScore) continue;
     const distanceMetres = getCoordinateDistanceMetres(
@@ -119,17 +139,19 @@ export function countPostings(
  * Only the postings of the rarest required term are read.
  */
 export function collectEntries(context: SearchContext, queryTerms: QueryTerm[], penalty = 0): void {
-  const { index } = context;
+  const { index, position, stopsOnly, topEntries } = context;
   // Without a required word of some length, "12 b" would match everything that starts with "b".
   const terms = queryTerms.some(
     ({ isOptional, word }) => !isOptional && word.length >= MIN_SELECTIVE_WORD_LENGTH,
   )
     ? queryTerms
     : queryTerms.map((term) => ({ ...term, isOptional: false }));
-  const rarestTerm = terms
-    .filter((term) => !term.isOptional)
-    .reduce((a, b) => (countPostings(index, b) < countPostings(index, a) ? b : a));
-  const query = { ...context, terms, penalty };
+  const requiredTerms = terms.filter((term) => !term.isOptional);
+  const signatures = Int32Array.from(requiredTerms, (term) => getTermSignature(index, term));
+  const rarestTerm = requiredTerms.reduce((a, b) =>
+    countPostings(index, b) < countPostings(index, a) ? b : a,
+  );
+  const query = { index, position, stopsOnly, topEntries, terms, signatures, penalty };
   const { namePostings, namePostingOffsets, contextPostings, contextPostingOffsets } = index;
   const maxOtherQuality = terms.reduce(
     (total, term) => (term === rarestTerm ? total : total + (term.matches.at(0)?.quality ?? 0)),

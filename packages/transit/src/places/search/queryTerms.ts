@@ -42,6 +42,10 @@ function hasDigit(word: string): boolean {
   return /\d/.test(word);
 }
 
+function isOptionalWord(word: string): boolean {
+  return OPTIONAL_WORDS.has(word) || hasDigit(word);
+}
+
 function matchExactly(index: SearchIndex, word: string, quality: number): TokenMatch[] {
   const { start, hasExact } = findPrefixRange(index, word);
   return hasExact ? [{ start, end: start + 1, quality }] : [];
@@ -59,16 +63,26 @@ function createTerm(index: SearchIndex, word: string): QueryTerm {
   }
   const prefixStart = start + Number(hasExact);
   if (prefixStart < end) matches.push({ start: prefixStart, end, quality: Quality.prefix });
-  return { word, matches, isOptional: OPTIONAL_WORDS.has(word) || hasDigit(word) };
+  return { word, matches, isOptional: isOptionalWord(word) };
 }
 
-/** Returns one term per word. A number that another word follows is complete, so not a prefix. */
+function createExactTerm(index: SearchIndex, word: string): QueryTerm {
+  return {
+    word,
+    matches: matchExactly(index, word, Quality.exact),
+    isOptional: isOptionalWord(word),
+  };
+}
+
 export function createTerms(index: SearchIndex, words: string[]): QueryTerm[] {
-  return words.map((word, wordIndex) =>
-    /^\d+$/.test(word) && wordIndex < words.length - 1
-      ? { word, matches: matchExactly(index, word, Quality.exact), isOptional: true }
-      : createTerm(index, word),
-  );
+  return words.map((word, wordIndex) => {
+    if (wordIndex === words.length - 1) return createTerm(index, word);
+    // Before another word, a number is complete and a leading "St" is "Saint".
+    if (/^\d+$/.test(word)) return createExactTerm(index, word);
+    return wordIndex === 0 && word === "st"
+      ? { ...createTerm(index, "saint"), word }
+      : createTerm(index, word);
+  });
 }
 
 /** Returns `term` extended with the tokens that it may be a misspelling of. */
@@ -95,6 +109,7 @@ export function addMisspellings(index: SearchIndex, term: QueryTerm): QueryTerm 
 }
 
 function splitTerm(index: SearchIndex, { word, matches }: QueryTerm): QueryTerm[][] {
+  if (hasDigit(word) && matches.length > 0) return [];
   const splits: QueryTerm[][] = [];
   const minTailLength = hasDigit(word) ? 1 : 3;
   for (let length = 2; length <= word.length - minTailLength; length++) {
@@ -102,9 +117,9 @@ function splitTerm(index: SearchIndex, { word, matches }: QueryTerm): QueryTerm[
     const headRange = findPrefixRange(index, head);
     if (headRange.start === headRange.end) break;
     if (!headRange.hasExact) continue;
-    const { start, end, hasExact } = findPrefixRange(index, tail);
-    if (hasDigit(word) ? matches.length === 0 && start < end : hasExact)
-      splits.push([createTerm(index, head), createTerm(index, tail)]);
+    // Only a postcode is split while it is still being typed.
+    const tailTerm = hasDigit(word) ? createTerm(index, tail) : createExactTerm(index, tail);
+    if (tailTerm.matches.length > 0) splits.push([createExactTerm(index, head), tailTerm]);
   }
   return splits;
 }

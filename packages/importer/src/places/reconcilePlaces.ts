@@ -1,0 +1,83 @@
+import { tokenizeName } from "@thonder/transit";
+
+import { clusterByKey } from "../naming/clusterByKey";
+import { getSourceId } from "../network/getSourceId";
+import type { MergedPlace } from "./mergePlaceRecords";
+
+/** Two sources may put their one point for a long street or a large site this far apart. */
+const STREET_RADIUS_METRES = 4000;
+const SITE_RADIUS_METRES = 500;
+/** A street that only one address names may be a typing error. */
+const MIN_ADDRESS_COUNT = 2;
+const INSIGNIFICANT_WORDS = new Set(["the", "ltd", "limited", "plc"]);
+
+/** Returns the streets that the addresses of points of interest name, since gazetteers have gaps. */
+function listAddressStreets(pois: readonly MergedPlace[]): MergedPlace[] {
+  return clusterByKey(
+    pois.filter(({ street }) => street !== undefined),
+    ({ street, locality }) => `${street}\n${locality}`,
+    STREET_RADIUS_METRES,
+  )
+    .filter((members) => members.length >= MIN_ADDRESS_COUNT)
+    .map((members) => {
+      const [poi] = members;
+      const name = poi.street ?? "";
+      return {
+        ...poi,
+        id: `${poi.id}:street`,
+        kind: "street",
+        name,
+        nameTokens: tokenizeName(name),
+        street: undefined,
+        addressCount: members.length,
+        records: [],
+      };
+    });
+}
+
+function getStreetKey({ nameTokens, locality }: MergedPlace): string {
+  return `${nameTokens.join("")} ${locality}`;
+}
+
+/** "The Europa Hotel Belfast Ltd" is the "Europa Hotel" of another source. */
+function getSiteKey({ nameTokens, localities: { town } }: MergedPlace): string {
+  return nameTokens
+    .filter((token) => !INSIGNIFICANT_WORDS.has(token) && !town?.searchTokens.includes(token))
+    .join("");
+}
+
+/** Merges each place into the first of its cluster, unless one source lists both. */
+function mergeAcrossSources(clusters: MergedPlace[][]): MergedPlace[] {
+  const places: MergedPlace[] = [];
+  for (const cluster of clusters) {
+    const first = cluster[0];
+    places.push(first);
+    for (const place of cluster.slice(1)) {
+      const sourceIds = new Set(first.records.map(({ id }) => getSourceId(id)));
+      if (place.records.some(({ id }) => sourceIds.has(getSourceId(id)))) {
+        places.push(place);
+      } else {
+        first.records = first.records.concat(place.records);
+        first.addressCount += place.addressCount;
+        first.street ??= place.street;
+      }
+    }
+  }
+  return places;
+}
+
+/** Merges the streets and points of interest that sources place or name slightly differently. */
+export function reconcilePlaces(places: readonly MergedPlace[]): MergedPlace[] {
+  const pois = mergeAcrossSources(
+    clusterByKey(
+      places.filter(({ kind }) => kind === "poi"),
+      getSiteKey,
+      SITE_RADIUS_METRES,
+    ),
+  );
+  const streets = places.filter(({ kind }) => kind === "street").concat(listAddressStreets(pois));
+  return mergeAcrossSources(clusterByKey(streets, getStreetKey, STREET_RADIUS_METRES)).concat(
+    pois,
+    places.filter(({ kind }) => kind !== "street" && kind !== "poi"),
+  );
+}
