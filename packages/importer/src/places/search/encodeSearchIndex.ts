@@ -1,5 +1,10 @@
 import { NAME_CHANGES } from "@thonder/domain";
-import { type EncodedSection, encodeSection, searchIndexSection } from "@thonder/transit";
+import {
+  type EncodedSection,
+  encodeSection,
+  getTokenSignature,
+  searchIndexSection,
+} from "@thonder/transit";
 
 import { groupBy } from "../../naming/clusterByKey";
 import type { SearchEntry } from "./searchEntry";
@@ -66,6 +71,19 @@ function buildPostings(
   return { offsets, postings };
 }
 
+function buildSignatures(
+  tokenCount: number,
+  tokenIndexes: Int32Array,
+  offsets: Int32Array,
+): Int32Array {
+  return offsets.slice(0, -1).map((start, entryIndex) => {
+    let signature = 0;
+    for (let offset = start; offset < offsets[entryIndex + 1]; offset++)
+      signature |= getTokenSignature(tokenIndexes[offset], tokenIndexes[offset] + 1, tokenCount);
+    return signature;
+  });
+}
+
 /** Returns a string with one character per UTF-8 byte, which sorts in byte order. */
 function toByteString(token: string): string {
   return /^\w*$/.test(token) ? token : Buffer.from(token).toString("latin1");
@@ -122,6 +140,7 @@ export function encodeSearchIndex(unsortedEntries: readonly SearchEntry[]): Enco
     entryTokenIndexes: tokenIndexes,
     entryNameTokenCounts: nameTokenCounts,
     entryKeyTokenMasks: entries.map(getKeyTokenMask),
+    entrySignatures: buildSignatures(tokens.length, tokenIndexes, offsets),
     formerNameEntryIndexes: formerNames.map(({ entryIndex }) => entryIndex),
     formerNames: formerNames.map(({ name }) => name),
     formerNameChanges: formerNames.map(({ change }) => NAME_CHANGES.indexOf(change)),
