@@ -14,7 +14,7 @@ export default defineConfig({
         test: {
           name: "unit",
           include: ["{packages,dev,bench,data,test}/**/*.test.ts"],
-          exclude: ["**/node_modules/**", "test/integration/**"],
+          exclude: ["**/node_modules/**", "test/{integration,bundle}/**"],
         },
       },
       {
@@ -27,6 +27,7 @@ export default defineConfig({
           fileParallelism: false,
         },
       },
+      { extends: true, test: { name: "bundle", include: ["test/bundle/*.test.ts"] } },
     ],
   },
 });
