@@ -1,10 +1,9 @@
 import { getDistanceMetres, type Position } from "@thonder/domain";
-import { splitWords, tokenizeName } from "@thonder/transit";
+import { getSourceId, splitWords, tokenizeName } from "@thonder/transit";
 
-import { getSourceId } from "../network/getSourceId";
 import type { NetworkStop } from "../network/network";
 import { clusterByKey } from "./clusterByKey";
-import { parseStationStopName, type StopNameParts } from "./stopNameParts";
+import { parseStationStopName, removeStationSuffix, type StopNameParts } from "./stopNameParts";
 
 const STATION_RADIUS_METRES = 250;
 /** A bus station is part of the rail station of its name only when it is beside it. */
@@ -80,6 +79,15 @@ function gatherSameNamePlatforms(stops: NetworkStop[], usedIds: Set<string>): vo
   }
 }
 
+/** Returns the name of the rail platforms, or else the shortest: "X Bus Station", not its lay-by. */
+function selectStationName(members: Member[]): string {
+  const railMember = members.find(({ stop }) => stop.isStation);
+  if (railMember === undefined)
+    return members.map(({ baseName }) => baseName).reduce((a, b) => (b.length < a.length ? b : a));
+  const hasBusStop = members.some(({ stop }) => !stop.isStation);
+  return hasBusStop ? removeStationSuffix(railMember.baseName) : railMember.baseName;
+}
+
 function gatherStands(stops: NetworkStop[], usedIds: Set<string>): void {
   const candidates = new Map<NetworkStop, Member>();
   for (const stop of listUngroupedStops(stops)) {
@@ -101,12 +109,18 @@ function gatherStands(stops: NetworkStop[], usedIds: Set<string>): void {
       belongsToStation(firstMember, centroid, stops[index]),
     );
     if (stationIndex === undefined && members.length === 1) {
-      if (firstMember.hubType !== null) firstMember.stop.isStation = true;
+      const { stop, hubType, baseName, standCode } = firstMember;
+      if (stop.isStation || hubType !== null)
+        Object.assign(stop, {
+          isStation: true,
+          name: baseName,
+          platform: stop.platform ?? standCode,
+        });
       continue;
     }
     const memberStops = members.map(({ stop }) => stop);
-    const { baseName } = members.reduce((a, b) => (b.baseName.length < a.baseName.length ? b : a));
-    stationIndex ??= stops.push(createStation(baseName, memberStops, usedIds)) - 1;
+    stationIndex ??=
+      stops.push(createStation(selectStationName(members), memberStops, usedIds)) - 1;
     for (const stop of memberStops) joinStation(stops, stop, stationIndex);
   }
 }

@@ -2,11 +2,13 @@ import type { Network, NetworkRoute } from "../network/network";
 import { toOfficialTownName } from "../places/localities/regionalTowns";
 import { groupBy } from "./clusterByKey";
 
+const LINE_SUFFIX_PATTERN = / line$/i;
+
 /** "Bangor Line" gives "Bangor", and "Belfast - Dublin (Enterprise)" gives "Enterprise". */
 function shortenLongName(longName: string): string {
   const brand = / (?:-|–|to) [^()]+\((\p{Lu}[^()]*)\)$/u.exec(longName)?.[1];
   if (brand !== undefined && !/^via /i.test(brand)) return brand;
-  return toOfficialTownName(longName.replace(/ line$/i, ""));
+  return toOfficialTownName(longName.replace(LINE_SUFFIX_PATTERN, ""));
 }
 
 function getLineKey({ operatorCode }: NetworkRoute, name: string): string {
@@ -15,6 +17,9 @@ function getLineKey({ operatorCode }: NetworkRoute, name: string): string {
 
 /** Gives each route without a short name one that no other line of its operator has. */
 export function nameLines({ routes, trips }: Network): void {
+  for (const route of routes)
+    if (LINE_SUFFIX_PATTERN.test(route.shortName))
+      route.shortName = shortenLongName(route.shortName);
   const headsigns = new Map<NetworkRoute, string>();
   for (const { routeIndex, headsign } of trips) headsigns.set(routes[routeIndex], headsign);
   const getFullName = (route: NetworkRoute): string =>

@@ -2,6 +2,7 @@ import { getDistanceMetres } from "@thonder/domain";
 import { getNameKey } from "@thonder/transit";
 
 import { groupBy } from "../naming/clusterByKey";
+import { removeStationSuffix } from "../naming/stopNameParts";
 import type { Locality } from "./localities/locality";
 import type { LocalityIndex } from "./localities/LocalityIndex";
 import type { ListedStop } from "./rankListedStops";
@@ -25,7 +26,8 @@ export interface Town {
 
 function selectStations(locality: Locality, stops: ListedStop[]): ListedStop[] {
   const nameKey = getNameKey(locality.name);
-  const hasTownName = ({ stop }: ListedStop): boolean => getNameKey(stop.name) === nameKey;
+  const hasTownName = ({ stop }: ListedStop): boolean =>
+    getNameKey(removeStationSuffix(stop.name)) === nameKey;
   const candidates = stops.filter(
     (listed) =>
       listed.stop.isStation &&
@@ -33,7 +35,11 @@ function selectStations(locality: Locality, stops: ListedStop[]): ListedStop[] {
         (listed.localities.town === locality &&
           getDistanceMetres(locality, listed.stop) <= MAX_STATION_DISTANCE_METRES)),
   );
-  const railStations = candidates.filter(({ service }) => service.hasRail);
+  const getWeight = ({ stop, service }: ListedStop): number =>
+    service.tripCount / (getDistanceMetres(locality, stop) + CENTRAL_RADIUS_METRES);
+  const railStations = candidates
+    .filter(({ service }) => service.hasRail)
+    .sort((a, b) => getWeight(b) - getWeight(a));
   // Trains call at one station after another, so a second one would end a journey short of the first.
   const railStation = railStations.find(hasTownName) ?? railStations.at(0);
   const busStations = candidates.filter(

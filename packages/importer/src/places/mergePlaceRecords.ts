@@ -1,9 +1,8 @@
 import { getDistanceMetres } from "@thonder/domain";
-import { tokenizeName } from "@thonder/transit";
+import { getSourceId, tokenizeName } from "@thonder/transit";
 
 import { clusterByKey, groupBy } from "../naming/clusterByKey";
 import { createNameCleaner, toOrdinaryCase } from "../naming/letterCase";
-import { getSourceId } from "../network/getSourceId";
 import type { PlaceRecord } from "../network/placeRecord";
 import type { LocalityIndex, LocalityMatch } from "./localities/LocalityIndex";
 import { toOfficialTownName } from "./localities/regionalTowns";

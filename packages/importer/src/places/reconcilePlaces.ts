@@ -1,7 +1,6 @@
-import { tokenizeName } from "@thonder/transit";
+import { getSourceId, tokenizeName } from "@thonder/transit";
 
 import { clusterByKey } from "../naming/clusterByKey";
-import { getSourceId } from "../network/getSourceId";
 import type { MergedPlace } from "./mergePlaceRecords";
 
 /** Two sources may put their one point for a long street or a large site this far apart. */

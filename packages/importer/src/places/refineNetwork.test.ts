@@ -71,6 +71,21 @@ describe("stations", () => {
     ).toMatchObject([{ parentIndex: 2 }, { parentIndex: 2 }, { name: "Moira", isStation: true }]);
   });
 
+  it("names a joint station after its rail platforms", () => {
+    expect(
+      refineStops({
+        A: { name: "Antrim Buscentre", at: [0, 0] },
+        B: { name: "Antrim Train Station (Platform 1)", at: [60, 0], isStation: true },
+      }),
+    ).toMatchObject([{ parentIndex: 2 }, { parentIndex: 2, platform: "1" }, { name: "Antrim" }]);
+  });
+
+  it("moves the only platform of a station out of its name", () => {
+    expect(
+      refineStops({ A: { name: "Glynn Rail Station (Platform 1)", isStation: true } })[0],
+    ).toMatchObject({ name: "Glynn Rail Station", platform: "1", isStation: true });
+  });
+
   it("keeps a bus station apart from a rail station down the road", () => {
     expect(
       refineStops({
@@ -152,6 +167,13 @@ describe("destinations", () => {
 });
 
 describe("line names", () => {
+  it("drops the word Line from a short name", () => {
+    const { routes } = buildRefinedNetwork("x A 08:00 B 08:30", {
+      lines: { x: { shortName: "Larne Line" } },
+    });
+    expect(routes[0].shortName).toBe("Larne");
+  });
+
   it.each([
     [
       ["Bangor Line", "Belfast - Dublin (Enterprise)"],

@@ -7,6 +7,7 @@ import {
 import { getNameKey } from "@thonder/transit";
 import Flatbush from "flatbush";
 
+import { removeStationSuffix } from "../../naming/stopNameParts";
 import type { Locality } from "./locality";
 
 /** Beyond this distance from every town, a place has none. */
@@ -112,7 +113,7 @@ export class LocalityIndex {
   /** A station outside the town whose name it bears still belongs to that town. */
   locateStation(station: Position & { name: string }): LocalityMatch {
     const match = this.locate(station);
-    const nameKey = getNameKey(station.name);
+    const nameKey = getNameKey(removeStationSuffix(station.name));
     const town = this.getCandidates(station).nearby.find(
       (locality) =>
         getDistanceMetres(locality, station) <= MAX_NAMESAKE_DISTANCE_METRES &&

@@ -2,11 +2,9 @@ import {
   type BoundingBox,
   containsPosition,
   getDistanceMetres,
-  getMetresPerLongitudeDegree,
-  METRES_PER_LATITUDE_DEGREE,
   type Position,
 } from "@thonder/domain";
-import { getNameKey, tokenizeName } from "@thonder/transit";
+import { getBoundsAround, getNameKey, tokenizeName } from "@thonder/transit";
 
 import { clusterByKey } from "../../naming/clusterByKey";
 import type { PlaceRecord } from "../../network/placeRecord";
@@ -30,12 +28,6 @@ interface MergedLocality extends Locality {
   isConurbation: boolean;
   /** False when the only position is the middle of a box. */
   hasKnownCentre: boolean;
-}
-
-function getSquareAround({ lat, lon }: Position, radiusMetres: number): BoundingBox {
-  const latRadius = radiusMetres / METRES_PER_LATITUDE_DEGREE;
-  const lonRadius = radiusMetres / getMetresPerLongitudeDegree(lat);
-  return [lon - lonRadius, lat - latRadius, lon + lonRadius, lat + latRadius];
 }
 
 function getHalfDiagonalMetres([west, south, east, north]: BoundingBox): number {
@@ -73,7 +65,7 @@ function mergeRecords(records: LocalityRecord[]): MergedLocality {
     searchTokens: [names[0], ...aliases].flatMap(tokenizeName),
     lat,
     lon,
-    bounds: bounds ?? getSquareAround({ lat, lon }, radiusMetres),
+    bounds: bounds ?? getBoundsAround({ lat, lon }, radiusMetres),
     hasSourceBounds: bounds !== undefined,
     radiusMetres,
     isCity:

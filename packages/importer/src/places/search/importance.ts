@@ -1,4 +1,5 @@
-import { getSourceId } from "../../network/getSourceId";
+import { getSourceId } from "@thonder/transit";
+
 import type { Town } from "../buildTowns";
 import type { MergedPlace } from "../mergePlaceRecords";
 import type { ListedStop } from "../rankListedStops";

@@ -116,6 +116,21 @@ describe("CSV", () => {
   });
 });
 
+describe("GBFS", () => {
+  it.each(["Gasworks", [{ text: "Gasworks", language: "en" }]].map((name) => ({ name })))(
+    "reads a station named $name",
+    async ({ name }) => {
+      const stations = [{ station_id: "A-7", name, lat: 54.59, lon: -5.92, capacity: 19 }, null];
+      expect(
+        await parseSource(JSON.stringify({ data: { stations } }), { kind: "bikeStation" }),
+      ).toMatchObject({
+        records: [{ id: "p:A-7", name: "Gasworks", lat: 54.59, lon: -5.92, capacity: 19 }],
+        skips: [expect.stringContaining("feature 2")],
+      });
+    },
+  );
+});
+
 describe("GeoJSON", () => {
   it("reads points, lines and polygons, and reports a feature without a geometry", async () => {
     const text = createGeoJson(

@@ -11,7 +11,7 @@ import {
   parseSpreadsheet,
   type TableRow,
 } from "../../table";
-import { parseGeoJsonRows } from "./parseGeoJsonRows";
+import { parseJsonRows } from "./parseJsonRows";
 import { parseCapacity, parseName, parsePostcode } from "./placeCells";
 import { getPlaceColumns, type PlaceColumn, type PlacesSource } from "./placesSourceSchema";
 
@@ -60,7 +60,7 @@ function parsePlace(
 }
 
 /**
- * Parses a CSV table or a GeoJSON FeatureCollection. A faulty row is skipped and reported; a file
+ * Parses a CSV, GeoJSON or GBFS file. A faulty row is skipped and reported; a file
  * in which most rows are faulty has the wrong columns or units, and stops the build.
  */
 export async function parsePlaces(
@@ -71,7 +71,7 @@ export async function parsePlaces(
 ): Promise<PlaceRecord[]> {
   const columns = getPlaceColumns(source);
   const rows = /^\s*[{[]/.test(text)
-    ? parseGeoJsonRows(text, fileName, columns, report)
+    ? parseJsonRows(text, fileName, columns, report)
     : await parseSpreadsheet(text, fileName, columns);
   if (rows.length === 0) throw new ImportError({ fileName, reason: "has no places" });
 

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { type BuildReport, ImportError, toImportError } from "../../report";
+import { type BuildReport, ImportError } from "../../report";
 import { type TableColumns, TableRow } from "../../table";
 import { parseHeader } from "../../table/tableColumns";
 import type { PlaceColumn } from "./placesSourceSchema";
@@ -19,10 +19,6 @@ const NESTING_DEPTHS = new Map(
   }),
 );
 
-const collectionSchema = z.object({
-  type: z.literal("FeatureCollection"),
-  features: z.array(z.unknown()),
-});
 const featureSchema = z.object({
   properties: z.custom<Record<string, unknown>>(
     (value) => typeof value === "object" && value !== null,
@@ -62,19 +58,6 @@ function summariseGeometry({ type, coordinates }: Feature["geometry"]): number[]
   return [(west + east) / 2, (south + north) / 2, west, south, east, north];
 }
 
-function parseFeatures(text: string, fileName: string): (Feature | undefined)[] {
-  let json: unknown;
-  try {
-    json = JSON.parse(text);
-  } catch (error) {
-    throw toImportError(error, fileName, "is not valid JSON");
-  }
-  const collection = collectionSchema.safeParse(json);
-  if (!collection.success)
-    throw new ImportError({ fileName, reason: "is not a GeoJSON FeatureCollection" });
-  return collection.data.features.map((feature) => featureSchema.safeParse(feature).data);
-}
-
 function listPropertyNames(features: (Feature | undefined)[], fileName: string): string[] {
   const names = new Set<string>();
   for (const feature of features) for (const name in feature?.properties) names.add(name);
@@ -87,13 +70,13 @@ function listPropertyNames(features: (Feature | undefined)[], fileName: string):
 }
 
 /** Converts features to table rows, so that GeoJSON and CSV share their column rules. */
-export function parseGeoJsonRows(
-  text: string,
+export function convertFeaturesToRows(
+  values: readonly unknown[],
   fileName: string,
   columns: TableColumns<PlaceColumn>,
   report: BuildReport,
 ): TableRow<PlaceColumn>[] {
-  const features = parseFeatures(text, fileName);
+  const features = values.map((value) => featureSchema.safeParse(value).data);
   if (features.length === 0) return [];
   const names = [
     ...GEOMETRY_COLUMNS.map((column) => `geometry ${column}`),
