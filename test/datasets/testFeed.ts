@@ -64,7 +64,7 @@ export function zipFeed(files: FeedFiles, options?: ZipOptions): Uint8Array {
   const entries = Object.entries(files).flatMap(([name, text]) =>
     text === undefined ? [] : [[name, strToU8(text)]],
   );
-  return zipSync(Object.fromEntries(entries), options);
+  return zipSync(Object.fromEntries(entries), { mtime: "2027-01-04", ...options });
 }
 
 async function readFeedAt(path: string, source: Partial<GtfsSource>) {

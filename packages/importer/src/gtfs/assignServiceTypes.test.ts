@@ -65,5 +65,5 @@ it("warns of a key that matches nothing", async () => {
     {},
     { serviceTypes: { agencies: { MET: "cityBus" }, routes: { G9: "rapidTransit" } } },
   );
-  expect(report.warnings).toEqual(['serviceTypes of source "test" matches no route with: "G9"']);
+  expect(report.warnings).toEqual(['serviceTypes of source "test" has unused keys: route "G9"']);
 });

@@ -128,10 +128,13 @@ export function assignServiceTypes(
   });
 
   if (suggestions.size > 0) throw createUnlistedAgenciesError(feed, suggestions);
-  const unusedKeys = [...agencyLookup.unusedKeys, ...routeLookup.unusedKeys].map(quoteValue);
+  const unusedKeys = [
+    ...Array.from(agencyLookup.unusedKeys, (key) => `agency ${quoteValue(key)}`),
+    ...Array.from(routeLookup.unusedKeys, (key) => `route ${quoteValue(key)}`),
+  ];
   if (unusedKeys.length > 0)
     feed.report.addWarning(
-      `serviceTypes of source "${feed.sourceId}" matches no route with: ${unusedKeys.join(", ")}`,
+      `serviceTypes of source "${feed.sourceId}" has unused keys: ${unusedKeys.join(", ")}`,
     );
   return assignments;
 }

@@ -8,6 +8,7 @@ import {
 } from "../../../../test/datasets/testFeed";
 
 // Byte offsets from an entry's name, in its local header and its central directory record.
+const METHOD_OFFSETS = [-22, -36];
 const CRC_OFFSETS = [-16, -30];
 const SIZE_OFFSETS = [-8, -22];
 
@@ -57,6 +58,10 @@ it.each([
 it.each([
   ["feed: is not a readable zip file", Buffer.from("<html>Not found</html>")],
   ["feed: is not a readable zip file", zipFeed(TEST_FEED).subarray(0, 400)],
+  [
+    'feed: "stops.txt" is encrypted, or has a compression method other than deflate',
+    setEntryField(zipFeed(TEST_FEED), "stops.txt", METHOD_OFFSETS, 12),
+  ],
   ["feed: holds several feeds (bus, rail)", zipFeed({ ...mapFeed("bus/"), ...mapFeed("rail/") })],
   [
     "feed/stops.txt: cannot be read: zip entry fails its CRC-32 check",

@@ -48,13 +48,11 @@ function createEntryVerifier(entry: FileEntry): Transform {
 
 /** Inflates with zlib, which is several times faster than the zip library's web streams. */
 function openZipEntry(entry: FileEntry): Readable {
-  const { encrypted, compressionMethod } = entry;
   const verifier = createEntryVerifier(entry);
-  if (encrypted || (compressionMethod !== STORED && compressionMethod !== DEFLATED))
-    return verifier.destroy(new Error("zip entry is encrypted, or is not compressed with deflate"));
-
   const input =
-    compressionMethod === STORED ? new PassThrough() : createInflateRaw({ chunkSize: CHUNK_BYTES });
+    entry.compressionMethod === STORED
+      ? new PassThrough()
+      : createInflateRaw({ chunkSize: CHUNK_BYTES });
   // `pipeline` destroys `verifier` with any error, which is how the reader receives it.
   pipeline(input, verifier, () => {});
   entry
@@ -69,7 +67,12 @@ async function listZipEntries({ path, name }: SourceFile): Promise<FeedEntries> 
   let entryCount = 0;
   for await (const entry of zip.getEntriesGenerator()) {
     assertCountLimit(name, ++entryCount, LIMITS.zipEntryCount, "zip entries");
-    if (!entry.directory && entry.filename.endsWith(".txt")) tables.push(entry);
+    if (entry.directory || !entry.filename.endsWith(".txt")) continue;
+    if (entry.encrypted || ![STORED, DEFLATED].includes(entry.compressionMethod)) {
+      const reason = "is encrypted, or has a compression method other than deflate";
+      throw new ImportError({ fileName: name, value: entry.filename, reason });
+    }
+    tables.push(entry);
   }
 
   const directories = tables
