@@ -1,6 +1,1 @@
-export {
-  overridesSourceSchema,
-  parseOverrides,
-  readOverrides,
-  type StopOverride,
-} from "./readOverrides";
+export { overridesSourceSchema, readOverrides, type StopOverride } from "./readOverrides";

@@ -6,7 +6,7 @@ import {
 } from "./tokenDictionary";
 import { getExpansions } from "./tokenize";
 
-export interface TokenMatch extends TokenRange {
+interface TokenMatch extends TokenRange {
   /** From 0 to 1, where 1 is the word as typed. */
   quality: number;
 }
