@@ -13,6 +13,7 @@ import {
 import { type MapViewProps, MAX_ZOOM, MIN_ZOOM } from "@/components/map/mapModel";
 import { MAP_PALETTES } from "@/components/map/mapPalette";
 import { useCameraTarget } from "@/components/map/useCameraTarget";
+import { Text } from "@/components/ui";
 import { useTheme } from "@/theme";
 
 import { addLongPressListener } from "./addLongPressListener";
@@ -25,8 +26,7 @@ import { useSeaPolygon } from "./useSeaPolygon";
 const ZOOM_OFFSET = 1;
 const CONTAINER_STYLE: CSSProperties = { position: "absolute", inset: 0, isolation: "isolate" };
 
-/** The map port for browsers. */
-export function MapLibreView(props: MapViewProps): ReactNode {
+function MapLibreCanvas(props: MapViewProps): ReactNode {
   const { lines, markers, insets: { top, bottom } = { top: 0, bottom: 0 } } = props;
   const palette = MAP_PALETTES[useTheme().name];
   const sea = useSeaPolygon();
@@ -88,5 +88,22 @@ export function MapLibreView(props: MapViewProps): ReactNode {
           <MapLibreMarker key={marker.id} map={map} marker={marker} onPress={props.onMarkerPress} />
         ))}
     </div>
+  );
+}
+
+let hasWebGl: boolean | undefined;
+
+function detectWebGl(): boolean {
+  hasWebGl ??= document.createElement("canvas").getContext("webgl") !== null;
+  return hasWebGl;
+}
+
+/** The map port for browsers. MapLibre throws without WebGL, which would unmount the whole app. */
+export function MapLibreView(props: MapViewProps): ReactNode {
+  if (detectWebGl()) return <MapLibreCanvas {...props} />;
+  return (
+    <Text color="textSecondary" align="center" style={{ margin: "auto" }}>
+      Turn on WebGL in this browser to see the map.
+    </Text>
   );
 }

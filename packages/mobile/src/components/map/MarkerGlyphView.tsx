@@ -64,9 +64,12 @@ function StaticGlyph({ glyph }: { glyph: Exclude<MarkerGlyph, { type: "vehicle" 
       );
     case "bikes":
       return (
-        <View style={styles.pill}>
-          <Icon icon={MODE_ICONS.bike} size={14} />
-          {glyph.text !== "" && <GlyphText text={glyph.text} />}
+        <View style={styles.callout}>
+          <View style={styles.pill}>
+            <Icon icon={MODE_ICONS.bike} size={14} />
+            {glyph.text !== "" && <GlyphText text={glyph.text} />}
+          </View>
+          <View style={styles.calloutStem} />
         </View>
       );
     case "routePoint":
@@ -110,7 +113,7 @@ export function MarkerGlyphView({ glyph }: { glyph: MarkerGlyph }): ReactNode {
 const CENTRED = { alignItems: "center", justifyContent: "center" } as const;
 
 const useStyles = createStyleHook(({ colors }) => ({
-  target: { ...CENTRED, minWidth: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE },
+  target: { ...CENTRED, minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE },
   text: { fontSize: 12, fontWeight: "800" },
   ring: {
     ...CENTRED,
@@ -136,6 +139,9 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  // Only the upper half is drawn: a dock is often beside a stop, which stays visible below it.
+  callout: { alignItems: "center", height: 72 },
+  calloutStem: { width: 2, height: 10, backgroundColor: colors.outline },
   vehicleCluster: { height: 30, borderWidth: 2.5 },
   stopCluster: { minWidth: 28, height: 28, paddingHorizontal: spacing.xs, borderWidth: 2 },
   stop: { width: 13, height: 13, borderWidth: 3 },

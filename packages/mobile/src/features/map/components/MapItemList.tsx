@@ -29,12 +29,14 @@ function MapItemRow({
   onPress: () => void;
 }): ReactNode {
   if (isVehicle(item)) {
+    const state = getVehicleState(item, nowMs);
     const details = [
       strings.list.nextStop(item.nextStopName),
-      strings.markers.vehicleStates[getVehicleState(item, nowMs)],
+      state !== "live" && strings.markers.vehicleStates[state],
     ];
     return (
       <ListRow
+        trailing={null}
         leading={<LineBadge line={item} />}
         title={item.headsign}
         subtitle={joinDetails(details)}
@@ -46,6 +48,7 @@ function MapItemRow({
   if (item.kind !== "bikeStation") return <PlaceRow place={item} onPress={onPress} />;
   return (
     <ListRow
+      trailing={null}
       leading={<PlaceIcon place={item} />}
       title={item.name}
       subtitle={formatBikeCounts(item)}

@@ -6,7 +6,7 @@ import type { CameraTarget, MapCamera, MapSize } from "@/components/map/mapModel
 
 import type { Viewport } from "../lib/clusterItems";
 
-const INITIAL_ZOOM = 14;
+const INITIAL_ZOOM = 14.5;
 const CAMERA_ANIMATION_MS = 320;
 /** Markers this many points beyond each edge stay mounted, so a short pan shows no gap. */
 const OVERSCAN = 56;

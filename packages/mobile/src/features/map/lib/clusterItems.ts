@@ -1,8 +1,6 @@
 import { type BoundingBox, containsPosition, type Position } from "@thonder/domain";
 import Supercluster from "supercluster";
 
-import { MAX_ZOOM } from "@/components/map/mapModel";
-
 export interface Viewport {
   bounds: BoundingBox;
   zoom: number;
@@ -31,9 +29,10 @@ export function clusterItems<Item extends Position>(
   viewport: Viewport,
   { radius, maxCount }: ClusterOptions,
 ): ItemCluster<Item>[] {
-  let zoom = Math.min(Math.round(viewport.zoom), MAX_ZOOM);
+  let zoom = Math.floor(viewport.zoom);
   const index = new Supercluster<{ item: Item }, object>({
-    radius,
+    // Supercluster has only whole zoom levels.
+    radius: radius / 2 ** (viewport.zoom - zoom),
     extent: TILE_SIZE,
     maxZoom: zoom,
   });

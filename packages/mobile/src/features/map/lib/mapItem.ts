@@ -11,8 +11,8 @@ export interface ItemMarker extends MapMarker {
 }
 
 export const MARKER_Z_INDEX = {
-  stop: 1,
-  bikes: 2,
+  bikes: 1,
+  stop: 2,
   station: 3,
   device: 4,
   vehicle: 5,
