@@ -6,6 +6,7 @@ import { deviceServices } from "@/adapters/deviceServices";
 import { createApp } from "@/createApp";
 
 import { connectToEmulators } from "../app/connectToEmulators";
+import { FakePushGateway } from "../app/FakePushGateway";
 import { testPaymentGateway, TestPaymentSheet } from "../app/TestPaymentSheet";
 
 registerRootComponent(
@@ -13,6 +14,7 @@ registerRootComponent(
     ...deviceServices,
     backend: connectToEmulators(createDeviceAuth),
     paymentGateway: testPaymentGateway,
+    pushGateway: new FakePushGateway(),
     overlays: [TestPaymentSheet],
   }),
 );

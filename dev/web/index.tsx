@@ -7,10 +7,13 @@ import { browserLocalPersistence, initializeAuth } from "firebase/auth";
 import { createApp } from "@/createApp";
 
 import { connectToEmulators } from "../app/connectToEmulators";
+import { FakePushGateway } from "../app/FakePushGateway";
 import { testPaymentGateway, TestPaymentSheet } from "../app/TestPaymentSheet";
 import { activateControlOnSpace } from "./activateControlOnSpace";
 import { HtmlDateTimePicker } from "./HtmlDateTimePicker";
 import { MapLibreView } from "./map/MapLibreView";
+import { NotificationBanners } from "./notifications/NotificationBanners";
+import { pageNotifications } from "./notifications/pageNotifications";
 import { pageDisplay } from "./pageDisplay";
 
 document.addEventListener("keydown", activateControlOnSpace);
@@ -23,7 +26,9 @@ registerRootComponent(
     DateTimePicker: HtmlDateTimePicker,
     MapView: MapLibreView,
     display: pageDisplay,
+    notifications: pageNotifications,
     paymentGateway: testPaymentGateway,
-    overlays: [TestPaymentSheet],
+    pushGateway: new FakePushGateway(),
+    overlays: [NotificationBanners, TestPaymentSheet],
   }),
 );

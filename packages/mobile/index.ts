@@ -5,6 +5,7 @@ import { registerRootComponent } from "expo";
 import { createDeviceAuth } from "@/adapters/createDeviceAuth";
 import { createFirebaseConnection } from "@/adapters/createFirebaseConnection";
 import { deviceServices } from "@/adapters/deviceServices";
+import { noVendorPushGateway } from "@/adapters/noVendorPushGateway";
 import { readFirebaseConfig } from "@/config/readFirebaseConfig";
 import { createApp } from "@/createApp";
 
@@ -18,5 +19,6 @@ registerRootComponent(
       `https://${FUNCTIONS_REGION}-${firebaseConfig.projectId}.cloudfunctions.net`,
     ),
     paymentGateway: null,
+    pushGateway: noVendorPushGateway,
   }),
 );

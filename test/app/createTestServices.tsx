@@ -1,4 +1,16 @@
 import { NativeDateTimePicker } from "@/adapters/NativeDateTimePicker";
+import { noVendorPushGateway } from "@/adapters/noVendorPushGateway";
+
+export function createTestNotifications(permission = "granted") {
+  return {
+    getPermission: jest.fn(async () => permission),
+    requestPermission: jest.fn(async () => permission),
+    show: jest.fn(async () => {}),
+    schedule: jest.fn(async () => {}),
+    cancel: jest.fn(async () => {}),
+    subscribeToTaps: jest.fn(() => () => {}),
+  };
+}
 
 /** Requests go to `fetch`, which a test replaces with `mockFunctions`. */
 export function createTestServices(overrides = {}) {
@@ -7,6 +19,8 @@ export function createTestServices(overrides = {}) {
     DateTimePicker: NativeDateTimePicker,
     MapView: () => null,
     display: { setScanMode: jest.fn() },
+    notifications: createTestNotifications(),
+    pushGateway: noVendorPushGateway,
     paymentGateway: null,
     ...overrides,
   };

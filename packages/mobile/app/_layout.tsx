@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type ReactNode, useEffect } from "react";
 
+import { useNotificationTaps } from "@/components/notifications";
 import { AppFrame } from "@/components/shell/AppFrame";
 import { ConfirmationPoller } from "@/features/wallet/components/ConfirmationPoller";
 import { useTheme } from "@/theme";
@@ -11,6 +12,7 @@ export const unstable_settings = { anchor: "(tabs)" };
 
 export default function RootLayout(): ReactNode {
   const { colors } = useTheme();
+  useNotificationTaps();
   useEffect(() => {
     hideSplashScreen();
   }, []);

@@ -1,6 +1,7 @@
 import type { AppServices } from "@/services/AppServices";
 
 import { createDeviceDisplay } from "./createDeviceDisplay";
+import { createDeviceNotifications } from "./createDeviceNotifications";
 import { GoogleMapView } from "./google-map/GoogleMapView";
 import { NativeDateTimePicker } from "./NativeDateTimePicker";
 
@@ -9,4 +10,5 @@ export const deviceServices = {
   DateTimePicker: NativeDateTimePicker,
   MapView: GoogleMapView,
   display: createDeviceDisplay(),
+  notifications: createDeviceNotifications(),
 } satisfies Partial<AppServices>;

@@ -5,7 +5,9 @@ import type { MapViewProps } from "@/components/map/mapModel";
 import type { BackendConnection } from "./BackendConnection";
 import type { DateTimePickerProps } from "./dateTimePicker";
 import type { DisplayControl } from "./DisplayControl";
+import type { LocalNotifications } from "./localNotifications";
 import type { PaymentGateway } from "./paymentGateway";
+import type { PushGateway } from "./PushGateway";
 
 /** The ports that an entry point passes to `createApp`. */
 export interface AppServices {
@@ -13,6 +15,8 @@ export interface AppServices {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   MapView: ComponentType<MapViewProps>;
   display: DisplayControl;
+  notifications: LocalNotifications;
+  pushGateway: PushGateway;
   /** Null until a card processor is connected. */
   paymentGateway: PaymentGateway | null;
   /** Views that a port draws above every screen, such as a payment sheet. */

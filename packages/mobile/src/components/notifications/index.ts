@@ -1,0 +1,3 @@
+export * from "./NotificationsBlockedBanner";
+export * from "./useNotificationPermission";
+export * from "./useNotificationTaps";
