@@ -1093,6 +1093,11 @@ components:
                       - pickUp
                       - dropOff
                       - availabilityConfirmed
+                  ownBike:
+                    type: string
+                    enum:
+                      - parked
+                      - onTrain
                   carPark:
                     $ref: "#/components/schemas/Place"
                 required:

@@ -92,7 +92,8 @@ function getHighwayAttributes(tags: OsmTags, highway: HighwayClass): WayAttribut
   if (tags.get("highway") === "steps") flags |= EdgeFlag.steps;
   if (highway.isMainRoad && !hasCycleLane) flags |= EdgeFlag.heavyTraffic;
   return {
-    name: tags.get("name") ?? tags.get("ref") ?? null,
+    // Only a main road has its number on signs.
+    name: tags.get("name") ?? (highway.isMainRoad ? tags.get("ref") : undefined) ?? null,
     forwardPermissions,
     backwardPermissions,
     snapPermissions:
@@ -103,13 +104,13 @@ function getHighwayAttributes(tags: OsmTags, highway: HighwayClass): WayAttribut
   };
 }
 
-function getBarrierAttributes(tags: OsmTags, permissions: number): WayAttributes {
+function getBarrierAttributes(tags: OsmTags, permissions: number, flags: number): WayAttributes {
   return {
     name: null,
     forwardPermissions: permissions,
     backwardPermissions: permissions,
     snapPermissions: permissions,
-    flags: tags.get("railway") !== "tram" && isAtGroundLevel(tags) ? EdgeFlag.barrier : 0,
+    flags: tags.get("railway") !== "tram" && isAtGroundLevel(tags) ? flags : 0,
     // Sidings, yards and crossovers have a `service` tag; a lower speed keeps trains off them.
     speedKph: tags.has("service") ? MAX_MOTOR_SPEED_KPH / 2 : MAX_MOTOR_SPEED_KPH,
     isSidewalk: false,
@@ -123,8 +124,8 @@ export function getWayAttributes(tags: OsmTags): WayAttributes | null {
   );
   if (highway !== undefined) return getHighwayAttributes(tags, highway);
   if (hasTagValue(tags, "railway", ...TRACK_TYPES))
-    return getBarrierAttributes(tags, Permission.rail);
+    return getBarrierAttributes(tags, Permission.rail, EdgeFlag.barrier);
   const isWater =
     hasTagValue(tags, "waterway", "river", "canal") || tags.get("natural") === "coastline";
-  return isWater ? getBarrierAttributes(tags, 0) : null;
+  return isWater ? getBarrierAttributes(tags, 0, EdgeFlag.barrier | EdgeFlag.water) : null;
 }

@@ -1,6 +1,5 @@
 import { getDistanceMetres, type Position } from "@thonder/domain";
 import {
-  type EdgeTraversal,
   getTraversalMetres,
   listTraversalPoints,
   StreetSearch,
@@ -30,17 +29,26 @@ const MAX_DETOUR_FACTOR = 2;
 /** The cost of a slow street, which bounds each search. */
 const MAX_COST_PER_METRE = 4;
 
+/** A link that costs this much more than the best one between two stops is never the right one. */
+const MAX_EXTRA_COST = 2000;
+
 /** The path between a candidate of one stop and a candidate of the next. */
 interface Link {
   cost: number;
-  /** Empty where the graph has no plausible path. */
-  traversals: EdgeTraversal[];
+  /** Null where the graph has no plausible path. */
+  ends: [StreetSnap, StreetSnap] | null;
+  /** Traced only for the links that a match uses. */
+  points?: Position[];
 }
 
 /** A node of the Viterbi trellis: the cheapest path that ends at one candidate. */
-interface PartialMatch extends Link {
+interface PartialMatch {
+  cost: number;
+  link: Link;
   previous: PartialMatch | null;
 }
+
+const NO_LINK: Link = { cost: 0, ends: null };
 
 /** Finds the most plausible path through a sequence of stops, along roads or track. */
 export class ShapeMatcher {
@@ -62,7 +70,7 @@ export class ShapeMatcher {
   matchStops(stopIndexes: Int32Array): Position[] | null {
     let matches = this.listConnectorCosts(stopIndexes[0]).map((cost): PartialMatch => ({
       cost,
-      traversals: [],
+      link: NO_LINK,
       previous: null,
     }));
     for (let index = 1; index < stopIndexes.length; index++) {
@@ -71,24 +79,48 @@ export class ShapeMatcher {
       matches = this.listConnectorCosts(stopIndexes[index]).map((connectorCost, toIndex) =>
         findCheapestMatch(
           previousMatches.map((previous, fromIndex) => {
-            const { cost, traversals } = links[fromIndex]?.[toIndex] ?? { cost: 0, traversals: [] };
-            return { cost: previous.cost + cost + connectorCost, traversals, previous };
+            const link = links[fromIndex]?.[toIndex] ?? NO_LINK;
+            return { cost: previous.cost + link.cost + connectorCost, link, previous };
           }),
         ),
       );
     }
 
-    const hops: EdgeTraversal[][] = [];
+    const links: Link[] = [];
     for (let match = findCheapestMatch(matches); match.previous !== null; match = match.previous)
-      hops.push(match.traversals);
-    if (hops.every((traversals) => traversals.length === 0)) return null;
-    return hops
+      links.push(match.link);
+    if (links.every(({ ends }) => ends === null)) return null;
+    return links
       .reverse()
-      .flatMap((traversals, index) =>
-        traversals.length > 0
-          ? traversals.flatMap((traversal) => listTraversalPoints(this.snapper.graph, traversal))
-          : [this.stops[stopIndexes[index]], this.stops[stopIndexes[index + 1]]],
+      .flatMap((link, index) =>
+        this.traceLink(link, this.stops[stopIndexes[index]], this.stops[stopIndexes[index + 1]]),
       );
+  }
+
+  private traceLink(link: Link, fromStop: Position, toStop: Position): Position[] {
+    if (link.ends === null) return [fromStop, toStop];
+    if (link.points === undefined) {
+      const [origin, target] = link.ends;
+      this.search.start([origin], { mode: this.mode, direction: "access", goal: target });
+      this.search.findCost(target, Infinity);
+      const { traversals } = this.search.traceRoute(target);
+      const lengthMetres = traversals.reduce(
+        (total, traversal) => total + getTraversalMetres(traversal),
+        0,
+      );
+      link.points =
+        lengthMetres === 0 || lengthMetres > this.getMaxPathMetres(fromStop, toStop)
+          ? [fromStop, toStop]
+          : traversals.flatMap((traversal) => listTraversalPoints(this.snapper.graph, traversal));
+    }
+    return link.points;
+  }
+
+  private getMaxPathMetres(fromStop: Position, toStop: Position): number {
+    return (
+      getDistanceMetres(fromStop, toStop) * MAX_DETOUR_FACTOR +
+      PROFILES[this.mode].detourAllowanceMetres
+    );
   }
 
   /** A stop without candidates has one state, which stands for its own position. */
@@ -125,22 +157,14 @@ export class ShapeMatcher {
   private findLinks(fromStopIndex: number, toStopIndex: number): Link[][] {
     const { mode, search } = this;
     const goal = this.stops[toStopIndex];
-    const maxMetres =
-      getDistanceMetres(this.stops[fromStopIndex], goal) * MAX_DETOUR_FACTOR +
-      PROFILES[mode].detourAllowanceMetres;
-    const maxCost = maxMetres * MAX_COST_PER_METRE;
+    const maxCost = this.getMaxPathMetres(this.stops[fromStopIndex], goal) * MAX_COST_PER_METRE;
+    let costLimit = maxCost;
     return this.getCandidates(fromStopIndex).map((origin) => {
       search.start([origin], { mode, direction: "access", goal });
-      return this.getCandidates(toStopIndex).map((target) => {
-        const cost = search.findCost(target, maxCost);
-        const traversals = cost === Infinity ? [] : search.traceRoute(target).traversals;
-        const lengthMetres = traversals.reduce(
-          (total, traversal) => total + getTraversalMetres(traversal),
-          0,
-        );
-        return cost === Infinity || lengthMetres > maxMetres
-          ? { cost: maxCost, traversals: [] }
-          : { cost, traversals };
+      return this.getCandidates(toStopIndex).map((target): Link => {
+        const cost = search.findCost(target, costLimit);
+        costLimit = Math.min(costLimit, cost + MAX_EXTRA_COST);
+        return cost === Infinity ? { cost: maxCost, ends: null } : { cost, ends: [origin, target] };
       });
     });
   }

@@ -19,7 +19,7 @@ export function buildStreetNames(
     const middleIndex = points.length >> 1;
     const midpoint = interpolatePosition(points[middleIndex - 1], points[middleIndex], 0.5);
     const names = snapper
-      .listSnaps(midpoint, "bus", MAX_SIDEWALK_OFFSET_METRES)
+      .listSnaps(midpoint, "car", MAX_SIDEWALK_OFFSET_METRES)
       .map(({ edgeIndex }) => edgeAttributes[edgeIndex].name);
     return names.find((name) => name !== null) ?? null;
   }

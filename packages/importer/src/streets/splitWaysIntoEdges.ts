@@ -9,6 +9,8 @@ import { GrowableColumn } from "./GrowableColumn";
 import type { StreetWayTable, WayAttributes, WayNode } from "./StreetWayTable";
 
 const GEOMETRY_TOLERANCE_METRES = 1;
+/** Snapping reads every point of each nearby edge, so a long way is split without a junction. */
+const MAX_SEGMENTS_PER_EDGE = 48;
 
 export interface EdgeColumns {
   nodeCount: number;
@@ -87,7 +89,8 @@ export function splitWaysIntoEdges(tables: readonly StreetWayTable[]): EdgeColum
     let startNodeIndex = -1;
     for (const [index, node] of nodes.entries()) {
       const junctionIndex = junctionIds.findSortedIndex(node.id);
-      const isInterior = index > 0 && index < nodes.length - 1;
+      const isInterior =
+        index > 0 && index < Math.min(nodes.length - 1, startIndex + MAX_SEGMENTS_PER_EDGE);
       if (isInterior && junctionIndex === -1 && node.blockedPermissions === 0) continue;
       const nodeIndex = junctionIndex === -1 ? nodeCount++ : junctionIndex;
       if (index > 0) {

@@ -13,6 +13,7 @@ const REQUESTED_MODE_TOLERANCE_SECONDS = 3600;
 
 /** A journey this close to the requested time reduces how many a later variant must find. */
 const PROMPT_JOURNEY_SECONDS = 3600;
+const MIN_COUNT_PER_VARIANT = 2;
 /** Mixes the variants: each further journey of one counts as this much further from the time. */
 const RANK_PENALTY_SECONDS = 20 * 60;
 
@@ -43,7 +44,7 @@ function searchVariant(
 
   const nearSideSeconds = transit.map(({ candidate }) => getNearSideSeconds(candidate, timeMs));
   const promptCount = nearSideSeconds.filter((seconds) => seconds <= PROMPT_JOURNEY_SECONDS).length;
-  const count = Math.max(MAX_ITINERARY_COUNT / 2, MAX_ITINERARY_COUNT - promptCount);
+  const count = Math.max(MIN_COUNT_PER_VARIANT, MAX_ITINERARY_COUNT - promptCount);
   const selection = findCandidates(
     context,
     variant,

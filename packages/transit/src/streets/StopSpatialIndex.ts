@@ -29,6 +29,7 @@ export class StopSpatialIndex {
     return new Uint8Array(tree.finish().data);
   }
 
+  /** Returns the stops within a straight-line radius, in no particular order. */
   findNear({ lat, lon }: Position, radiusMetres: number): StopDistance[] {
     const { lats, lons } = this.stops;
     const candidates = this.tree.range(...getBoundsAround({ lat, lon }, radiusMetres));
@@ -42,6 +43,6 @@ export class StopSpatialIndex {
       );
       if (distanceMetres <= radiusMetres) results.push({ stopIndex, distanceMetres });
     }
-    return results.sort(compareStopDistances);
+    return results;
   }
 }

@@ -66,13 +66,23 @@ export class StreetLocator {
       );
       return this.locateStop(childIndex ?? stopIndexes[0], mode);
     }
-    const snaps = this.snapper?.findSnaps(position, mode) ?? [];
-    return {
+    const location: StreetLocation = {
       position,
       stationIndex: -1,
       entrances: [position],
+      snaps: [],
+      isCovered: false,
+    };
+    const snaps = this.snapper?.findSnaps(position, mode) ?? [];
+    if (this.snapper === null || snaps.length === 0) return location;
+    const isCovered = this.snapper.isCovered(position, snaps[0]);
+    // With streets all around it and none in reach, the position is cut off, as in a harbour.
+    if (isCovered && !this.snapper.isConnectorPlausible(snaps[0]))
+      return { ...location, entrances: [] };
+    return {
+      ...location,
       snaps: snaps.map((snap) => createEntranceSnap(position, position, snap)),
-      isCovered: snaps.length > 0 && this.snapper?.isCovered(position, snaps[0]) === true,
+      isCovered,
     };
   }
 
@@ -95,7 +105,8 @@ export class StreetLocator {
     const snaps: EntranceSnap[] = [];
     for (let index = offsets[stopIndex]; index < offsets[stopIndex + 1]; index++) {
       if (mode === "stepFreeWalk" && hasSteps[index] === 1) continue;
-      const entrance = { lat: lats[index], lon: lons[index] };
+      const isAtStop = lats[index] === position.lat && lons[index] === position.lon;
+      const entrance = isAtStop ? position : { lat: lats[index], lon: lons[index] };
       entrances.push(entrance);
       if (this.snapper === null) continue;
       const rowIndex = index * STREET_MODES.length + STREET_MODES.indexOf(mode);

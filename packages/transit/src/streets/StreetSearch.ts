@@ -145,12 +145,15 @@ export class StreetSearch<Origin extends StreetSnap = StreetSnap> {
   }
 
   private relaxArc(arcIndex: number, cost: number, parentLink: number): void {
-    const { arcTargetNodeIndexes, edgePointOffsets, pointLats, pointLons } = this.graph;
+    const { nodeArcOffsets, arcTargetNodeIndexes, edgePointOffsets, pointLats, pointLons } =
+      this.graph;
     const nodeIndex = arcTargetNodeIndexes[arcIndex];
     if (cost >= this.costs[nodeIndex]) return;
     if (this.costs[nodeIndex] === Infinity) this.reachedNodeIndexes.push(nodeIndex);
     this.costs[nodeIndex] = cost;
     this.parentLinks[nodeIndex] = parentLink;
+    // A dead end leads nowhere, and a target on its edge is priced from the other end.
+    if (nodeArcOffsets[nodeIndex + 1] - nodeArcOffsets[nodeIndex] === 1) return;
     let priority = cost;
     if (this.latScale > 0) {
       const edgeIndex = arcIndex >> 1;

@@ -10,6 +10,8 @@ import { EdgeFlag, Permission, type StreetGraph } from "./streetSections";
 /** A longer connector is a guess, so its leg is marked as estimated. */
 export const MAX_EXACT_CONNECTOR_METRES = 100;
 const MAX_CONNECTOR_METRES = 1000;
+/** Without rivers and coastline in the graph, a longer connector may well cross water. */
+const MAX_UNCHECKED_CONNECTOR_METRES = 250;
 const SEARCH_RADII_METRES = [30, 160, 400, MAX_CONNECTOR_METRES];
 /** A step-free street that is farther than this beyond the nearest one may lie past the steps. */
 const MAX_STEP_FREE_EXTRA_METRES = 30;
@@ -68,6 +70,13 @@ export class StreetSnapper {
     return quadrants === ALL_QUADRANTS;
   }
 
+  isConnectorPlausible({ connectorMetres }: StreetSnap): boolean {
+    return (
+      connectorMetres <= MAX_UNCHECKED_CONNECTOR_METRES ||
+      this.graph.edgeFlags.includes(EdgeFlag.barrier | EdgeFlag.water)
+    );
+  }
+
   private findUnobstructedSnaps(position: Position, mode: StreetMode): StreetSnap[] {
     const { graph } = this;
     let obstructedSnaps: StreetSnap[] = [];
@@ -81,10 +90,14 @@ export class StreetSnapper {
         graph.edgeFlags,
         EdgeFlag.barrier,
       ).map((edgeIndex) => listEdgePoints(graph, edgeIndex));
-      const clearSnaps = snaps.filter(
-        (snap) => !barriers.some((points) => crossesPolyline(position, snap, points)),
-      );
-      if (clearSnaps.length > 0) return this.selectNearestAndRoad(clearSnaps);
+      const isClear = (snap: StreetSnap): boolean =>
+        !barriers.some((points) => crossesPolyline(position, snap, points));
+      const nearest = snaps.find(isClear);
+      if (nearest !== undefined) {
+        const road =
+          snaps.find((snap) => this.isRoadBeside(nearest, snap) && isClear(snap)) ?? nearest;
+        return road === nearest ? [nearest] : [nearest, road];
+      }
       // Barriers at two radii enclose the position, as tracks do an island platform.
       if (obstructedSnaps.length > 0) break;
       obstructedSnaps = [snaps[0]];
@@ -92,13 +105,11 @@ export class StreetSnapper {
     return obstructedSnaps;
   }
 
-  private selectNearestAndRoad(snaps: readonly StreetSnap[]): StreetSnap[] {
-    const maxMetres = snaps[0].connectorMetres + MAX_ROAD_EXTRA_METRES;
-    const roadIndex = snaps.findIndex(
-      ({ edgeIndex, connectorMetres }) =>
-        connectorMetres <= maxMetres && this.graph.edgeFlags[edgeIndex] & EdgeFlag.road,
+  private isRoadBeside(nearest: StreetSnap, { edgeIndex, connectorMetres }: StreetSnap): boolean {
+    return (
+      connectorMetres <= nearest.connectorMetres + MAX_ROAD_EXTRA_METRES &&
+      (this.graph.edgeFlags[edgeIndex] & EdgeFlag.road) !== 0
     );
-    return roadIndex > 0 ? [snaps[0], snaps[roadIndex]] : [snaps[0]];
   }
 
   private findEdges(

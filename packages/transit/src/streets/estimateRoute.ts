@@ -15,21 +15,25 @@ function isSameStation(first: StreetLocation, second: StreetLocation): boolean {
   return first.position.lat === second.position.lat && first.position.lon === second.position.lon;
 }
 
+function isOwnEntrance({ position, entrances }: StreetLocation): boolean {
+  return entrances[0] === position;
+}
+
 /** Returns true when the street graph cannot describe the way between two locations. */
 export function needsEstimate(first: StreetLocation, second: StreetLocation): boolean {
   if (first.snaps.length === 0 || second.snaps.length === 0) return true;
   if (isSameStation(first, second) || !(first.isCovered || second.isCovered)) return true;
   // Two points in open ground that are nearer to each other than to a street.
-  const connectorMetres = Math.max(first.snaps[0].connectorMetres, second.snaps[0].connectorMetres);
+  const connectorMetres = Math.min(first.snaps[0].connectorMetres, second.snaps[0].connectorMetres);
   return (
     connectorMetres > MAX_EXACT_CONNECTOR_METRES &&
-    connectorMetres > getDistanceMetres(first.position, second.position) * DETOUR_FACTOR
+    connectorMetres > getDistanceMetres(first.position, second.position)
   );
 }
 
 /** Returns the straight line through the best pair of entrances, lengthened by `DETOUR_FACTOR`. */
 export function estimateRoute(from: StreetLocation, to: StreetLocation): EstimatedRoute {
-  if (isSameStation(from, to)) {
+  if (isSameStation(from, to) || (isOwnEntrance(from) && isOwnEntrance(to))) {
     return {
       distanceMetres: getDistanceMetres(from.position, to.position) * DETOUR_FACTOR,
       points: [from.position, to.position],

@@ -2,7 +2,7 @@ import { getDistanceMetres, MAX_WALK_LIMIT_METRES, type Position } from "@thonde
 
 import { type Dataset, memoizePerDataset } from "../dataset";
 import { describeStreetRoute, getEdgeName, type StreetPath } from "./describeStreetRoute";
-import { type StopDistance, StopSpatialIndex } from "./StopSpatialIndex";
+import { compareStopDistances, type StopDistance, StopSpatialIndex } from "./StopSpatialIndex";
 import type { StreetMode } from "./streetMode";
 import { type ReachOptions, type MeasuredRoute, StreetRouter } from "./StreetRouter";
 import { stopEntrancesSection, stopLocationsSection, streetGraphSection } from "./streetSections";
@@ -34,7 +34,7 @@ export function findStopsNear(
   position: Position,
   radiusMetres: number,
 ): StopDistance[] {
-  return getStopSpatialIndex(dataset).findNear(position, radiusMetres);
+  return getStopSpatialIndex(dataset).findNear(position, radiusMetres).sort(compareStopDistances);
 }
 
 /** Returns the served boarding points within a street distance, nearest first, in whole metres. */
@@ -47,7 +47,7 @@ export function findReachableStops(
   return router.findReachableStops(router.locator.locatePosition(position, options.mode), options);
 }
 
-/** Returns the route between `position` and each target from one search, or null beyond the limit. */
+/** Returns the route between `position` and each target , or null beyond the limit. */
 export function findStreetRoutes(
   dataset: Dataset,
   position: Position,

@@ -18,6 +18,7 @@ export const EdgeFlag = {
   heavyTraffic: 4,
   /** A carriageway at ground level. */
   road: 8,
+  water: 16,
 } as const;
 
 /**

@@ -10,20 +10,19 @@ import {
   createPause,
   findVehicleRoutes,
   getDirectDistanceMetres,
-  getTransitSpanMetres,
   joinRoutes,
   listConnectionsVia,
 } from "../vehicleRoutes";
 import { listWalkConnections } from "../walkVariant";
-import { isMostlyTransit } from "./ownBikeVariants";
+import { justifiesTransit } from "./justifiesTransit";
 
 /** The time to release a bike from its dock, and again to return it. */
 const DOCKING_SECONDS = 60;
 const MIN_HIRE_METRES = 600;
 const MAX_HIRE_METRES = 8000;
+/** The longest straight line of a hire that connects with transit. */
+const MAX_CONNECTING_HIRE_METRES = 2500;
 const MAX_DOCK_TO_STOP_METRES = 400;
-/** Nobody changes between a hired bike and a shorter ride than this. */
-const MIN_ADJACENT_RIDE_METRES = 2000;
 const MAX_DOCK_COUNT_PER_END = 3;
 /** Counts say little about a hire that starts longer than this after them. */
 const MAX_FORECAST_MS = 30 * MINUTE_MS;
@@ -152,7 +151,9 @@ function listHireConnections(
   field: EndpointField,
   walk: DockRoute,
 ): StopConnection[] {
-  const otherDocks = listUsableDocks(context, field === "from" ? "to" : "from");
+  const otherDocks = listUsableDocks(context, field === "from" ? "to" : "from").filter(
+    (dock) => getDistanceMetres(dock, walk.dock) <= MAX_CONNECTING_HIRE_METRES,
+  );
   const walkSeconds = new Map(
     listWalkConnections(context, field).map(({ stopIndex, durationSeconds }) => [
       stopIndex,
@@ -194,9 +195,6 @@ export function createBikeShareVariant(context: PlanContext): SearchVariant {
       ? listHireConnections(context, "to", lastWalks[0])
       : listWalkConnections(context, "to"),
     directRoutes: [],
-    acceptsJourney: ({ rides }) =>
-      isMostlyTransit(context, rides) &&
-      getTransitSpanMetres(context.dataset, startsWithHire ? rides.slice(0, 1) : rides.slice(-1)) >=
-        MIN_ADJACENT_RIDE_METRES,
+    acceptsJourney: ({ rides }) => justifiesTransit(context, rides, startsWithHire ? "from" : "to"),
   };
 }

@@ -9,7 +9,7 @@ import {
 } from "./ownBikeVariants";
 
 /** Someone with their own bike simply cycles a shorter journey. */
-const MIN_COMBINED_JOURNEY_METRES = 4000;
+const MIN_COMBINED_JOURNEY_METRES = 5000;
 
 export function listBikeVariants(context: PlanContext): SearchVariant[] {
   const { modes } = context.rules;

@@ -1,60 +1,18 @@
 import type { StreetLeg } from "@thonder/domain";
 
-import type { Ride } from "../../routing";
-import { findStopsNear } from "../../streets";
-import { stopsSection, tripPatternsSection } from "../../timetable";
-import { createUsableStopFilter } from "../findNearestUsableStop";
 import { type EndpointField, getStopWaypoint, type PlanContext } from "../planContext";
 import type { SearchVariant, StopConnection } from "../searchVariant";
-import {
-  addLegFields,
-  createPause,
-  findVehicleRoutes,
-  getStreetSpanMetres,
-  getTransitSpanMetres,
-  joinRoutes,
-} from "../vehicleRoutes";
+import { addLegFields, createPause, findVehicleRoutes, joinRoutes } from "../vehicleRoutes";
 import { listWalkConnections } from "../walkVariant";
 import { allowsBike, createBikeTripFilter } from "./bikeCarriage";
+import { justifiesTransit } from "./justifiesTransit";
+import { listStopsInCyclingRange } from "./listStopsInCyclingRange";
 
 const MAX_DIRECT_METRES = 25_000;
 const MAX_DIRECT_METRES_WITHOUT_TRANSIT = 60_000;
-/** The shortest straight line that is cycled to a stop; a nearer one is walked to. */
-const MIN_CONNECTION_METRES = 300;
-const MAX_STOP_METRES = 5000;
-const MAX_STATION_METRES = 10_000;
-const MAX_STOP_COUNT = 40;
+const MAX_CONNECTION_METRES = 10_000;
 /** The time to lock a bike, or to take it to the platform. */
 const BIKE_HANDLING_SECONDS = 2 * 60;
-
-/** Returns the stations in cycling range, and the nearest stop of each trip pattern. */
-function listStopsInCyclingRange(context: PlanContext, field: EndpointField): number[] {
-  const { dataset, rules } = context;
-  const { isStation, parentIndexes } = dataset.getSection(stopsSection);
-  const { visitOffsets, visitPatternIndexes } = dataset.getSection(tripPatternsSection);
-  const isUsable = createUsableStopFilter(dataset, rules);
-  const patternIndexes = new Set<number>();
-  const stopIndexes: number[] = [];
-  for (const { stopIndex, distanceMetres } of findStopsNear(
-    dataset,
-    context[field].waypoints[0],
-    MAX_STATION_METRES,
-  )) {
-    const isInStation = isStation[stopIndex] === 1 || parentIndexes[stopIndex] !== -1;
-    if (!isUsable(stopIndex)) continue;
-    if (!isInStation && (distanceMetres > MAX_STOP_METRES || stopIndexes.length >= MAX_STOP_COUNT))
-      continue;
-    const knownPatternCount = patternIndexes.size;
-    for (let index = visitOffsets[stopIndex]; index < visitOffsets[stopIndex + 1]; index++)
-      patternIndexes.add(visitPatternIndexes[index]);
-    if (
-      distanceMetres >= MIN_CONNECTION_METRES &&
-      (isInStation || patternIndexes.size > knownPatternCount)
-    )
-      stopIndexes.push(stopIndex);
-  }
-  return stopIndexes.filter((stopIndex) => !context[field].stopIndexes.includes(stopIndex));
-}
 
 function listBikeConnections(
   context: PlanContext,
@@ -67,7 +25,7 @@ function listBikeConnections(
   return findVehicleRoutes(dataset, context[field].waypoints[0], targets, {
     mode: "bike",
     field,
-    maxDistanceMetres: MAX_STATION_METRES,
+    maxDistanceMetres: MAX_CONNECTION_METRES,
   }).flatMap((route, index) => {
     if (route === null) return [];
     const parts = [addLegFields(route, () => ({ ownBike })), createPause(BIKE_HANDLING_SECONDS)];
@@ -82,14 +40,6 @@ function listConnectionsWithBike(context: PlanContext, field: EndpointField): St
     (walk) => !connections.some(({ stopIndex }) => stopIndex === walk.stopIndex),
   );
   return [...connections, ...walks];
-}
-
-/** Transit is worth its wait when it covers more ground than the streets at both ends. */
-export function isMostlyTransit(context: PlanContext, rides: readonly Ride[]): boolean {
-  return (
-    getTransitSpanMetres(context.dataset, rides) >=
-    getStreetSpanMetres(context, "from", rides) + getStreetSpanMetres(context, "to", rides)
-  );
 }
 
 export function createWholeWayVariant({ dataset, rules, from, to }: PlanContext): SearchVariant {
@@ -117,7 +67,7 @@ export function createBikeToStopVariant(context: PlanContext): SearchVariant {
     access: listBikeConnections(context, "from", "parked"),
     egress: listWalkConnections(context, "to"),
     directRoutes: [],
-    acceptsJourney: ({ rides }) => isMostlyTransit(context, rides),
+    acceptsJourney: ({ rides }) => justifiesTransit(context, rides, "from"),
   };
 }
 
@@ -138,7 +88,7 @@ export function createBikeOnTrainVariant(requestContext: PlanContext): SearchVar
     // Without any cycling, the journey is one that the walk variant finds.
     acceptsJourney: ({ access, rides, egress }) =>
       [access, egress].some(({ durationSeconds, walkSeconds }) => durationSeconds > walkSeconds) &&
-      isMostlyTransit(context, rides) &&
+      justifiesTransit(context, rides, "from") &&
       rides.every((ride) => allowsBike(dataset, ride)),
   };
 }
