@@ -1,10 +1,10 @@
 import { useRouter } from "expo-router";
 
-/** Returns a function that closes every stacked screen and selects the Plan tab. */
+import { useIsInsideTabs } from "./useIsInsideTabs";
+
+/** Returns a function that closes the screens above the tabs and selects the Plan tab. */
 export function useGoHome(): () => void {
   const router = useRouter();
-  return () => {
-    if (router.canDismiss()) router.dismissAll();
-    router.navigate("/");
-  };
+  const isInsideTabs = useIsInsideTabs();
+  return () => (isInsideTabs ? router.navigate("/") : router.dismissTo("/"));
 }

@@ -38,3 +38,10 @@ it.each([
   const [validSearch] = fc.sample(search, 1);
   expect(decodePlanSearch({ ...encodePlanSearch(validSearch), ...invalidParams })).toBeNull();
 });
+
+it("survives a second percent-decoding", () => {
+  const params = encodePlanSearch({ ...fc.sample(search, 1)[0], from: buildPlace("100%25") });
+  expect(decodePlanSearch({ ...params, from: decodeURIComponent(params.from) }).from.name).toBe(
+    "100%25",
+  );
+});

@@ -20,7 +20,8 @@ export type PlanSearch = z.infer<typeof planSearchSchema>;
 type LinkParams = Record<string, string>;
 
 function encodePlace({ name, lat, lon, kind, id, category, locality }: Place): string {
-  return JSON.stringify([name, lat, lon, kind, id, category, locality]);
+  // Expo Router percent-decodes a parameter more than once, so "%" travels as a JSON escape.
+  return JSON.stringify([name, lat, lon, kind, id, category, locality]).replaceAll("%", "\\u0025");
 }
 
 function decodePlace(text: unknown): unknown {

@@ -1,9 +1,9 @@
-import { BottomTabBarHeightContext } from "expo-router/js-tabs";
-import { type ReactNode, type Ref, use } from "react";
+import type { ReactNode, Ref } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SheetSurface } from "@/components/ui";
+import { useIsInsideTabs } from "@/hooks/useIsInsideTabs";
 import { createStyleHook, spacing } from "@/theme";
 
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
@@ -34,7 +34,7 @@ export function Screen({
   const styles = useStyles();
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const isAboveTabBar = useIsInsideTabs();
   const bottomPadding = { paddingBottom: spacing.lg + (isAboveTabBar ? 0 : insets.bottom) };
   const refreshControl = useRefreshControl(onRefresh);
 

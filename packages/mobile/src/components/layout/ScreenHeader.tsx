@@ -8,6 +8,8 @@ import { spacing } from "@/theme";
 
 import { strings } from "./strings";
 
+const MAX_LARGE_TITLE_LENGTH = 26;
+
 export interface ScreenHeaderProps {
   title: string;
   eyebrow?: string;
@@ -18,6 +20,7 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, eyebrow, action, onBack }: ScreenHeaderProps): ReactNode {
   const { top } = useSafeAreaInsets();
+  const stackedVariant = title.length > MAX_LARGE_TITLE_LENGTH ? "heading" : "title";
   return (
     <Row style={[styles.header, onBack && styles.withBack, { paddingTop: top + spacing.lg }]}>
       {onBack && (
@@ -30,7 +33,7 @@ export function ScreenHeader({ title, eyebrow, action, onBack }: ScreenHeaderPro
           </Text>
         ) : null}
         <Text
-          variant={onBack ? "title" : "display"}
+          variant={onBack ? stackedVariant : "display"}
           role="heading"
           numberOfLines={3}
           maxFontSizeMultiplier={1.5}

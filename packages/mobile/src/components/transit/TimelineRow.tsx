@@ -47,7 +47,7 @@ export function TimelineRow({ time, rail, marker, label, children }: TimelineRow
   const lineHeight = typography.bodyStrong.lineHeight * fontScale;
   return (
     <Row align="stretch" role="group" accessible={label !== undefined} aria-label={label}>
-      <View style={{ width: TIME_COLUMN_WIDTH * fontScale }}>{time}</View>
+      <View style={{ minWidth: TIME_COLUMN_WIDTH * fontScale }}>{time}</View>
       <View aria-hidden style={styles.railColumn}>
         {rail && (
           <View style={[styles.rail, { top: lineHeight / 2, bottom: -lineHeight / 2 }]}>

@@ -18,9 +18,8 @@ interface ItineraryTimelineProps {
 }
 
 function getRideColor(step: TimelineStep | undefined, theme: Theme): string | null {
-  return step?.kind === "leg" && isTransitLeg(step.leg)
-    ? getLineColors(step.leg, theme).stroke
-    : null;
+  if (step?.kind !== "leg" || step.leg.mode === "walk") return null;
+  return isTransitLeg(step.leg) ? getLineColors(step.leg, theme).stroke : theme.colors.primary;
 }
 
 export function ItineraryTimeline({ legs, renderLegContent }: ItineraryTimelineProps): ReactNode {
@@ -73,8 +72,17 @@ export function ItineraryTimeline({ legs, renderLegContent }: ItineraryTimelineP
           </Fragment>
         );
       })}
+      {legs.some((leg) => !isTransitLeg(leg) && leg.estimated) && (
+        <Text variant="caption" color="textSecondary" style={styles.note}>
+          {detailStrings.estimatedNote}
+        </Text>
+      )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 0 }, change: { paddingBottom: spacing.lg } });
+const styles = StyleSheet.create({
+  card: { gap: 0 },
+  note: { paddingTop: spacing.lg },
+  change: { paddingBottom: spacing.lg },
+});

@@ -45,10 +45,10 @@ export function StreetLegRow({
   children,
 }: StreetLegRowProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
+  const distance = formatDistance(leg.distanceKm * 1000);
   const summary = joinDetails([
     describeLeg(leg),
-    formatDistance(leg.distanceKm * 1000),
-    leg.estimated && strings.estimated,
+    leg.estimated ? strings.about(distance) : distance,
   ]);
   return (
     <TimelineRow rail={rail}>

@@ -34,14 +34,13 @@ export function listVehicleInstructions(
   { carPark, bikeShare, ownBike, toName }: StreetLeg,
   legIndex: number,
 ): string[] {
-  if (carPark)
-    return [legIndex === 0 ? strings.parkAt(carPark.name) : strings.collectCarAt(carPark.name)];
+  if (carPark) return [legIndex === 0 ? strings.parkAt(carPark.name) : strings.collectCar];
   if (ownBike === "parked") return [strings.leaveBikeAt(toName)];
   if (ownBike === "onTrain" && legIndex === 0) return [strings.takeBikeOnTrain];
   if (!bikeShare) return [];
   const { pickUp, dropOff } = bikeShare;
   return [
-    joinDetails([strings.pickUpBike(pickUp.name), describeDockCount(pickUp, "freeBikes")]),
+    joinDetails([strings.pickUpBike, describeDockCount(pickUp, "freeBikes")]),
     joinDetails([strings.dropOffBike(dropOff.name), describeDockCount(dropOff, "emptyDocks")]),
   ];
 }

@@ -27,9 +27,9 @@ export function formatTimeRange({ departAt, arriveAt }: Itinerary): string {
 }
 
 export function describeChanges({ legs, changes }: Itinerary): string {
-  if (!legs.some(isTransitLeg))
-    return strings.allTheWay[legs.some(({ mode }) => mode === "bike") ? "bike" : "walk"];
-  return changes === 0 ? strings.direct : strings.changes(changes);
+  if (legs.some(isTransitLeg)) return changes === 0 ? strings.direct : strings.changes(changes);
+  if (legs.some((leg) => !isTransitLeg(leg) && leg.bikeShare)) return strings.bikeShare;
+  return strings.allTheWay[legs.some(({ mode }) => mode === "bike") ? "bike" : "walk"];
 }
 
 export function describeEffort(itinerary: Itinerary): string {
