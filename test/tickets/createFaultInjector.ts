@@ -1,10 +1,13 @@
 import fc from "fast-check";
 
-/** One entry per step: no fault, a failure before the step's effect, or a failure after it. */
-export const faultsArbitrary = fc.array(
-  fc.oneof({ arbitrary: fc.constant("none"), weight: 6 }, fc.constantFrom("before", "after")),
-  { maxLength: 80, size: "max" },
-);
+/** One entry per step: mostly "none", else a failure before or after the step's effect. */
+export function createFaultsArbitrary(stepCount: number, faults = ["before", "after"]) {
+  const faultArbitrary = fc.oneof(
+    { arbitrary: fc.constant("none"), weight: 6 },
+    fc.constantFrom(...faults),
+  );
+  return fc.array(faultArbitrary, { minLength: stepCount, maxLength: stepCount });
+}
 
 export class InjectedFault extends Error {}
 

@@ -4,7 +4,7 @@ import { expect, it, vi } from "vitest";
 
 import {
   createFaultInjector,
-  faultsArbitrary,
+  createFaultsArbitrary,
   InjectedFault,
 } from "../../../../test/tickets/createFaultInjector";
 import { createTicketBackend } from "../../../../test/tickets/createTicketBackend";
@@ -97,7 +97,7 @@ it("ends in one ticket or no charge under any faults and any interleaving", asyn
     fc.asyncProperty(
       fc.scheduler(),
       fc.array(roundArbitrary, { minLength: 1, maxLength: 5 }),
-      faultsArbitrary,
+      createFaultsArbitrary(60),
       async (scheduler, rounds, faults) => {
         const injectFault = createFaultInjector([...faults]);
         let isFaulty = false;

@@ -12,7 +12,7 @@ import { MAX_CACHE_AGE_MS } from "./queryCacheFormat";
 import { isTransientError, type RequestError } from "./RequestError";
 
 const DEFAULT_STALE_TIME_MS = 10 * SECOND_MS;
-const RECOVERY_INTERVAL_MS = 15 * SECOND_MS;
+export const RECOVERY_INTERVAL_MS = 15 * SECOND_MS;
 
 interface ApiQueryOptions {
   /** Applies only while the screen is focused and the app is in the foreground. */

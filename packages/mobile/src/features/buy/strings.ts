@@ -39,7 +39,7 @@ export const strings = {
 
   advice: {
     question: "Which is cheapest?",
-    prompt: "Choose the trips that you mean to make.",
+    prompt: "What trips are you making?",
     plans: {
       oneWay: "One way",
       sameDayReturn: "There and back in a day",
@@ -50,7 +50,7 @@ export const strings = {
     saving: (price: string): string => `saves ${price}`,
     cheapest: "Cheapest for your trips",
     cheapestWithCount: (ticketCount: number): string =>
-      `Cheapest for your trips: you'll need ${ticketCount}`,
+      `Cheapest for your trips (you'll need ${ticketCount})`,
   },
 
   passengerAndDate: "Passenger and date",
@@ -108,7 +108,7 @@ export const strings = {
     buy: "Buy rail ticket",
     showTicket: "Show ticket",
     inWallet: "Ticket in your wallet",
-    fare: (prices: string): string => `Rail ${prices}`,
+    trainOnly: (prices: string): string => `Train only: ${prices}`,
     crossBorder:
       "Cross-border tickets aren't sold in the app. Buy one from the operator or at the station.",
     notSold: "Tickets for this train aren't sold in the app. Buy one at the station.",

@@ -1,15 +1,14 @@
 import type { FareStation, TicketSelection } from "@thonder/domain";
-import Smartphone from "lucide-react-native/icons/smartphone";
 import TicketX from "lucide-react-native/icons/ticket-x";
 import type { ReactNode } from "react";
 
 import { EmptyState, ErrorState } from "@/components/feedback";
 import { Screen } from "@/components/layout";
-import { Banner, SkeletonList } from "@/components/ui";
+import { Banner, Column, SkeletonList } from "@/components/ui";
 import { useServices } from "@/services/ServicesContext";
 import { getNowMs } from "@/store/clockStore";
-import { useWalletTickets } from "@/store/wallet";
 
+import { useIsPaying } from "../hooks/useCheckout";
 import { useFare, useFareStations } from "../hooks/useFares";
 import { useSelectionForm } from "../hooks/useSelectionForm";
 import { parseBuyLink } from "../lib/parseBuyLink";
@@ -33,7 +32,7 @@ function TicketForm({ stations, initialSelection, isAdditional }: TicketFormProp
   const { paymentGateway } = useServices();
   const { form, selection } = useSelectionForm(initialSelection);
   const fareQuery = useFare(selection);
-  const isFirstPurchase = useWalletTickets().length === 0;
+  const isPaying = useIsPaying();
 
   const fare = fareQuery.data?.fare;
   const prices = selection ? fare?.prices[selection.passenger] : undefined;
@@ -59,14 +58,13 @@ function TicketForm({ stations, initialSelection, isAdditional }: TicketFormProp
 
   return (
     <Screen {...HEADER_PROPS} footer={footer}>
-      <UnresolvedPurchaseBanner />
-      <StationFields form={form} stations={stations} />
-      {fare === null && <Banner tone="warning" message={strings.noFareForPair} />}
-      <TicketTypeField form={form} prices={prices} isLoading={fareQuery.isLoading} />
-      <PassengerDateFields form={form} />
-      {isFirstPurchase && paymentGateway && (
-        <Banner icon={Smartphone} message={strings.keptOnPhone} />
-      )}
+      <Column gap="md" style={{ pointerEvents: isPaying ? "none" : "auto" }}>
+        <UnresolvedPurchaseBanner />
+        <StationFields form={form} stations={stations} />
+        {fare === null && <Banner tone="warning" message={strings.noFareForPair} />}
+        <TicketTypeField form={form} prices={prices} isLoading={fareQuery.isLoading} />
+        <PassengerDateFields form={form} />
+      </Column>
     </Screen>
   );
 }

@@ -3,16 +3,17 @@ import { useNavigation, useRouter } from "expo-router";
 import { type ReactNode, useEffect } from "react";
 
 import { RequestError } from "@/api/RequestError";
-import { Banner, Button, Column, Row, Text } from "@/components/ui";
+import { Banner, Button, Text } from "@/components/ui";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { getTicketHref } from "@/lib/ticketLink";
-import { ticketStrings } from "@/lib/ticketStrings";
 import type { PaymentGateway } from "@/services/paymentGateway";
+import { showToast } from "@/store/toastStore";
+import { useWalletTickets } from "@/store/wallet";
 
 import { type FailedPurchase, useCheckout } from "../hooks/useCheckout";
 import { useQuote } from "../hooks/useQuote";
 import { strings } from "../strings";
-import { QuoteCountdown } from "./QuoteCountdown";
+import { PriceSummary } from "./PriceSummary";
 import { RepeatPurchaseDialog } from "./RepeatPurchaseDialog";
 import { RetryBanner } from "./RetryBanner";
 
@@ -49,13 +50,17 @@ export function CheckoutPanel({
 }: CheckoutPanelProps): ReactNode {
   const router = useRouter();
   const navigation = useNavigation();
+  const isFirstPurchase = useWalletTickets().length === 0;
   const isOnline = useIsOnline();
   const { quote, error: quoteError, renewQuote } = useQuote(selection);
   const checkout = useCheckout({
     gateway,
     quote,
     isAdditional,
-    onFailed: renewQuote,
+    onFailed(failure) {
+      renewQuote();
+      if (!navigation.isFocused()) showToast({ message: strings.failures[failure].title });
+    },
     onSubmitted(ticketId) {
       if (navigation.isFocused()) router.replace(getTicketHref(ticketId));
     },
@@ -74,7 +79,6 @@ export function CheckoutPanel({
 
   const { failedPurchase, earlierPurchase } = checkout;
   const error = isOnline ? quoteError : OFFLINE_ERROR;
-  const amountMinor = quote?.amountMinor ?? listedAmountMinor;
   return (
     <>
       {error && <RetryBanner error={error} onRetry={retryPricing} />}
@@ -86,19 +90,11 @@ export function CheckoutPanel({
         />
       )}
       {selection && !error && (
-        <Row wrap justify="space-between" gap="none">
-          <Column>
-            <Text variant="bodyStrong">{ticketStrings.product(selection)}</Text>
-            <Text variant="caption" color="textSecondary" tabular>
-              {quote ? <QuoteCountdown quote={quote} /> : strings.gettingPrice}
-            </Text>
-          </Column>
-          {amountMinor !== null && (
-            <Text variant="display" tabular maxFontSizeMultiplier={1.2}>
-              {formatPrice(amountMinor)}
-            </Text>
-          )}
-        </Row>
+        <PriceSummary
+          selection={selection}
+          quote={quote}
+          amountMinor={quote?.amountMinor ?? listedAmountMinor}
+        />
       )}
       <Button
         label={quote ? strings.payPrice(formatPrice(quote.amountMinor)) : strings.pay}
@@ -106,6 +102,11 @@ export function CheckoutPanel({
         loading={checkout.isPaying}
         onPress={checkout.requestPayment}
       />
+      {isFirstPurchase && !failedPurchase && (
+        <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.5}>
+          {strings.keptOnPhone}
+        </Text>
+      )}
       {earlierPurchase && (
         <RepeatPurchaseDialog
           earlierPurchase={earlierPurchase}

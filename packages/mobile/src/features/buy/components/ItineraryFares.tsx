@@ -8,5 +8,6 @@ import { RailFare } from "./RailFare";
 export function ItineraryFares({ itinerary }: { itinerary: Itinerary }): ReactNode {
   const { runs, isSold } = useRailRuns(itinerary);
   if (isSold && itinerary.legs.some((leg) => leg.mode === "rail" && !isSold(leg))) return null;
-  return runs.map((run) => <RailFare key={run.firstLegIndex} run={run} />);
+  const isPartial = itinerary.legs.some(({ mode }) => mode === "bus" || mode === "coach");
+  return runs.map((run) => <RailFare key={run.firstLegIndex} run={run} isPartial={isPartial} />);
 }

@@ -5,7 +5,7 @@ import Ticket from "lucide-react-native/icons/ticket";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { Banner, Button, Column, Row } from "@/components/ui";
+import { Button, Column, Row, Text } from "@/components/ui";
 import { getBuyHref, getTicketHref } from "@/lib/ticketLink";
 import { useWalletTickets } from "@/store/wallet";
 
@@ -14,11 +14,11 @@ import { useRailRuns } from "../hooks/useRailRuns";
 import { strings } from "../strings";
 import { RailFare } from "./RailFare";
 
-function RunActions({ run, notSoldMessage }: { run: RailRun; notSoldMessage: string }): ReactNode {
+function RunActions({ run, notSoldNote }: { run: RailRun; notSoldNote: ReactNode }): ReactNode {
   const router = useRouter();
   const ticket = findCoveringTicket(useWalletTickets(), run);
   const hasNoFare = useFare(run).data?.fare === null;
-  if (hasNoFare && !ticket) return <Banner tone="neutral" message={notSoldMessage} />;
+  if (hasNoFare && !ticket) return notSoldNote;
 
   const { originStationId, destStationId, depart } = run;
   return (
@@ -63,13 +63,16 @@ export function LegTicketActions({
   const leg = itinerary.legs[legIndex];
   if (leg.mode !== "rail") return null;
 
-  const notSoldMessage =
-    leg.serviceType === "crossBorderRail"
-      ? strings.itinerary.crossBorder
-      : strings.itinerary.notSold;
-  if (isSold && !isSold(leg)) return <Banner tone="neutral" message={notSoldMessage} />;
+  const notSoldNote = (
+    <Text variant="caption" color="textSecondary">
+      {leg.serviceType === "crossBorderRail"
+        ? strings.itinerary.crossBorder
+        : strings.itinerary.notSold}
+    </Text>
+  );
+  if (isSold && !isSold(leg)) return notSoldNote;
   const run = runs.find(({ firstLegIndex }) => firstLegIndex === legIndex);
-  return run && <RunActions run={run} notSoldMessage={notSoldMessage} />;
+  return run && <RunActions run={run} notSoldNote={notSoldNote} />;
 }
 
 const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });

@@ -14,8 +14,14 @@ import { strings } from "../strings";
 
 const SUMMARY_TYPES = ["single", "dayReturn"] as const;
 
+interface RailFareProps {
+  run: RailRun;
+  /** True when the journey also has a bus or coach, which the fare does not cover. */
+  isPartial?: boolean;
+}
+
 /** One line with the adult fares of `run`, or the fact that the wallet already covers it. */
-export function RailFare({ run }: { run: RailRun }): ReactNode {
+export function RailFare({ run, isPartial }: RailFareProps): ReactNode {
   const isCovered = findCoveringTicket(useWalletTickets(), run) !== undefined;
   const { data, isLoading } = useFare(run);
   if (isCovered) {
@@ -43,7 +49,7 @@ export function RailFare({ run }: { run: RailRun }): ReactNode {
     <Row>
       <Icon icon={Ticket} size={16} color="textSecondary" />
       <Text variant="caption" color="textSecondary">
-        {strings.itinerary.fare(priceText)}
+        {isPartial ? strings.itinerary.trainOnly(priceText) : priceText}
       </Text>
     </Row>
   );

@@ -18,7 +18,7 @@ interface CheckoutOptions {
   quote: FareQuote | undefined;
   isAdditional: boolean;
   onSubmitted: (ticketId: string) => void;
-  onFailed: () => void;
+  onFailed: (failure: PurchaseFailure) => void;
 }
 
 interface Checkout {
@@ -31,6 +31,10 @@ interface Checkout {
   dismissWarning: () => void;
 }
 
+export function useIsPaying(): boolean {
+  return useWalletStore(({ openPurchaseId }) => openPurchaseId !== null);
+}
+
 export function useCheckout({
   gateway,
   quote,
@@ -39,7 +43,7 @@ export function useCheckout({
   onFailed,
 }: CheckoutOptions): Checkout {
   const api = useApi();
-  const isPaying = useWalletStore(({ openPurchaseId }) => openPurchaseId !== null);
+  const isPaying = useIsPaying();
   const [failedPurchase, setFailedPurchase] = useState<FailedPurchase | null>(null);
   const [earlierPurchase, setEarlierPurchase] = useState<EarlierPurchase | null>(null);
 
@@ -52,7 +56,7 @@ export function useCheckout({
       onSubmitted(quote.quoteId);
     } else if (outcome !== "cancelled") {
       setFailedPurchase({ failure: outcome, quote });
-      onFailed();
+      onFailed(outcome);
     }
   }
 

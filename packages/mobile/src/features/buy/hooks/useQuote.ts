@@ -1,9 +1,12 @@
 import { skipToken, useQuery } from "@tanstack/react-query";
 import type { FareQuote, TicketSelection } from "@thonder/domain";
+import { useIsFocused } from "expo-router";
 import { useId, useState } from "react";
 
 import { useApi } from "@/api/ApiContext";
 import { callAsInstall } from "@/api/callAsInstall";
+import { isTransientError, RequestError } from "@/api/RequestError";
+import { RECOVERY_INTERVAL_MS } from "@/api/useApiQuery";
 
 interface QuoteState {
   quote: FareQuote | undefined;
@@ -22,6 +25,9 @@ export function useQuote(selection: TicketSelection | null): QuoteState {
     queryFn: selection === null ? skipToken : () => callAsInstall(api, "quote", selection),
     staleTime: Infinity,
     gcTime: 0,
+    enabled: useIsFocused(),
+    refetchInterval: ({ state }) =>
+      state.error instanceof RequestError && isTransientError(state.error) && RECOVERY_INTERVAL_MS,
   });
   return { quote: data, error, renewQuote: () => setRenewalCount((count) => count + 1) };
 }

@@ -55,7 +55,7 @@ async function submitPayment(
     const failure = FAILURE_BY_ERROR_CODE.get(getErrorCode(error));
     if (failure) return failure;
     // Restarts the period of fast polling, which the payment sheet may have used up.
-    await recordPurchase(quote);
+    if (getWalletEntry(quote.quoteId)?.kind === "purchase") await recordPurchase(quote);
   }
   return "submitted";
 }

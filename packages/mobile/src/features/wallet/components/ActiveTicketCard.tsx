@@ -5,11 +5,10 @@ import { View } from "react-native";
 import Svg, { Line } from "react-native-svg";
 
 import { Card, Icon, Row, Text } from "@/components/ui";
-import { joinDetails } from "@/lib/format";
 import { ticketStrings } from "@/lib/ticketStrings";
 import { createStyleHook, radius, spacing, useTheme } from "@/theme";
 
-import { describeTiming, describeWalletItem } from "../lib/describeWalletItem";
+import { describeProduct, describeTiming, describeWalletItem } from "../lib/describeWalletItem";
 import { strings } from "../strings";
 import type { TicketCardProps } from "./TicketRow";
 
@@ -45,7 +44,7 @@ export function ActiveTicketCard({ item, nowMs, onPress }: TicketCardProps): Rea
     <Card aria-label={describeWalletItem(item, nowMs)} onPress={onPress} style={styles.card}>
       <Row wrap justify="space-between">
         <Text variant="label" color="onPrimary">
-          {joinDetails([ticketStrings.product(details), details.sample && strings.sample])}
+          {describeProduct(item)}
         </Text>
         <Text variant="bodyStrong" color="onPrimary" tabular>
           {formatPrice(details.amountMinor)}

@@ -2,12 +2,11 @@ import Ticket from "lucide-react-native/icons/ticket";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { Card, IconTile, ListRow, Row } from "@/components/ui";
-import { joinDetails } from "@/lib/format";
+import { Card, IconTile, ListRow, Row, Text } from "@/components/ui";
 import { ticketStrings } from "@/lib/ticketStrings";
 import { spacing } from "@/theme";
 
-import { describeTiming, describeWalletItem } from "../lib/describeWalletItem";
+import { describeProduct, describeTiming, describeWalletItem } from "../lib/describeWalletItem";
 import { removeTicket } from "../lib/removeTicket";
 import { isRemovable, type WalletItem } from "../lib/walletItem";
 import { strings } from "../strings";
@@ -28,11 +27,7 @@ export function TicketRow({ item, nowMs, onPress }: TicketCardProps): ReactNode 
     <Card style={styles.card}>
       <ListRow
         title={ticketStrings.route(details)}
-        subtitle={joinDetails([
-          ticketStrings.product(details),
-          describeTiming(item, nowMs),
-          details.sample && strings.sample,
-        ])}
+        subtitle={describeProduct(item)}
         label={describeWalletItem(item, nowMs)}
         leading={<IconTile icon={Ticket} tone={isRemovable(item) ? "neutral" : "primary"} />}
         accessibilityActions={isRemovable(item) ? [{ name: "remove", label: strings.remove }] : []}
@@ -41,11 +36,12 @@ export function TicketRow({ item, nowMs, onPress }: TicketCardProps): ReactNode 
         }
         onPress={onPress}
       >
-        {BADGE_STATES.includes(state) && (
-          <Row style={styles.badge}>
-            <TicketStateBadge state={state} />
-          </Row>
-        )}
+        <Row wrap style={styles.timing}>
+          <Text variant="label" color={isRemovable(item) ? "textSecondary" : "text"}>
+            {describeTiming(item, nowMs)}
+          </Text>
+          {BADGE_STATES.includes(state) && <TicketStateBadge state={state} />}
+        </Row>
       </ListRow>
     </Card>
   );
@@ -53,5 +49,5 @@ export function TicketRow({ item, nowMs, onPress }: TicketCardProps): ReactNode 
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 0 },
-  badge: { marginTop: spacing.xs },
+  timing: { rowGap: spacing.xs },
 });

@@ -8,6 +8,9 @@ import { removeTicket } from "../lib/removeTicket";
 import { isRemovable, type WalletItem } from "../lib/walletItem";
 import { strings } from "../strings";
 
+/** A row that cannot move closes before the release of the swipe arrives as a press. */
+const PRESS_SUPPRESSION_MS = 100;
+
 interface TicketSwipeableProps {
   item: WalletItem;
   onPress: () => void;
@@ -42,7 +45,7 @@ export function TicketSwipeable({ item, onPress, children }: TicketSwipeableProp
       containerStyle={styles.container}
       renderRightActions={isRemovable(item) ? renderRemoveAction : undefined}
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableClose={() => setIsSwiped(false)}
+      onSwipeableClose={() => setTimeout(() => setIsSwiped(false), PRESS_SUPPRESSION_MS)}
     >
       {children(() => isSwiped || onPress())}
     </ReanimatedSwipeable>

@@ -16,6 +16,10 @@ function formatDayInSentence(instant: string, nowMs: number): string {
   return date === getRegionalDate(nowMs) ? strings.today : formatShortDate(date);
 }
 
+export function describeProduct({ details }: WalletItem): string {
+  return joinDetails([ticketStrings.product(details), details.sample && strings.sample]);
+}
+
 /** Returns the date that matters in the item's state, such as "Valid today until 23:59". */
 export function describeTiming({ state, details, ticket }: WalletItem, nowMs: number): string {
   const { validTo, travelDate } = details;

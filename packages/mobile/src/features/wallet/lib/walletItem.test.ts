@@ -1,0 +1,28 @@
+import { expect, it } from "vitest";
+
+import {
+  buildTestQuote,
+  buildTestTicket,
+  TEST_NOW_MS,
+} from "../../../../../../test/tickets/buildTestTicket";
+import { listWalletRows } from "./walletItem";
+
+function buildEntry(id, fields) {
+  return { kind: "ticket", id, ticket: buildTestTicket(fields), markedUsedAt: null };
+}
+
+it("groups tickets, with the soonest upcoming and the latest finished first", () => {
+  const entries = [
+    buildEntry("expired", { travelDate: "2027-01-10" }),
+    buildEntry("nextWeek", { travelDate: "2027-01-20" }),
+    buildEntry("used", { status: "used", usedAt: "2027-01-13T07:00:00Z" }),
+    buildEntry("pendingTomorrow", { status: "pending", travelDate: "2027-01-14" }),
+    buildEntry("thirdDay", { type: "threeDaySelect", travelDate: "2027-01-11" }),
+    { kind: "purchase", id: "checking", status: "checking", quote: buildTestQuote() },
+    { kind: "purchase", id: "unpaid", status: "unpaid", quote: buildTestQuote() },
+  ];
+  const rowIds = listWalletRows(entries, TEST_NOW_MS).map((row) => row.id ?? `[${row}]`);
+  expect(rowIds.join(" ")).toBe(
+    "[active] thirdDay checking [upcoming] pendingTomorrow nextWeek [finished] used expired",
+  );
+});
