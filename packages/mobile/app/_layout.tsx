@@ -4,6 +4,7 @@ import { type ReactNode, useEffect } from "react";
 
 import { useNotificationTaps } from "@/components/notifications";
 import { AppFrame } from "@/components/shell/AppFrame";
+import { ScreenErrorBoundary } from "@/components/shell/ScreenErrorBoundary";
 import { ConfirmationPoller } from "@/features/wallet/components/ConfirmationPoller";
 import { useTheme } from "@/theme";
 
@@ -19,6 +20,7 @@ export default function RootLayout(): ReactNode {
   return (
     <AppFrame>
       <Stack
+        unstable_screenErrorBoundary={ScreenErrorBoundary}
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
       />
       <ConfirmationPoller />

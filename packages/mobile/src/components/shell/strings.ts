@@ -7,4 +7,10 @@ export const strings = {
     wallet: "Wallet",
   },
   tabWithBadge: (label: string, badge: string | number): string => `${label}, ${badge} unread`,
+  screenError: {
+    heading: "Sorry",
+    title: "This screen hit a problem",
+    message: "Your tickets and favourites are safe, and the Wallet tab still works.",
+    retryLabel: "Retry",
+  },
 } as const;

@@ -67,8 +67,9 @@ export function ItineraryCard({
     ", ",
   );
 
+  // The card takes presses on plain notes; the summary is the one control that is announced.
   return (
-    <Card testID="itinerary-card">
+    <Card testID="itinerary-card" role="group" accessible={false} tabIndex={-1} onPress={onPress}>
       <Touchable aria-label={label} onPress={onPress} style={styles.summary}>
         {(countdown !== null || liveLeg !== undefined || badges.length > 0) && (
           <Row wrap justify="space-between">

@@ -22,7 +22,7 @@ import { ResultsNotices } from "./ResultsNotices";
 export interface ResultsSlots {
   /** Short badges on a card, which also join its spoken label. */
   getItineraryTags?: (context: ItineraryContext & ResultsContext) => string[];
-  /** Content at the foot of a card, outside its press target. */
+  /** Content at the foot of a card; it may hold its own buttons. */
   renderItineraryNotes?: (context: ItineraryContext & ResultsContext) => ReactNode;
   renderFooter?: (context: ResultsContext) => ReactNode;
 }
