@@ -58,7 +58,7 @@ function createItineraryId(legs: readonly Leg[]): string {
   const key = legs
     .map((leg) =>
       isTransitLeg(leg)
-        ? [leg.lineId, leg.fromStopId, leg.depart, leg.toStopId]
+        ? [leg.lineId, leg.fromStopId, leg.depart, leg.toStopId, leg.arrive]
         : [leg.mode, leg.fromName, leg.toName, leg.distanceKm],
     )
     .join();

@@ -10,7 +10,12 @@ import {
 } from "./candidate";
 import type { PlanContext } from "./planContext";
 import type { SearchVariant, StopConnection } from "./searchVariant";
-import { getNearSideSeconds, selectCandidates } from "./selectCandidates";
+import {
+  getFarSideSeconds,
+  getNearSideSeconds,
+  hasLongWait,
+  selectCandidates,
+} from "./selectCandidates";
 import { createTripFilter, MAX_CHANGE_COUNT } from "./travelRules";
 
 const LOOK_AHEAD_SECONDS = 7 * DAY_SECONDS;
@@ -40,6 +45,15 @@ function createSearch(
   });
 }
 
+/** Returns how far from the requested time a list may reach: one day beyond its leader. */
+function getListEndSeconds([leader]: readonly Candidate[], timeMs: number): number {
+  if (leader === undefined) return Infinity;
+  return (
+    (hasLongWait(leader) ? getFarSideSeconds(leader, timeMs) : getNearSideSeconds(leader, timeMs)) +
+    DAY_SECONDS
+  );
+}
+
 function searchWindow(
   context: PlanContext,
   variant: SearchVariant,
@@ -65,9 +79,11 @@ function searchWindow(
     const settled = selection.filter(
       (candidate) => getNearSideSeconds(candidate, timeMs) < search.coveredSeconds,
     );
-    if (settled.length >= count) break;
+    if (settled.length >= count || search.coveredSeconds >= getListEndSeconds(selection, timeMs))
+      break;
   }
-  return selection;
+  const endSeconds = getListEndSeconds(selection, timeMs);
+  return selection.filter((candidate) => getNearSideSeconds(candidate, timeMs) < endSeconds);
 }
 
 /**
@@ -85,7 +101,7 @@ export function findCandidates(
     maxWindowSeconds,
   );
   const selection = searchWindow(context, variant, windowSeconds, count);
-  return selection.length > 0 || windowSeconds === maxWindowSeconds
+  return !selection.every(hasLongWait) || windowSeconds === maxWindowSeconds
     ? selection
     : searchWindow(context, variant, maxWindowSeconds, count);
 }

@@ -1,8 +1,9 @@
-import { type PlanRequest, type PlanResult, type TransitMode } from "@thonder/domain";
+import type { PlanRequest, PlanResult, TransitMode } from "@thonder/domain";
 
 import type { Dataset } from "../dataset";
 import { EMPTY_OVERLAY, type RealtimeOverlay } from "../realtime/realtimeOverlay";
 import { getServiceDay, listModesWithoutTimetable } from "../timetable";
+import { addRailAlternative } from "./addRailAlternative";
 import { buildItinerary } from "./buildItinerary";
 import type { Candidate } from "./candidate";
 import { combineVariants } from "./combineVariants";
@@ -31,10 +32,14 @@ export function planJourneys(
 ): PlanResult {
   const context = createPlanContext(dataset, request, overlay);
   const variants = listSearchVariants(context);
-  const candidates = combineVariants(context, variants);
+  const candidates = addRailAlternative(context, variants[0], combineVariants(context, variants));
+  const itineraries = candidates.map((candidate) => buildItinerary(context, candidate));
   const modesWithoutTimetable = listMissingModes(context, variants, candidates);
   return {
-    itineraries: candidates.map((candidate) => buildItinerary(context, candidate)),
+    // Two vehicles with the same timetable, one of them delayed, give the same id.
+    itineraries: itineraries.filter(
+      ({ id }, index) => itineraries.findIndex((other) => other.id === id) === index,
+    ),
     modesWithoutTimetable,
     ...(candidates.length === 0 && explainNoJourney(context, modesWithoutTimetable.length > 0)),
   };

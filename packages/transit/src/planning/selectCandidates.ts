@@ -1,4 +1,4 @@
-import { SECOND_MS } from "@thonder/domain";
+import { HOUR_MS, SECOND_MS } from "@thonder/domain";
 
 import { type Candidate, getDurationSeconds } from "./candidate";
 
@@ -6,7 +6,7 @@ import { type Candidate, getDurationSeconds } from "./candidate";
 const TOLERANCE_SECONDS_PER_VEHICLE = 5 * 60;
 const TOLERANCE_PER_WALK_SECOND = 0.3;
 /** The part of a duration beyond this multiple of another journey's is a detour. */
-const DETOUR_RATIO = 1.5;
+export const DETOUR_RATIO = 1.5;
 const TOLERANCE_PER_DETOUR_SECOND = 0.5;
 /** Time lost on the side of the requested time matters less than time lost on the far side. */
 const NEAR_SIDE_LOSS_WEIGHT = 0.5;
@@ -15,6 +15,7 @@ const COST_PER_VEHICLE = 10 * 60;
 const COST_PER_WALK_SECOND = 0.6;
 /** Two journeys are near-duplicates when each spends this share of its riding on the same trips. */
 const DUPLICATE_RIDE_SHARE = 0.6;
+const LONG_WAIT_MS = 4 * HOUR_MS;
 
 /** Returns the time from the request to the departure, or for arrive-by from the arrival. */
 export function getNearSideSeconds({ departureMs, arrivalMs }: Candidate, timeMs: number): number {
@@ -82,6 +83,13 @@ function isNearDuplicate(first: Candidate, second: Candidate): boolean {
   );
 }
 
+/** A journey with a long wait, typically overnight, is shown only when nothing arrives earlier. */
+export function hasLongWait({ rides }: Candidate): boolean {
+  return rides.some(
+    (ride, index) => index > 0 && ride.departureMs - rides[index - 1].arrivalMs > LONG_WAIT_MS,
+  );
+}
+
 /**
  * Returns the journey that stands for the earliest arrival (for arrive-by, the latest departure):
  * the first in `byCost` that loses at most 5 minutes for each vehicle that it saves.
@@ -106,8 +114,13 @@ export function selectCandidates(candidates: readonly Candidate[], timeMs: numbe
   const byCost = candidates.toSorted((first, second) => getCost(first) - getCost(second));
   const selection = [findLeader(byCost, timeMs)];
   for (const candidate of byCost) {
+    if (hasLongWait(candidate)) continue;
+    // A way without transit can start at any time, so no single departure replaces it.
+    const rivals = selection.filter(
+      (kept) => candidate.vehicleCount > 0 || kept.vehicleCount === 0,
+    );
     if (
-      !selection.some(
+      !rivals.some(
         (kept) => supersedes(kept, candidate, timeMs) || isNearDuplicate(kept, candidate),
       )
     )

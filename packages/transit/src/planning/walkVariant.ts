@@ -47,8 +47,8 @@ function listDirectWalks({ dataset, rules, from, to }: PlanContext): StreetRoute
     .flatMap((start) => to.waypoints.map((end): [Waypoint, Waypoint] => [start, end]))
     .sort((first, second) => getDistanceMetres(...first) - getDistanceMetres(...second));
   if (getDistanceMetres(...waypoints) > rules.maxWalkMetres) return [];
-  const path = findStreetPath(dataset, ...waypoints, getWalkMode(rules));
-  if (path === null || path.distanceMetres > rules.maxWalkMetres) return [];
+  const path = findStreetPath(dataset, ...waypoints, getWalkMode(rules), rules.maxWalkMetres);
+  if (path === null) return [];
   // An itinerary needs a leg even when two places share a position.
   return [createWalkRoute(dataset, rules, Math.max(path.distanceMetres, 1), () => waypoints)];
 }

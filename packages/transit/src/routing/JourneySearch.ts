@@ -7,7 +7,7 @@ import { buildJourney } from "./buildJourney";
 import { getSchedule } from "./getSchedule";
 import type { Journey, JourneyQuery, StopAccess } from "./journeyQuery";
 import { PathSearch } from "./PathSearch";
-import { RoundSearch, type SearchBounds } from "./RoundSearch";
+import { reverseBounds, RoundSearch, type SearchBounds } from "./RoundSearch";
 import type { Directed, Schedule } from "./scheduleView";
 import { createSearchDirection, type SearchDirection } from "./searchDirection";
 import { MAX_RIDE_COUNT, UNREACHED } from "./StopLabels";
@@ -17,16 +17,12 @@ import { createStopFilter, getTransferTables } from "./transferTable";
 const getRoundSearches = memoizePerDataset((dataset) => {
   const stopCount = dataset.getSection(stopsSection).lats.length;
   const patternCount = dataset.getSection(tripPatternsSection).lineIndexes.length;
-  const [outward, inward, path] = Array.from(
+  const [outward, inward, auxiliary] = Array.from(
     { length: 3 },
     () => new RoundSearch(stopCount, patternCount),
   );
-  return { outward, inward, path };
+  return { outward, inward, auxiliary };
 });
-
-function reverseBounds({ startSeconds, endSeconds, rideCount }: SearchBounds): SearchBounds {
-  return { startSeconds: 0 - endSeconds, endSeconds: 0 - startSeconds, rideCount };
-}
 
 /**
  * Enumerates the journeys that are optimal on departure, arrival and changes, moving outward from
@@ -89,13 +85,12 @@ export class JourneySearch<Access extends StopAccess> {
   findNextJourneys(): Journey<Access>[] {
     if (this.isFinished) return [];
     const { outward, inward } = getRoundSearches(this.dataset);
-    const { forward, reversed } = this.directions;
     const journeys: Journey<Access>[] = [];
     for (const bounds of this.findNewEnds()) {
       const [inwardBounds] = inward.findArrivals(
-        this.sign === 1 ? reversed : forward,
+        this.getDirection(-this.sign),
         reverseBounds(bounds),
-        outward,
+        { opposite: outward },
       );
       const optimum = reverseBounds(inwardBounds);
       this.pending.push(optimum);
@@ -105,21 +100,28 @@ export class JourneySearch<Access extends StopAccess> {
     return journeys;
   }
 
+  private getDirection(sign: number): SearchDirection<Access> {
+    return sign === 1 ? this.directions.forward : this.directions.reversed;
+  }
+
   private isInWindow(startSeconds: number): boolean {
     return startSeconds - this.querySeconds <= this.query.windowSeconds;
   }
 
   private findNewEnds(): SearchBounds[] {
     const { horizonSeconds, maxTimeLossSeconds = Infinity } = this.query;
-    const { forward, reversed } = this.directions;
-    const results = getRoundSearches(this.dataset).outward.findArrivals(
-      this.sign === 1 ? forward : reversed,
-      {
-        startSeconds: this.startSeconds,
-        endSeconds: this.querySeconds + horizonSeconds,
-        rideCount: this.maxRideCount,
+    const { outward, auxiliary } = getRoundSearches(this.dataset);
+    const bounds = {
+      startSeconds: this.startSeconds,
+      endSeconds: this.querySeconds + horizonSeconds,
+      rideCount: this.maxRideCount,
+    };
+    const results = outward.findArrivals(this.getDirection(this.sign), bounds, {
+      searchOpposite: (oppositeBounds) => {
+        auxiliary.findArrivals(this.getDirection(-this.sign), oppositeBounds);
+        return auxiliary;
       },
-    );
+    });
     const firstEndSeconds = Math.min(
       ...[...results, ...this.pending].map(({ endSeconds }) => endSeconds),
     );
@@ -132,13 +134,14 @@ export class JourneySearch<Access extends StopAccess> {
 
   /** Paths are always chosen forward in time, so both time modes give the same rides. */
   private traceJourney(optimum: SearchBounds): Journey<Access> {
-    const { inward, path } = getRoundSearches(this.dataset);
+    const { inward, auxiliary } = getRoundSearches(this.dataset);
     const { isStation, parentIndexes } = this.dataset.getSection(stopsSection);
-    if (this.sign === -1) path.findArrivals(this.directions.reversed, optimum, inward);
+    if (this.sign === -1)
+      auxiliary.findArrivals(this.directions.reversed, optimum, { opposite: inward });
     const search = new PathSearch(
       this.directions.forward,
       this.sign === 1 ? optimum : reverseBounds(optimum),
-      this.sign === 1 ? inward : path,
+      this.sign === 1 ? inward : auxiliary,
       (stopIndex) => isStation[stopIndex] === 1 || parentIndexes[stopIndex] !== -1,
     );
     return buildJourney(this.schedule, search.findBestPath());

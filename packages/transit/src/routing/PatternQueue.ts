@@ -1,49 +1,43 @@
 import type { RideScanner } from "./RideScanner";
 import type { PatternView } from "./scheduleView";
 
-const NOT_QUEUED = -1;
+/** One bit of a mask stands for 4 consecutive stops, and the last bit for all remaining stops. */
+const STOPS_PER_BIT_LOG2 = 2;
+const LAST_BIT = 31;
 
-/** The patterns to scan in a round, each with the range of its stops whose label has improved. */
+/** The patterns to scan in a round, each with a mask of the stops whose label has improved. */
 export class PatternQueue {
-  private readonly patternIndexes: Int32Array;
-  private readonly firstIndexes: Int32Array;
-  private readonly lastIndexes: Int32Array;
-  private length = 0;
+  /** A mask is updated without a branch, unlike a first and last index. */
+  private readonly stopMasks: Int32Array;
 
   constructor(patternCount: number) {
-    this.patternIndexes = new Int32Array(patternCount);
-    this.firstIndexes = new Int32Array(patternCount);
-    this.lastIndexes = new Int32Array(patternCount).fill(NOT_QUEUED);
+    this.stopMasks = new Int32Array(patternCount);
   }
 
   /** Queues every pattern that visits `stopIndex`. */
   addStop(patterns: PatternView, stopIndex: number): void {
     const { visitOffsets, visitPatternIndexes, visitPatternStopIndexes } = patterns;
-    const { firstIndexes, lastIndexes } = this;
+    const { stopMasks } = this;
     const end = visitOffsets[stopIndex + 1];
     for (let visitIndex = visitOffsets[stopIndex]; visitIndex < end; visitIndex++) {
-      const patternIndex = visitPatternIndexes[visitIndex];
-      const index = visitPatternStopIndexes[visitIndex];
-      const lastIndex = lastIndexes[patternIndex];
-      if (lastIndex === NOT_QUEUED) {
-        this.patternIndexes[this.length++] = patternIndex;
-        firstIndexes[patternIndex] = lastIndexes[patternIndex] = index;
-      } else if (index > lastIndex) lastIndexes[patternIndex] = index;
-      else if (index < firstIndexes[patternIndex]) firstIndexes[patternIndex] = index;
+      const bit = Math.min(visitPatternStopIndexes[visitIndex] >> STOPS_PER_BIT_LOG2, LAST_BIT);
+      stopMasks[visitPatternIndexes[visitIndex]] |= 1 << bit;
     }
   }
 
-  /** Scans and removes `patternIndex` if it is queued. */
-  scanPattern(scanner: RideScanner, patternIndex: number): void {
-    const lastIndex = this.lastIndexes[patternIndex];
-    if (lastIndex === NOT_QUEUED) return;
-    this.lastIndexes[patternIndex] = NOT_QUEUED;
-    scanner.scanPattern(patternIndex, this.firstIndexes[patternIndex], lastIndex);
-  }
-
-  scanRemainingPatterns(scanner: RideScanner): void {
-    for (let index = 0; index < this.length; index++)
-      this.scanPattern(scanner, this.patternIndexes[index]);
-    this.length = 0;
+  /** Empties the queue in index order, which reads every column of the schedule sequentially. */
+  scanPatterns({ stopCounts }: PatternView, scanner: RideScanner): void {
+    const { stopMasks } = this;
+    for (let patternIndex = 0; patternIndex < stopMasks.length; patternIndex++) {
+      const mask = stopMasks[patternIndex];
+      if (mask === 0) continue;
+      stopMasks[patternIndex] = 0;
+      const firstBit = LAST_BIT - Math.clz32(mask & -mask);
+      const lastBit = LAST_BIT - Math.clz32(mask);
+      const stopCount = stopCounts[patternIndex];
+      const endIndex =
+        lastBit === LAST_BIT ? stopCount : Math.min((lastBit + 1) << STOPS_PER_BIT_LOG2, stopCount);
+      scanner.scanPattern(patternIndex, firstBit << STOPS_PER_BIT_LOG2, endIndex - 1);
+    }
   }
 }

@@ -41,25 +41,34 @@ export class RideScanner {
 
   private scanGroup(groupIndex: number, firstIndex: number, lastIndex: number): void {
     const { view } = this;
-    const { stopIndexes, stopTimeFlags, boardFlag, stopStarts, stopCounts } = view.patterns;
+    const { stopIndexes, stopTimeFlags, boardFlag, stopStarts, profileSeconds } = view.patterns;
     const boardingSeconds = this.boardings.seconds;
     const patternIndex = view.patternIndexes[groupIndex];
     const stopStart = stopStarts[patternIndex];
-    const flagStart = view.flagStarts[groupIndex];
     const firstRunIndex = view.firstRunIndexes[groupIndex];
     let runIndex = view.endRunIndexes[groupIndex];
     let boardedIndex = -1;
 
-    for (let index = firstIndex; index <= lastIndex && runIndex > firstRunIndex; index++) {
-      const readySeconds = boardingSeconds[stopIndexes[stopStart + index]];
-      if (readySeconds > getRunDepartureSeconds(view, runIndex - 1, index)) continue;
-      if ((stopTimeFlags[flagStart + index] & boardFlag) === 0) continue;
+    for (let index = firstIndex; runIndex > firstRunIndex; index++) {
+      // Skips the stops where the run before the current one cannot be caught.
+      const baseSeconds = view.baseSeconds[runIndex - 1];
+      const profileStart = view.departureProfileStarts[runIndex - 1];
+      while (
+        index <= lastIndex &&
+        boardingSeconds[stopIndexes[stopStart + index]] >
+          baseSeconds + profileSeconds[profileStart + index]
+      )
+        index++;
+      if (index > lastIndex) break;
+      if ((stopTimeFlags[view.flagStarts[groupIndex] + index] & boardFlag) === 0) continue;
+
       if (boardedIndex !== -1) this.rideRun(runIndex, boardedIndex, index);
+      const readySeconds = boardingSeconds[stopIndexes[stopStart + index]];
       runIndex = findEarliestRunIndex(view, firstRunIndex, runIndex - 1, index, readySeconds);
       boardedIndex = index;
     }
     if (boardedIndex === -1) return;
-    this.rideRun(runIndex, boardedIndex, stopCounts[patternIndex] - 1);
+    this.rideRun(runIndex, boardedIndex, view.patterns.stopCounts[patternIndex] - 1);
     if (view.nextRunIndexes.length > 0) this.followContinuations(groupIndex, runIndex);
   }
 

@@ -10,6 +10,18 @@ export interface SearchBounds {
   rideCount: number;
 }
 
+/** Limits a search to the labels that a search in the other direction can complete to a journey. */
+interface Pruning {
+  /** A finished search whose bounds include those of this one. */
+  opposite?: RoundSearch;
+  /** Runs such a search on demand. */
+  searchOpposite?(bounds: SearchBounds): RoundSearch;
+}
+
+export function reverseBounds({ startSeconds, endSeconds, rideCount }: SearchBounds): SearchBounds {
+  return { startSeconds: 0 - endSeconds, endSeconds: 0 - startSeconds, rideCount };
+}
+
 /** RAPTOR from one start time: round `k` finds the earliest arrivals with `k` rides. */
 export class RoundSearch {
   /** Per stop: the earliest time at which a vehicle can be boarded. */
@@ -24,48 +36,67 @@ export class RoundSearch {
     this.queue = new PatternQueue(patternCount);
   }
 
-  /**
-   * Returns `bounds` narrowed to each ride count that arrives earlier than fewer rides do.
-   * `opposite` is a finished search in the other direction whose bounds include `bounds`; only the
-   * labels that it can complete to a journey are expanded.
-   */
+  /** Returns `bounds` narrowed to each ride count that arrives earlier than fewer rides do. */
   findArrivals(
     direction: SearchDirection,
     bounds: SearchBounds,
-    opposite?: RoundSearch,
+    pruning: Pruning = {},
   ): SearchBounds[] {
-    const { boardings, arrivals, queue } = this;
+    const { boardings, arrivals } = this;
     const { startSeconds } = bounds;
-    const scanner = new RideScanner(
-      direction.view,
-      boardings,
-      arrivals,
-      bounds.endSeconds - direction.minTargetSeconds,
-    );
+    const limitSeconds = bounds.endSeconds - direction.minTargetSeconds;
+    const scanner = new RideScanner(direction.view, boardings, arrivals, limitSeconds);
     const results: SearchBounds[] = [];
-    let bestSeconds = bounds.endSeconds + 1;
+    let { opposite } = pruning;
     this.addSources(direction, startSeconds);
 
-    for (let rideCount = 1; boardings.entryCount > boardings.roundStart; rideCount++) {
-      const remainingRideCount = bounds.rideCount - rideCount;
-      this.queuePatterns(direction, opposite?.arrivals, remainingRideCount + 1);
+    for (let rideCount = 1; boardings.roundEntryCount > 0; rideCount++) {
+      const remainingRideCount = bounds.rideCount - rideCount + 1;
       arrivals.startRound();
-      // Reaching the target first tightens the limit for the rest of the round.
-      for (const patternIndex of direction.targetPatternIndexes)
-        queue.scanPattern(scanner, patternIndex);
-      this.tightenLimit(direction, scanner);
-      queue.scanRemainingPatterns(scanner);
+      if (opposite === undefined) {
+        const knownEndSeconds = this.scanTargetPatterns(direction, scanner);
+        // Rounds grow steeply, so past the middle the rest is cheaper to search from the far end.
+        if (knownEndSeconds <= bounds.endSeconds && remainingRideCount < rideCount) {
+          opposite = pruning.searchOpposite?.(
+            reverseBounds({
+              startSeconds,
+              endSeconds: knownEndSeconds - 1,
+              rideCount: remainingRideCount,
+            }),
+          );
+        }
+      }
+      // Sources are never pruned: a search that met in the middle may lack its tied last arrivals.
+      this.queuePatterns(
+        direction,
+        rideCount > 1 ? opposite?.arrivals : undefined,
+        remainingRideCount,
+      );
+      this.queue.scanPatterns(direction.view.patterns, scanner);
 
       const endSeconds = this.tightenLimit(direction, scanner);
-      if (endSeconds < bestSeconds) {
-        bestSeconds = endSeconds;
+      if (endSeconds < (results.at(-1)?.endSeconds ?? bounds.endSeconds + 1))
         results.push({ startSeconds, endSeconds, rideCount });
-      }
-      if (remainingRideCount === 0) break;
+      if (remainingRideCount === 1) break;
       boardings.startRound();
-      this.relaxTransfers(direction, scanner.limitSeconds, opposite?.boardings, remainingRideCount);
+      this.relaxTransfers(
+        direction,
+        scanner.limitSeconds,
+        opposite?.boardings,
+        remainingRideCount - 1,
+      );
     }
     return results;
+  }
+
+  /** Tightens the limit ahead of a large round, and returns the earliest arrival so far. */
+  private scanTargetPatterns(direction: SearchDirection, scanner: RideScanner): number {
+    const { targetPatternIndexes, view } = direction;
+    if (targetPatternIndexes.length <= this.boardings.roundEntryCount) {
+      for (const patternIndex of targetPatternIndexes)
+        scanner.scanPattern(patternIndex, 0, view.patterns.stopCounts[patternIndex] - 1);
+    }
+    return this.tightenLimit(direction, scanner);
   }
 
   private addSources({ sources }: SearchDirection, startSeconds: number): void {

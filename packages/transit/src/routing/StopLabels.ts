@@ -29,6 +29,10 @@ export class StopLabels {
     this.replacedEntryIndexes = new Int32Array(maxEntryCount);
   }
 
+  get roundEntryCount(): number {
+    return this.entryCount - this.roundStart;
+  }
+
   /** Removes every label and starts round 0. */
   reset(): void {
     const { seconds, lastEntryIndexes, entryStopIndexes, entryCount } = this;
