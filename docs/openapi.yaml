@@ -10,6 +10,99 @@ servers:
       projectId:
         default: your-project
 paths:
+  /findLastJourney:
+    post:
+      operationId: findLastJourney
+      summary: Find the last journey of a service date
+      description: At most 300 requests per minute for each caller and instance.
+      security:
+        - idToken: []
+      requestBody:
+        required: true
+        description: At most 32768 bytes.
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/FindLastJourneyRequest"
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FindLastJourneyResponse"
+        default:
+          $ref: "#/components/responses/Error"
+  /findFallbacks:
+    post:
+      operationId: findFallbacks
+      summary: Find the next way to a destination after each of several missed
+        departures
+      description: At most 300 requests per minute for each caller and instance.
+      security:
+        - idToken: []
+      requestBody:
+        required: true
+        description: At most 32768 bytes.
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/FindFallbacksRequest"
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FindFallbacksResponse"
+        default:
+          $ref: "#/components/responses/Error"
+  /refreshRides:
+    post:
+      operationId: refreshRides
+      summary: Get the current timetable and live state of each ride of a saved journey
+      description: At most 300 requests per minute for each caller and instance.
+      security:
+        - idToken: []
+      requestBody:
+        required: true
+        description: At most 32768 bytes.
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RefreshRidesRequest"
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RefreshRidesResponse"
+        default:
+          $ref: "#/components/responses/Error"
+  /resolveItinerary:
+    post:
+      operationId: resolveItinerary
+      summary: Build the itinerary that takes the given rides, if it still runs
+      description: At most 300 requests per minute for each caller and instance.
+      security:
+        - idToken: []
+      requestBody:
+        required: true
+        description: At most 32768 bytes.
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ResolveItineraryRequest"
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ResolveItineraryResponse"
+        default:
+          $ref: "#/components/responses/Error"
   /departures:
     get:
       operationId: departures
@@ -833,160 +926,7 @@ components:
           type: array
           items:
             oneOf:
-              - type: object
-                properties:
-                  fromName:
-                    type: string
-                  toName:
-                    type: string
-                  depart:
-                    type: string
-                    format: date-time
-                  arrive:
-                    type: string
-                    format: date-time
-                  expectedDepart:
-                    anyOf:
-                      - type: string
-                        format: date-time
-                      - type: "null"
-                  expectedArrive:
-                    anyOf:
-                      - type: string
-                        format: date-time
-                      - type: "null"
-                  distanceKm:
-                    type: number
-                    minimum: 0
-                  vehicleId:
-                    anyOf:
-                      - type: string
-                        minLength: 1
-                        maxLength: 256
-                      - type: "null"
-                  geometry:
-                    type: array
-                    items:
-                      type: array
-                      prefixItems:
-                        - type: number
-                        - type: number
-                      items: false
-                      minItems: 2
-                      maxItems: 2
-                  mode:
-                    type: string
-                    enum:
-                      - bus
-                      - coach
-                      - rail
-                  line:
-                    type: string
-                  lineId:
-                    type: string
-                    minLength: 1
-                    maxLength: 256
-                  operator:
-                    type: string
-                  serviceType:
-                    type: string
-                    enum:
-                      - cityBus
-                      - rapidTransit
-                      - regionalBus
-                      - expressCoach
-                      - nationalRail
-                      - crossBorderRail
-                  lineColour:
-                    type:
-                      - string
-                      - "null"
-                  tripId:
-                    type: string
-                    minLength: 1
-                    maxLength: 256
-                  serviceDate:
-                    type: string
-                    format: date
-                  headsign:
-                    type: string
-                  fromStopId:
-                    type: string
-                    minLength: 1
-                    maxLength: 256
-                  toStopId:
-                    type: string
-                    minLength: 1
-                    maxLength: 256
-                  fromPlaceId:
-                    type: string
-                    minLength: 1
-                    maxLength: 256
-                  toPlaceId:
-                    type: string
-                    minLength: 1
-                    maxLength: 256
-                  fromPlatform:
-                    type:
-                      - string
-                      - "null"
-                  toPlatform:
-                    type:
-                      - string
-                      - "null"
-                  intermediateStops:
-                    type: array
-                    items:
-                      type: object
-                      properties:
-                        stopId:
-                          type: string
-                          minLength: 1
-                          maxLength: 256
-                        name:
-                          type: string
-                        scheduled:
-                          type: string
-                          format: date-time
-                        expected:
-                          anyOf:
-                            - type: string
-                              format: date-time
-                            - type: "null"
-                      required:
-                        - stopId
-                        - name
-                        - scheduled
-                        - expected
-                  staysOnBoard:
-                    type: boolean
-                required:
-                  - fromName
-                  - toName
-                  - depart
-                  - arrive
-                  - expectedDepart
-                  - expectedArrive
-                  - distanceKm
-                  - vehicleId
-                  - geometry
-                  - mode
-                  - line
-                  - lineId
-                  - operator
-                  - serviceType
-                  - lineColour
-                  - tripId
-                  - serviceDate
-                  - headsign
-                  - fromStopId
-                  - toStopId
-                  - fromPlaceId
-                  - toPlaceId
-                  - fromPlatform
-                  - toPlatform
-                  - intermediateStops
-                  - staysOnBoard
+              - $ref: "#/components/schemas/TransitLeg"
               - type: object
                 properties:
                   fromName:
@@ -1412,6 +1352,166 @@ components:
         - amountMinor
         - currency
         - sample
+    RideUpdate:
+      type: object
+      properties:
+        status:
+          type: string
+          enum:
+            - running
+            - cancelled
+            - boardingSkipped
+            - alightingSkipped
+            - withdrawn
+        leg:
+          anyOf:
+            - type: object
+              properties:
+                fromName:
+                  type: string
+                toName:
+                  type: string
+                depart:
+                  type: string
+                  format: date-time
+                arrive:
+                  type: string
+                  format: date-time
+                expectedDepart:
+                  anyOf:
+                    - type: string
+                      format: date-time
+                    - type: "null"
+                expectedArrive:
+                  anyOf:
+                    - type: string
+                      format: date-time
+                    - type: "null"
+                distanceKm:
+                  type: number
+                  minimum: 0
+                vehicleId:
+                  anyOf:
+                    - type: string
+                      minLength: 1
+                      maxLength: 256
+                    - type: "null"
+                mode:
+                  type: string
+                  enum:
+                    - bus
+                    - coach
+                    - rail
+                line:
+                  type: string
+                lineId:
+                  type: string
+                  minLength: 1
+                  maxLength: 256
+                operator:
+                  type: string
+                serviceType:
+                  type: string
+                  enum:
+                    - cityBus
+                    - rapidTransit
+                    - regionalBus
+                    - expressCoach
+                    - nationalRail
+                    - crossBorderRail
+                lineColour:
+                  type:
+                    - string
+                    - "null"
+                tripId:
+                  type: string
+                  minLength: 1
+                  maxLength: 256
+                serviceDate:
+                  type: string
+                  format: date
+                headsign:
+                  type: string
+                fromStopId:
+                  type: string
+                  minLength: 1
+                  maxLength: 256
+                toStopId:
+                  type: string
+                  minLength: 1
+                  maxLength: 256
+                fromPlaceId:
+                  type: string
+                  minLength: 1
+                  maxLength: 256
+                toPlaceId:
+                  type: string
+                  minLength: 1
+                  maxLength: 256
+                fromPlatform:
+                  type:
+                    - string
+                    - "null"
+                toPlatform:
+                  type:
+                    - string
+                    - "null"
+                intermediateStops:
+                  type: array
+                  items:
+                    type: object
+                    properties:
+                      stopId:
+                        type: string
+                        minLength: 1
+                        maxLength: 256
+                      name:
+                        type: string
+                      scheduled:
+                        type: string
+                        format: date-time
+                      expected:
+                        anyOf:
+                          - type: string
+                            format: date-time
+                          - type: "null"
+                    required:
+                      - stopId
+                      - name
+                      - scheduled
+                      - expected
+                staysOnBoard:
+                  type: boolean
+              required:
+                - fromName
+                - toName
+                - depart
+                - arrive
+                - expectedDepart
+                - expectedArrive
+                - distanceKm
+                - vehicleId
+                - mode
+                - line
+                - lineId
+                - operator
+                - serviceType
+                - lineColour
+                - tripId
+                - serviceDate
+                - headsign
+                - fromStopId
+                - toStopId
+                - fromPlaceId
+                - toPlaceId
+                - fromPlatform
+                - toPlatform
+                - intermediateStops
+                - staysOnBoard
+            - type: "null"
+      required:
+        - status
+        - leg
     StationPair:
       type: object
       properties:
@@ -1547,6 +1647,161 @@ components:
         - type
         - passenger
         - travelDate
+    TransitLeg:
+      type: object
+      properties:
+        fromName:
+          type: string
+        toName:
+          type: string
+        depart:
+          type: string
+          format: date-time
+        arrive:
+          type: string
+          format: date-time
+        expectedDepart:
+          anyOf:
+            - type: string
+              format: date-time
+            - type: "null"
+        expectedArrive:
+          anyOf:
+            - type: string
+              format: date-time
+            - type: "null"
+        distanceKm:
+          type: number
+          minimum: 0
+        vehicleId:
+          anyOf:
+            - type: string
+              minLength: 1
+              maxLength: 256
+            - type: "null"
+        geometry:
+          type: array
+          items:
+            type: array
+            prefixItems:
+              - type: number
+              - type: number
+            items: false
+            minItems: 2
+            maxItems: 2
+        mode:
+          type: string
+          enum:
+            - bus
+            - coach
+            - rail
+        line:
+          type: string
+        lineId:
+          type: string
+          minLength: 1
+          maxLength: 256
+        operator:
+          type: string
+        serviceType:
+          type: string
+          enum:
+            - cityBus
+            - rapidTransit
+            - regionalBus
+            - expressCoach
+            - nationalRail
+            - crossBorderRail
+        lineColour:
+          type:
+            - string
+            - "null"
+        tripId:
+          type: string
+          minLength: 1
+          maxLength: 256
+        serviceDate:
+          type: string
+          format: date
+        headsign:
+          type: string
+        fromStopId:
+          type: string
+          minLength: 1
+          maxLength: 256
+        toStopId:
+          type: string
+          minLength: 1
+          maxLength: 256
+        fromPlaceId:
+          type: string
+          minLength: 1
+          maxLength: 256
+        toPlaceId:
+          type: string
+          minLength: 1
+          maxLength: 256
+        fromPlatform:
+          type:
+            - string
+            - "null"
+        toPlatform:
+          type:
+            - string
+            - "null"
+        intermediateStops:
+          type: array
+          items:
+            type: object
+            properties:
+              stopId:
+                type: string
+                minLength: 1
+                maxLength: 256
+              name:
+                type: string
+              scheduled:
+                type: string
+                format: date-time
+              expected:
+                anyOf:
+                  - type: string
+                    format: date-time
+                  - type: "null"
+            required:
+              - stopId
+              - name
+              - scheduled
+              - expected
+        staysOnBoard:
+          type: boolean
+      required:
+        - fromName
+        - toName
+        - depart
+        - arrive
+        - expectedDepart
+        - expectedArrive
+        - distanceKm
+        - vehicleId
+        - geometry
+        - mode
+        - line
+        - lineId
+        - operator
+        - serviceType
+        - lineColour
+        - tripId
+        - serviceDate
+        - headsign
+        - fromStopId
+        - toStopId
+        - fromPlaceId
+        - toPlaceId
+        - fromPlatform
+        - toPlatform
+        - intermediateStops
+        - staysOnBoard
     Trip:
       type: object
       properties:
@@ -1768,6 +2023,442 @@ components:
         - nextStopName
         - scheduledArrival
         - expectedArrival
+    FindLastJourneyRequest:
+      type: object
+      properties:
+        from:
+          $ref: "#/components/schemas/Place"
+        to:
+          $ref: "#/components/schemas/Place"
+        modes:
+          default:
+            - bus
+            - coach
+            - rail
+          minItems: 1
+          maxItems: 5
+          type: array
+          items:
+            type: string
+            enum:
+              - bus
+              - coach
+              - rail
+              - parkAndRide
+              - bike
+        accessible:
+          default: false
+          type: boolean
+        maxWalkMetres:
+          default: 1000
+          type: integer
+          minimum: 0
+          maximum: 5000
+        walkSpeedKph:
+          default: 4.8
+          type: number
+          minimum: 2
+          maximum: 8
+        extraChangeMinutes:
+          default: 0
+          type: integer
+          minimum: 0
+          maximum: 30
+        parkedAt:
+          $ref: "#/components/schemas/Place"
+        serviceDate:
+          type: string
+          format: date
+      required:
+        - from
+        - to
+        - serviceDate
+    FindLastJourneyResponse:
+      type: object
+      properties:
+        datasetVersion:
+          type: string
+        sample:
+          type: boolean
+        realtimeStatus:
+          type: string
+          enum:
+            - live
+            - stale
+            - none
+            - unavailable
+        journey:
+          anyOf:
+            - type: object
+              properties:
+                departAt:
+                  type: string
+                  format: date-time
+                arriveAt:
+                  type: string
+                  format: date-time
+                changes:
+                  type: integer
+                  minimum: 0
+                firstRide:
+                  type: object
+                  properties:
+                    mode:
+                      type: string
+                      enum:
+                        - bus
+                        - coach
+                        - rail
+                    line:
+                      type: string
+                    fromName:
+                      type: string
+                    departAt:
+                      type: string
+                      format: date-time
+                  required:
+                    - mode
+                    - line
+                    - fromName
+                    - departAt
+              required:
+                - departAt
+                - arriveAt
+                - changes
+                - firstRide
+            - type: "null"
+        runsAllNight:
+          type: boolean
+        walkable:
+          type: boolean
+        modesWithoutTimetable:
+          type: array
+          items:
+            type: string
+            enum:
+              - bus
+              - coach
+              - rail
+      required:
+        - datasetVersion
+        - sample
+        - realtimeStatus
+        - journey
+        - runsAllNight
+        - walkable
+        - modesWithoutTimetable
+    FindFallbacksRequest:
+      type: object
+      properties:
+        to:
+          $ref: "#/components/schemas/Place"
+        modes:
+          default:
+            - bus
+            - coach
+            - rail
+          minItems: 1
+          maxItems: 5
+          type: array
+          items:
+            type: string
+            enum:
+              - bus
+              - coach
+              - rail
+              - parkAndRide
+              - bike
+        accessible:
+          default: false
+          type: boolean
+        maxWalkMetres:
+          default: 1000
+          type: integer
+          minimum: 0
+          maximum: 5000
+        walkSpeedKph:
+          default: 4.8
+          type: number
+          minimum: 2
+          maximum: 8
+        extraChangeMinutes:
+          default: 0
+          type: integer
+          minimum: 0
+          maximum: 30
+        parkedAt:
+          $ref: "#/components/schemas/Place"
+        missedDepartures:
+          minItems: 1
+          maxItems: 30
+          type: array
+          items:
+            type: object
+            properties:
+              stopId:
+                type: string
+                minLength: 1
+                maxLength: 256
+              departAt:
+                type: string
+                format: date-time
+            required:
+              - stopId
+              - departAt
+      required:
+        - to
+        - missedDepartures
+    FindFallbacksResponse:
+      type: object
+      properties:
+        datasetVersion:
+          type: string
+        sample:
+          type: boolean
+        realtimeStatus:
+          type: string
+          enum:
+            - live
+            - stale
+            - none
+            - unavailable
+        fallbacks:
+          type: array
+          items:
+            type: object
+            properties:
+              stopId:
+                type: string
+                minLength: 1
+                maxLength: 256
+              departAt:
+                type: string
+                format: date-time
+              journey:
+                anyOf:
+                  - type: object
+                    properties:
+                      departAt:
+                        type: string
+                        format: date-time
+                      arriveAt:
+                        type: string
+                        format: date-time
+                      changes:
+                        type: integer
+                        minimum: 0
+                      firstRide:
+                        type: object
+                        properties:
+                          mode:
+                            type: string
+                            enum:
+                              - bus
+                              - coach
+                              - rail
+                          line:
+                            type: string
+                          fromName:
+                            type: string
+                          departAt:
+                            type: string
+                            format: date-time
+                        required:
+                          - mode
+                          - line
+                          - fromName
+                          - departAt
+                    required:
+                      - departAt
+                      - arriveAt
+                      - changes
+                      - firstRide
+                  - type: "null"
+            required:
+              - stopId
+              - departAt
+              - journey
+      required:
+        - datasetVersion
+        - sample
+        - realtimeStatus
+        - fallbacks
+    RefreshRidesRequest:
+      type: object
+      properties:
+        rides:
+          minItems: 1
+          maxItems: 16
+          type: array
+          items:
+            type: object
+            properties:
+              lineId:
+                type: string
+                minLength: 1
+                maxLength: 256
+              fromPlaceId:
+                type: string
+                minLength: 1
+                maxLength: 256
+              toPlaceId:
+                type: string
+                minLength: 1
+                maxLength: 256
+              depart:
+                type: string
+                format: date-time
+              tripId:
+                type: string
+                minLength: 1
+                maxLength: 256
+              fromName:
+                type: string
+                minLength: 1
+                maxLength: 300
+              toName:
+                type: string
+                minLength: 1
+                maxLength: 300
+            required:
+              - lineId
+              - fromPlaceId
+              - toPlaceId
+              - depart
+      required:
+        - rides
+    RefreshRidesResponse:
+      type: object
+      properties:
+        datasetVersion:
+          type: string
+        sample:
+          type: boolean
+        realtimeStatus:
+          type: string
+          enum:
+            - live
+            - stale
+            - none
+            - unavailable
+        updates:
+          type: array
+          items:
+            $ref: "#/components/schemas/RideUpdate"
+      required:
+        - datasetVersion
+        - sample
+        - realtimeStatus
+        - updates
+    ResolveItineraryRequest:
+      type: object
+      properties:
+        from:
+          $ref: "#/components/schemas/Place"
+        to:
+          $ref: "#/components/schemas/Place"
+        modes:
+          default:
+            - bus
+            - coach
+            - rail
+          minItems: 1
+          maxItems: 5
+          type: array
+          items:
+            type: string
+            enum:
+              - bus
+              - coach
+              - rail
+              - parkAndRide
+              - bike
+        accessible:
+          default: false
+          type: boolean
+        maxWalkMetres:
+          default: 1000
+          type: integer
+          minimum: 0
+          maximum: 5000
+        walkSpeedKph:
+          default: 4.8
+          type: number
+          minimum: 2
+          maximum: 8
+        extraChangeMinutes:
+          default: 0
+          type: integer
+          minimum: 0
+          maximum: 30
+        parkedAt:
+          $ref: "#/components/schemas/Place"
+        rides:
+          minItems: 1
+          maxItems: 16
+          type: array
+          items:
+            type: object
+            properties:
+              lineId:
+                type: string
+                minLength: 1
+                maxLength: 256
+              fromPlaceId:
+                type: string
+                minLength: 1
+                maxLength: 256
+              toPlaceId:
+                type: string
+                minLength: 1
+                maxLength: 256
+              depart:
+                type: string
+                format: date-time
+              tripId:
+                type: string
+                minLength: 1
+                maxLength: 256
+              fromName:
+                type: string
+                minLength: 1
+                maxLength: 300
+              toName:
+                type: string
+                minLength: 1
+                maxLength: 300
+            required:
+              - lineId
+              - fromPlaceId
+              - toPlaceId
+              - depart
+      required:
+        - from
+        - to
+        - rides
+    ResolveItineraryResponse:
+      type: object
+      properties:
+        datasetVersion:
+          type: string
+        sample:
+          type: boolean
+        realtimeStatus:
+          type: string
+          enum:
+            - live
+            - stale
+            - none
+            - unavailable
+        itinerary:
+          anyOf:
+            - $ref: "#/components/schemas/Itinerary"
+            - type: "null"
+      required:
+        - datasetVersion
+        - sample
+        - realtimeStatus
+        - itinerary
     DeparturesResponse:
       type: object
       properties:

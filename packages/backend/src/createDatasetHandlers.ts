@@ -1,5 +1,6 @@
 import type { EndpointName } from "@thonder/domain";
 
+import { createAssistanceHandlers } from "./assistance/assistanceHandlers";
 import { createDepartureHandlers } from "./departures/departureHandlers";
 import type { EndpointHandlers } from "./http/endpointHandler";
 import { createNetworkHandlers } from "./network/networkHandlers";
@@ -17,6 +18,7 @@ export function createDatasetHandlers(dependencies: LiveQueryDependencies): Data
     ...createNetworkHandlers(dependencies.dataset),
     ...createPlaceHandlers(dependencies),
     ...createPlanHandlers(dependencies),
+    ...createAssistanceHandlers(dependencies),
     ...createDepartureHandlers(dependencies),
     ...createVehicleHandlers(dependencies),
     ...createFareHandlers(dependencies.dataset),

@@ -1,3 +1,4 @@
+import { createAssistanceHandlers } from "./assistance/assistanceHandlers";
 import { createFunctionContext, type PlatformDependencies } from "./firebase/functionContext";
 import { createNetworkFunctions } from "./network/networkFunctions";
 import { createPlaceHandlers } from "./places/placeHandlers";
@@ -16,6 +17,11 @@ export function createFunctions(dependencies: FunctionDependencies): Record<stri
       createPlaceHandlers(createLiveQueryDependencies(context, ["stationStatus"])),
     ),
     ...context.defineEndpoints(createPlanHandlers(createLiveQueryDependencies(context))),
+    ...context.defineEndpoints(
+      createAssistanceHandlers(
+        createLiveQueryDependencies(context, ["tripUpdates", "vehiclePositions"]),
+      ),
+    ),
     ...createRealtimeFunctions(context),
     ...createTicketFunctions(context, dependencies),
   };

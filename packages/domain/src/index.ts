@@ -1,4 +1,5 @@
 export * from "./api";
+export * from "./assistance";
 export * from "./geo";
 export * from "./live";
 export * from "./network";

@@ -1,3 +1,4 @@
+export * from "./assistance";
 export * from "./dataset";
 export * from "./departures";
 export * from "./fares";

@@ -1,5 +1,6 @@
 import type { z } from "zod";
 
+import { assistanceEndpoints } from "../assistance/assistanceEndpoints";
 import { liveEndpoints } from "../live/liveEndpoints";
 import { networkEndpoints } from "../network/networkEndpoints";
 import { placeEndpoints } from "../places/placeEndpoints";
@@ -8,6 +9,7 @@ import { ticketEndpoints } from "../tickets/ticketEndpoints";
 
 /** The contract between the app and the functions, keyed by function name. */
 export const endpoints = {
+  ...assistanceEndpoints,
   ...liveEndpoints,
   ...networkEndpoints,
   ...placeEndpoints,

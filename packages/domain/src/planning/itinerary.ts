@@ -38,7 +38,7 @@ const legBaseSchema = z.object({
   geometry: geometrySchema,
 });
 
-const transitLegSchema = legBaseSchema.extend({
+export const transitLegSchema = legBaseSchema.extend({
   mode: z.enum(TRANSIT_MODES),
   line: z.string(),
   lineId: idSchema,
@@ -87,6 +87,16 @@ export type Leg = z.infer<typeof legSchema>;
 
 export function isTransitLeg(leg: Leg): leg is TransitLeg {
   return leg.line !== null;
+}
+
+/** Returns the live departure time of `leg`, or else the timetabled one. */
+export function getLegDeparture(leg: Leg): string {
+  return leg.expectedDepart ?? leg.depart;
+}
+
+/** Returns the live arrival time of `leg`, or else the timetabled one. */
+export function getLegArrival(leg: Leg): string {
+  return leg.expectedArrive ?? leg.arrive;
 }
 
 export const itinerarySchema = z.object({

@@ -1,7 +1,12 @@
-import { getRegionalDate, isTransitLeg, type Leg } from "@thonder/domain";
+import {
+  getLegArrival,
+  getLegDeparture,
+  getRegionalDate,
+  isTransitLeg,
+  type Leg,
+} from "@thonder/domain";
 
 import { countMinutesBetween, formatPlatform } from "@/lib/format";
-import { getLegArrival, getLegDeparture } from "@/lib/legTimes";
 
 export interface TimelinePoint {
   name: string;

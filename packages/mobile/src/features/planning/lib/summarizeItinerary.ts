@@ -1,5 +1,6 @@
 import {
   formatRegionalTime,
+  getLegDeparture,
   isTransitLeg,
   type Itinerary,
   type Leg,
@@ -14,7 +15,7 @@ import {
   formatTimeWithDay,
   joinDetails,
 } from "@/lib/format";
-import { getLegDeparture, getLegMinutes } from "@/lib/legTimes";
+import { getLegMinutes } from "@/lib/legTimes";
 
 import { detailStrings, strings } from "../strings";
 

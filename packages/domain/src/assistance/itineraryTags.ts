@@ -1,0 +1,34 @@
+import type { Itinerary } from "../planning/itinerary";
+import { MINUTE_MS, toEpochMs } from "../time/instant";
+
+export type ItineraryTag = "fastest" | "fewestChanges" | "leastWalking";
+
+interface Criterion {
+  tag: ItineraryTag;
+  getCost: (itinerary: Itinerary) => number;
+  /** The least advantage over another itinerary that a traveller would notice. */
+  minAdvantage: number;
+}
+
+const CRITERIA: readonly Criterion[] = [
+  {
+    tag: "fastest",
+    getCost: ({ departAt, arriveAt }) =>
+      Math.round((toEpochMs(arriveAt) - toEpochMs(departAt)) / MINUTE_MS),
+    minAdvantage: 2,
+  },
+  { tag: "fewestChanges", getCost: ({ changes }) => changes, minAdvantage: 1 },
+  { tag: "leastWalking", getCost: ({ walkMinutes }) => walkMinutes, minAdvantage: 2 },
+];
+
+/** Returns each criterion on which `itinerary` is the best, and clearly beats half of the results. */
+export function listItineraryTags(
+  itinerary: Itinerary,
+  itineraries: readonly Itinerary[],
+): ItineraryTag[] {
+  return CRITERIA.filter(({ getCost, minAdvantage }) => {
+    const advantages = itineraries.map((other) => getCost(other) - getCost(itinerary));
+    const beatenCount = advantages.filter((advantage) => advantage >= minAdvantage).length;
+    return Math.min(...advantages) >= 0 && beatenCount >= itineraries.length / 2;
+  }).map(({ tag }) => tag);
+}

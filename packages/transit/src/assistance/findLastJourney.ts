@@ -1,0 +1,58 @@
+import {
+  type EndpointRequest,
+  formatInstant,
+  getServicePeriod,
+  HOUR_MS,
+  type LastJourneyResult,
+  MAX_NIGHT_HEADWAY_MS,
+  SECOND_MS,
+  toEpochDay,
+} from "@thonder/domain";
+
+import type { Dataset } from "../dataset";
+import { listSearchVariants } from "../planning/listSearchVariants";
+import { createPlanContext, type PlanContext } from "../planning/planContext";
+import type { SearchVariant } from "../planning/searchVariant";
+import { EMPTY_OVERLAY, type RealtimeOverlay } from "../realtime/realtimeOverlay";
+import type { Journey } from "../routing";
+import { listModesWithoutTimetable } from "../timetable";
+import { findBestJourney, summarizeJourney } from "./findBestJourney";
+
+/** Checks hourly, from just after `last` departs until `endMs`, that a comparable journey follows. */
+function continuesAllNight(
+  context: PlanContext,
+  variant: SearchVariant,
+  last: Journey,
+  endMs: number,
+): boolean {
+  const maxSpanMs = last.arrivalMs - last.departureMs + MAX_NIGHT_HEADWAY_MS;
+  if (last.departureMs + maxSpanMs < endMs) return false;
+  for (let timeMs = last.departureMs + SECOND_MS; timeMs < endMs; timeMs += HOUR_MS) {
+    if (findBestJourney(context, variant, timeMs, timeMs + maxSpanMs) === null) return false;
+  }
+  return true;
+}
+
+/** Finds the latest departure of `serviceDate`, on foot and by transit, and to any parked car. */
+export function findLastJourney(
+  dataset: Dataset,
+  { serviceDate, ...options }: EndpointRequest<"findLastJourney">,
+  overlay: RealtimeOverlay = EMPTY_OVERLAY,
+): LastJourneyResult {
+  const { startMs, endMs } = getServicePeriod(serviceDate);
+  const context = createPlanContext(
+    dataset,
+    { ...options, time: formatInstant(endMs), timeMode: "arrive" },
+    overlay,
+  );
+  const [variant] = listSearchVariants(context);
+  const last = findBestJourney(context, variant, endMs, startMs);
+  return {
+    journey: last && summarizeJourney(dataset, last),
+    runsAllNight: last !== null && continuesAllNight(context, variant, last, endMs),
+    walkable: variant.directRoutes.length > 0,
+    modesWithoutTimetable: listModesWithoutTimetable(dataset, toEpochDay(serviceDate)).filter(
+      (mode) => variant.rules.modes.includes(mode),
+    ),
+  };
+}

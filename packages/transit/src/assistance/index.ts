@@ -1,0 +1,4 @@
+export * from "./findFallbacks";
+export * from "./findLastJourney";
+export * from "./refreshRides";
+export * from "./resolveItinerary";
