@@ -90,3 +90,22 @@ test("a link to an unknown stop offers the stop search, with nearby stops", asyn
   await expect(page.getByRole("heading", { name: "Nearby stops" })).toBeVisible();
   await expect(page.getByRole("button", { name: /^Botanic, \d+ m/ })).toBeVisible();
 });
+
+test("the last board is readable after a restart without a connection", async ({
+  page,
+  context,
+  clock,
+}) => {
+  await openBoard(page, "sample:cultra");
+  await expect(getDepartureRows(page).first()).toBeVisible();
+  await page.route("**/europe-west2/**", (route) => route.abort());
+  await clock.advanceBy(10 * MINUTE_MS);
+  await expect(page.getByText("Last updated 08:00")).toBeVisible();
+
+  await page.goto("/departures");
+  await expect(page.getByRole("textbox", { name: "Stop or station" })).toBeVisible();
+  await context.setOffline(true);
+  await page.getByRole("button", { name: /^Cultra/ }).click();
+  await expect(page.getByText("Last updated 08:00")).toBeVisible();
+  await expect(getDepartureRows(page).first()).toBeVisible();
+});

@@ -16,7 +16,8 @@ export async function readFeedMessage(
     : createReadStream(location);
   if (stream === null) throw new OperatorError("feed response has no body");
   try {
-    return await getStreamAsBuffer(stream, { maxBuffer: MAX_FEED_MESSAGE_BYTES });
+    // Copied, since `fetch` refuses a body that is backed by a resizable buffer.
+    return new Uint8Array(await getStreamAsBuffer(stream, { maxBuffer: MAX_FEED_MESSAGE_BYTES }));
   } catch (error) {
     if (!(error instanceof MaxBufferError)) throw error;
     throw new OperatorError(`feed message exceeds the limit of ${MAX_FEED_MESSAGE_BYTES} bytes`);

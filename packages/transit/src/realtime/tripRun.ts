@@ -12,7 +12,7 @@ export interface TripRun {
   serviceDay: number;
 }
 
-export type StopEvent = "arrival" | "departure";
+type StopEvent = "arrival" | "departure";
 
 /** A prediction outside these bounds names the wrong trip or day, and is skipped. */
 export const MAX_DELAY_SECONDS = 12 * 3600;
@@ -25,6 +25,23 @@ export function getRunKey(tripIndex: number, serviceDay: number): number {
   return serviceDay * TRIP_INDEX_RANGE + tripIndex;
 }
 
+/** Returns the seconds from the start of the service day, by `prediction` or else the timetable. */
+export function getEventSeconds(
+  dataset: Dataset,
+  tripIndex: number,
+  prediction: TripPrediction | undefined,
+  patternStopIndex: number,
+  event: StopEvent,
+): number {
+  if (prediction)
+    return (event === "arrival" ? prediction.arrivalSeconds : prediction.departureSeconds)[
+      patternStopIndex
+    ];
+  return event === "arrival"
+    ? getArrivalSeconds(dataset, tripIndex, patternStopIndex)
+    : getDepartureSeconds(dataset, tripIndex, patternStopIndex);
+}
+
 /** Returns the timetable instant of one arrival or departure, and its live prediction if any. */
 export function getStopEventInstants(
   dataset: Dataset,
@@ -34,15 +51,10 @@ export function getStopEventInstants(
   event: StopEvent,
 ): { scheduled: string; expected: string | null } {
   const dayStartMs = getServiceDayStartMs(dataset, serviceDay);
-  const getSeconds = event === "arrival" ? getArrivalSeconds : getDepartureSeconds;
-  const scheduled = formatCachedInstant(
-    dayStartMs + getSeconds(dataset, tripIndex, patternStopIndex) * SECOND_MS,
-  );
+  const scheduledSeconds = getEventSeconds(dataset, tripIndex, undefined, patternStopIndex, event);
+  const scheduled = formatCachedInstant(dayStartMs + scheduledSeconds * SECOND_MS);
   if (prediction?.stopTimeStates[patternStopIndex] !== StopTimeState.predicted)
     return { scheduled, expected: null };
-  const seconds = event === "arrival" ? prediction.arrivalSeconds : prediction.departureSeconds;
-  return {
-    scheduled,
-    expected: formatCachedInstant(dayStartMs + seconds[patternStopIndex] * SECOND_MS),
-  };
+  const expectedSeconds = getEventSeconds(dataset, tripIndex, prediction, patternStopIndex, event);
+  return { scheduled, expected: formatCachedInstant(dayStartMs + expectedSeconds * SECOND_MS) };
 }

@@ -8,10 +8,8 @@ import {
 
 import type { Dataset } from "../dataset";
 import type { TripPrediction } from "../realtime/realtimeOverlay";
-import type { TripRun } from "../realtime/tripRun";
+import { getEventSeconds, type TripRun } from "../realtime/tripRun";
 import {
-  getArrivalSeconds,
-  getDepartureSeconds,
   getGeometryLengthMetres,
   getRideGeometry,
   getServiceDayStartMs,
@@ -54,21 +52,22 @@ export function interpolateRun(
   prediction: TripPrediction | undefined,
   nowMs: number,
 ): RunLocation | null {
-  const getArrival = (index: number): number =>
-    prediction?.arrivalSeconds[index] ?? getArrivalSeconds(dataset, tripIndex, index);
-  const getDeparture = (index: number): number =>
-    prediction?.departureSeconds[index] ?? getDepartureSeconds(dataset, tripIndex, index);
   const seconds = (nowMs - getServiceDayStartMs(dataset, serviceDay)) / SECOND_MS;
   const lastStopIndex = getTripStopIndexes(dataset, tripIndex).length - 1;
-  if (seconds < getDeparture(0) || seconds >= getArrival(lastStopIndex)) return null;
+  if (
+    seconds < getEventSeconds(dataset, tripIndex, prediction, 0, "departure") ||
+    seconds >= getEventSeconds(dataset, tripIndex, prediction, lastStopIndex, "arrival")
+  )
+    return null;
 
   let nextIndex = 1;
-  while (getArrival(nextIndex) <= seconds) nextIndex++;
-  const elapsedSeconds = seconds - getDeparture(nextIndex - 1);
-  const durationSeconds = getArrival(nextIndex) - getDeparture(nextIndex - 1);
+  while (getEventSeconds(dataset, tripIndex, prediction, nextIndex, "arrival") <= seconds)
+    nextIndex++;
+  const fromSeconds = getEventSeconds(dataset, tripIndex, prediction, nextIndex - 1, "departure");
+  const toSeconds = getEventSeconds(dataset, tripIndex, prediction, nextIndex, "arrival");
   const { lat, lon, bearing } = interpolateGeometry(
     getRideGeometry(dataset, tripIndex, nextIndex - 1, nextIndex),
-    elapsedSeconds > 0 ? elapsedSeconds / durationSeconds : 0,
+    seconds > fromSeconds ? (seconds - fromSeconds) / (toSeconds - fromSeconds) : 0,
   );
   return { lat, lon, bearing, nextPatternStopIndex: nextIndex };
 }

@@ -18,7 +18,7 @@ export const strings = {
   offline: "You're offline",
   offlineDetail: "Search needs a connection. Boards that you have opened are still readable.",
 
-  boardEyebrow: (time: string): string => `Departures · updated ${time}`,
+  boardEyebrow: (time: string): string => `Updated ${time}`,
   modeFilter: "Show departures by",
   allModes: "All",
   modes: { bus: "Bus", coach: "Coach", rail: "Rail" } satisfies Record<TransitMode, string>,
