@@ -1,5 +1,7 @@
 import { type Place, REGION_CENTRE, type VehiclePosition } from "@thonder/domain";
 
+import { buildPlace } from "../app/buildPlace";
+
 export const REPORT_TIME_MS = Date.parse("2027-01-13T08:00:00Z");
 
 export function buildVehicle(overrides: Partial<VehiclePosition> = {}): VehiclePosition {
@@ -26,13 +28,5 @@ export function buildVehicle(overrides: Partial<VehiclePosition> = {}): VehicleP
 }
 
 export function buildMapPlace(overrides: Partial<Place> = {}): Place {
-  return {
-    ...REGION_CENTRE,
-    id: "sample:city-hall",
-    kind: "stop",
-    name: "City Hall",
-    operatorCodes: [],
-    stepFree: null,
-    ...overrides,
-  };
+  return buildPlace("City Hall", { ...REGION_CENTRE, ...overrides });
 }

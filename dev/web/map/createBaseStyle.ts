@@ -42,7 +42,7 @@ function createLineLayer(
 const WATERWAYS = [
   { kind: "stream", width: interpolateWidth(6, 0.6, 12, 3, 17, 30) },
   { kind: "river", width: interpolateWidth(6, 0.6, 11, 3, 13, 13, 15, 44, 17, 150) },
-  { kind: "estuary", width: interpolateWidth(6, 1, 11, 12, 13, 42, 15, 150, 17, 500) },
+  { kind: "estuary", width: interpolateWidth(6, 1, 11, 10, 13, 32, 15, 110, 17, 380) },
 ];
 
 const ROADS = [

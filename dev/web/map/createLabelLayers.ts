@@ -23,6 +23,9 @@ const ROAD_LAYOUT: LabelClass["layout"] = {
   "text-size": 10,
 };
 
+/** Below the position, which a station or the end of a route often covers. */
+const SETTLEMENT_LAYOUT: LabelClass["layout"] = { "text-anchor": "top", "text-offset": [0, 0.9] };
+
 /** In ascending priority: where labels collide, the later class is drawn. */
 const LABEL_CLASSES: LabelClass[] = [
   { kind: "road", zoomRange: [12, 24], colour: "minorLabel", layout: ROAD_LAYOUT },
@@ -55,13 +58,18 @@ const LABEL_CLASSES: LabelClass[] = [
       "text-letter-spacing": 0.1,
     },
   },
-  { kind: "village", zoomRange: [8, 15], colour: "minorLabel", layout: {} },
-  { kind: "town", zoomRange: [5.5, 15], colour: "label", layout: { "text-size": 12 } },
+  { kind: "village", zoomRange: [8, 15], colour: "minorLabel", layout: SETTLEMENT_LAYOUT },
+  {
+    kind: "town",
+    zoomRange: [5.5, 15],
+    colour: "label",
+    layout: { ...SETTLEMENT_LAYOUT, "text-size": 12 },
+  },
   {
     kind: "city",
     zoomRange: [0, 12],
     colour: "label",
-    layout: { "text-font": getFontStack("SemiBold"), "text-size": 14 },
+    layout: { ...SETTLEMENT_LAYOUT, "text-font": getFontStack("SemiBold"), "text-size": 14 },
   },
 ];
 

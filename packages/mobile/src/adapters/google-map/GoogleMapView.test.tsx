@@ -5,11 +5,11 @@ import { MAP_PALETTES } from "@/components/map/mapPalette";
 import { ThemeContext } from "@/theme/ThemeContext";
 import { darkTheme, lightTheme } from "@/theme/tokens";
 
-import { nativeCommands } from "../../../../../test/map/reactNativeMapsMock";
+import { nativeCommands } from "../../../../../test/app/reactNativeMapsMock";
 import { GoogleMapView } from "./GoogleMapView";
 
 let mockIsMotionReduced;
-jest.mock("react-native-maps", () => require("../../../../../test/map/reactNativeMapsMock"));
+jest.mock("react-native-maps", () => require("../../../../../test/app/reactNativeMapsMock"));
 jest.mock("react-native-reanimated", () => ({
   ...require("react-native-reanimated/mock"),
   useReducedMotion: () => mockIsMotionReduced,

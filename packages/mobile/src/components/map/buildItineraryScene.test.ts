@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
 
+import { getLineColors } from "@/theme/getLineColors";
 import { lightTheme } from "@/theme/tokens";
 
 import { buildItineraryScene } from "./buildItineraryScene";
@@ -31,7 +32,7 @@ describe("buildItineraryScene", () => {
   it("draws a walk dotted and a ride in its line's colour", () => {
     expect(buildItineraryScene([walk, ride], lightTheme).lines).toMatchObject([
       { isDotted: true },
-      { isDotted: false, colour: "#22303f" },
+      { isDotted: false, colour: getLineColors(ride, lightTheme).stroke },
     ]);
   });
 

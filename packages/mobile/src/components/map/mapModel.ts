@@ -21,7 +21,7 @@ export interface MapSize {
 }
 
 /** The points at the top and bottom of the map that other views cover. */
-export interface MapInsets {
+interface MapInsets {
   top: number;
   bottom: number;
 }

@@ -83,6 +83,7 @@ export const strings = {
     stale: (age: string): string => `No signal · last seen ${age}`,
     estimated: "Estimated from the timetable",
     allStops: "All stops",
+    notFoundTitle: "Nothing to track",
     endedTitle: "Tracking ended",
     endReasons: {
       signalLost: "We haven't heard from this vehicle for 5 minutes. It may still be running.",

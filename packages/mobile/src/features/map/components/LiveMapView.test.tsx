@@ -5,12 +5,12 @@ import { useState } from "react";
 import { GoogleMapView } from "@/adapters/google-map/GoogleMapView";
 
 import { mockFunctions } from "../../../../../../test/app/mockFunctions";
+import { nativeCommands } from "../../../../../../test/app/reactNativeMapsMock";
 import { renderWithServices } from "../../../../../../test/app/renderWithServices";
 import { buildMapPlace, buildVehicle } from "../../../../../../test/map/mapFixtures";
-import { nativeCommands } from "../../../../../../test/map/reactNativeMapsMock";
 import { LiveMapView } from "./LiveMapView";
 
-jest.mock("react-native-maps", () => require("../../../../../../test/map/reactNativeMapsMock"));
+jest.mock("react-native-maps", () => require("../../../../../../test/app/reactNativeMapsMock"));
 
 const STAMP = { datasetVersion: "1", sample: false, realtimeStatus: "live" };
 const onOpenStop = jest.fn();

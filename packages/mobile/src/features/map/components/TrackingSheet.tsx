@@ -47,7 +47,7 @@ export function TrackingSheet({
     return (
       <MapSheet
         {...sheetProps}
-        title={strings.tracking.endedTitle}
+        title={lastVehicle ? strings.tracking.endedTitle : strings.tracking.notFoundTitle}
         leading={lastVehicle && <LineBadge line={lastVehicle} />}
       >
         <Text role="alert" color="textSecondary">

@@ -36,7 +36,7 @@ export function useLiveMap({
   const { position: devicePosition, referencePosition } = useDeviceLocation();
   const cameraControl = useMapCamera(referencePosition, size);
   const { viewport } = cameraControl;
-  const data = useMapData(viewport.bounds, trackedVehicleId);
+  const data = useMapData(viewport, trackedVehicleId);
   const { vehicles, places, bikeStations } = data;
   const nowMs = useNow(SECOND_MS);
   const { tracking, trackedVehicle, trip } = useTracking(trackedVehicleId, data, nowMs);

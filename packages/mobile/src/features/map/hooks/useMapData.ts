@@ -1,5 +1,4 @@
 import {
-  type BoundingBox,
   HOUR_MS,
   type Place,
   type RealtimeStatus,
@@ -9,12 +8,16 @@ import { useDebounce } from "use-debounce";
 
 import { useApiQuery } from "@/api/useApiQuery";
 
+import { MIN_DETAIL_ZOOM } from "../lib/buildMarkers";
+import type { Viewport } from "../lib/clusterItems";
 import { getRequestBounds } from "../lib/getRequestBounds";
 import type { VehicleReport } from "../lib/tracking";
 import { useLastResponse } from "./useLastResponse";
 
 const BOUNDS_DEBOUNCE_MS = 150;
 const MAX_PLACE_COUNT = 500;
+/** The limit where stops are hidden. The response lists stations first. */
+const MAX_STATION_COUNT = 120;
 
 export interface MapData extends VehicleReport {
   places: Place[];
@@ -28,7 +31,7 @@ export interface MapData extends VehicleReport {
 }
 
 /** Loads what is inside `bounds`, and the vehicle `vehicleId` wherever it is. */
-export function useMapData(bounds: BoundingBox, vehicleId: string | null): MapData {
+export function useMapData({ bounds, zoom }: Viewport, vehicleId: string | null): MapData {
   const [bbox] = useDebounce(getRequestBounds(bounds).join(","), BOUNDS_DEBOUNCE_MS);
   const vehiclesQuery = useApiQuery(
     "vehicles",
@@ -37,7 +40,7 @@ export function useMapData(bounds: BoundingBox, vehicleId: string | null): MapDa
   );
   const placesQuery = useApiQuery(
     "findNearbyPlaces",
-    { bbox, limit: MAX_PLACE_COUNT },
+    { bbox, limit: zoom < MIN_DETAIL_ZOOM ? MAX_STATION_COUNT : MAX_PLACE_COUNT },
     { staleTimeMs: HOUR_MS },
   );
   const lastVehicles = useLastResponse(vehiclesQuery, vehicleId);

@@ -15,12 +15,13 @@ export interface MapScene {
 
 /** React Compiler memoises the result on the arguments, so a clock tick clusters nothing again. */
 export function useMapScene(
-  { trip, ...content }: Omit<MapContent, "route"> & { trip: Trip | null },
+  content: Omit<MapContent, "route"> & { trip: Trip | null },
   layers: MapLayers,
   viewport: Viewport,
   freshnessChangeMs: number,
 ): MapScene {
   const theme = useTheme();
+  const { trip } = content;
   const route = trip && {
     stops: listTripPlaces(trip),
     geometry: trip.geometry,

@@ -24,7 +24,7 @@ const CLUSTERING = {
 } as const;
 
 /** From this zoom stops appear, and vehicles merge only where one would hide another. */
-const MIN_DETAIL_ZOOM = 13.5;
+export const MIN_DETAIL_ZOOM = 13.5;
 const DETAIL_VEHICLE_RADIUS = 26;
 const MIN_BIKE_ZOOM = 12.5;
 const MIN_BIKE_DETAIL_ZOOM = 15.5;
