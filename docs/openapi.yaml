@@ -242,6 +242,7 @@ paths:
               - tripUpdates
               - vehiclePositions
               - stationStatus
+              - alerts
       requestBody:
         required: true
         description: At most 4194304 bytes.
@@ -605,6 +606,118 @@ paths:
                 $ref: "#/components/schemas/Ticket"
         default:
           $ref: "#/components/responses/Error"
+  /disruptions:
+    get:
+      operationId: disruptions
+      summary: List the current and upcoming disruptions, the most severe first
+      description: At most 300 requests per minute for each caller and instance.
+      security:
+        - idToken: []
+      parameters: []
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DisruptionsResponse"
+        default:
+          $ref: "#/components/responses/Error"
+  /publishDisruptions:
+    post:
+      operationId: publishDisruptions
+      summary: Publish, change and end disruptions, all or nothing
+      description: At most 300 requests per minute for each caller and instance.
+      security:
+        - idToken:
+            - operator
+      requestBody:
+        required: true
+        description: At most 1048576 bytes.
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PublishDisruptionsRequest"
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PublishDisruptionsResponse"
+        default:
+          $ref: "#/components/responses/Error"
+  /updateSubscription:
+    post:
+      operationId: updateSubscription
+      summary: Store the caller's alert subscription, or delete it when push is off or
+        has no token
+      description: At most 300 requests per minute for each caller and instance.
+      security:
+        - idToken: []
+      requestBody:
+        required: true
+        description: At most 32768 bytes.
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdatePreference"
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UpdateSubscriptionResponse"
+        default:
+          $ref: "#/components/responses/Error"
+  /lines:
+    get:
+      operationId: lines
+      summary: Search lines by name, route or operator
+      description: At most 300 requests per minute for each caller and instance.
+      security:
+        - idToken: []
+      parameters:
+        - name: q
+          in: query
+          required: true
+          schema:
+            type: string
+            minLength: 1
+            maxLength: 100
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LinesResponse"
+        default:
+          $ref: "#/components/responses/Error"
+  /suggestLines:
+    post:
+      operationId: suggestLines
+      summary: Suggest lines to follow for the given stops and journeys
+      description: At most 300 requests per minute for each caller and instance.
+      security:
+        - idToken: []
+      requestBody:
+        required: true
+        description: At most 131072 bytes.
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SuggestLinesRequest"
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SuggestLinesResponse"
+        default:
+          $ref: "#/components/responses/Error"
 components:
   securitySchemes:
     idToken:
@@ -767,6 +880,238 @@ components:
         - tripId
         - serviceDate
         - vehicleId
+    DescribedLine:
+      type: object
+      properties:
+        lineId:
+          type: string
+          minLength: 1
+          maxLength: 256
+        line:
+          type: string
+        operator:
+          type: string
+        serviceType:
+          type: string
+          enum:
+            - cityBus
+            - rapidTransit
+            - regionalBus
+            - expressCoach
+            - nationalRail
+            - crossBorderRail
+        lineColour:
+          type:
+            - string
+            - "null"
+        description:
+          type: string
+      required:
+        - lineId
+        - line
+        - operator
+        - serviceType
+        - lineColour
+    DisruptionInput:
+      type: object
+      properties:
+        id:
+          type: string
+          pattern: ^[A-Za-z0-9][\w-]{0,99}$
+        title:
+          type: string
+          maxLength: 300
+        body:
+          default: ""
+          type: string
+          maxLength: 10000
+        url:
+          default: null
+          anyOf:
+            - type: string
+              maxLength: 2000
+              format: uri
+            - type: "null"
+        severity:
+          type: string
+          enum:
+            - info
+            - minor
+            - severe
+        operators:
+          default: []
+          maxItems: 50
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 256
+        lines:
+          default: []
+          maxItems: 200
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 256
+        stops:
+          default: []
+          maxItems: 200
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 256
+        validFrom:
+          default: null
+          anyOf:
+            - type: string
+              format: date-time
+            - type: "null"
+        validTo:
+          default: null
+          anyOf:
+            - type: string
+              format: date-time
+            - type: "null"
+      required:
+        - id
+        - title
+        - severity
+      additionalProperties: false
+    Disruption:
+      type: object
+      properties:
+        id:
+          type: string
+          minLength: 1
+          maxLength: 256
+        title:
+          type: string
+        body:
+          type: string
+        url:
+          anyOf:
+            - type: string
+              format: uri
+            - type: "null"
+        severity:
+          type: string
+          enum:
+            - info
+            - minor
+            - severe
+        operators:
+          type: array
+          items:
+            type: string
+        lines:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 256
+        lineDetails:
+          type: array
+          items:
+            $ref: "#/components/schemas/Line"
+        stops:
+          type: array
+          items:
+            type: object
+            properties:
+              id:
+                type: string
+                minLength: 1
+                maxLength: 256
+              name:
+                type: string
+            required:
+              - id
+              - name
+        serviceTypes:
+          type: array
+          items:
+            type: string
+            enum:
+              - cityBus
+              - rapidTransit
+              - regionalBus
+              - expressCoach
+              - nationalRail
+              - crossBorderRail
+        selectors:
+          type: array
+          items:
+            type: object
+            properties:
+              operatorCode:
+                type: string
+              lineIds:
+                type: array
+                items:
+                  type: string
+                  minLength: 1
+                  maxLength: 256
+              stopIds:
+                type: array
+                items:
+                  type: string
+                  minLength: 1
+                  maxLength: 256
+              tripId:
+                type: string
+                minLength: 1
+                maxLength: 256
+              serviceDate:
+                type: string
+                format: date
+        validFrom:
+          type: string
+          format: date-time
+        validTo:
+          anyOf:
+            - type: string
+              format: date-time
+            - type: "null"
+        periods:
+          type: array
+          items:
+            type: object
+            properties:
+              validFrom:
+                type: string
+                format: date-time
+              validTo:
+                anyOf:
+                  - type: string
+                    format: date-time
+                  - type: "null"
+            required:
+              - validFrom
+              - validTo
+        alertId:
+          type: string
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+        - id
+        - title
+        - body
+        - url
+        - severity
+        - operators
+        - lines
+        - lineDetails
+        - stops
+        - serviceTypes
+        - selectors
+        - validFrom
+        - validTo
+        - periods
+        - alertId
+        - updatedAt
     ErrorResponse:
       type: object
       properties:
@@ -1936,6 +2281,40 @@ components:
         - vehicleId
         - stops
         - geometry
+    UpdatePreference:
+      type: object
+      properties:
+        followedLines:
+          maxItems: 100
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 256
+        pushEnabled:
+          type: boolean
+        quietStart:
+          default: null
+          anyOf:
+            - type: string
+              pattern: ^(?:[01]\d|2[0-3]):[0-5]\d$
+            - type: "null"
+        quietEnd:
+          default: null
+          anyOf:
+            - type: string
+              pattern: ^(?:[01]\d|2[0-3]):[0-5]\d$
+            - type: "null"
+        pushToken:
+          default: null
+          anyOf:
+            - type: string
+              minLength: 1
+              maxLength: 4096
+            - type: "null"
+      required:
+        - followedLines
+        - pushEnabled
     VehiclePosition:
       type: object
       properties:
@@ -2964,3 +3343,136 @@ components:
               maxLength: 32
           required:
             - reference
+    DisruptionsResponse:
+      type: object
+      properties:
+        datasetVersion:
+          type: string
+        sample:
+          type: boolean
+        disruptions:
+          type: array
+          items:
+            $ref: "#/components/schemas/Disruption"
+        reportedServiceTypes:
+          type: array
+          items:
+            type: string
+            enum:
+              - cityBus
+              - rapidTransit
+              - regionalBus
+              - expressCoach
+              - nationalRail
+              - crossBorderRail
+      required:
+        - datasetVersion
+        - sample
+        - disruptions
+        - reportedServiceTypes
+    PublishDisruptionsRequest:
+      type: object
+      properties:
+        disruptions:
+          default: []
+          maxItems: 500
+          type: array
+          items:
+            $ref: "#/components/schemas/DisruptionInput"
+        endIds:
+          default: []
+          maxItems: 500
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 256
+        reportedServiceTypes:
+          default: []
+          maxItems: 6
+          type: array
+          items:
+            type: string
+            enum:
+              - cityBus
+              - rapidTransit
+              - regionalBus
+              - expressCoach
+              - nationalRail
+              - crossBorderRail
+      additionalProperties: false
+    PublishDisruptionsResponse:
+      type: object
+      properties:
+        changedIds:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 256
+      required:
+        - changedIds
+    UpdateSubscriptionResponse:
+      type: object
+      properties:
+        subscribed:
+          type: boolean
+      required:
+        - subscribed
+    LinesResponse:
+      type: object
+      properties:
+        datasetVersion:
+          type: string
+        sample:
+          type: boolean
+        lineGroups:
+          type: array
+          items:
+            minItems: 1
+            type: array
+            items:
+              $ref: "#/components/schemas/DescribedLine"
+      required:
+        - datasetVersion
+        - sample
+        - lineGroups
+    SuggestLinesRequest:
+      type: object
+      properties:
+        stops:
+          maxItems: 10
+          type: array
+          items:
+            $ref: "#/components/schemas/Place"
+        journeys:
+          maxItems: 10
+          type: array
+          items:
+            type: object
+            properties:
+              from:
+                $ref: "#/components/schemas/Place"
+              to:
+                $ref: "#/components/schemas/Place"
+            required:
+              - from
+              - to
+      required:
+        - stops
+        - journeys
+    SuggestLinesResponse:
+      type: object
+      properties:
+        datasetVersion:
+          type: string
+        sample:
+          type: boolean
+        lines:
+          type: array
+          items:
+            $ref: "#/components/schemas/DescribedLine"
+      required:
+        - datasetVersion
+        - sample
+        - lines

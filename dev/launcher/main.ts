@@ -37,7 +37,11 @@ await runUntilInterrupted(async (supervisor) => {
     ROLES.map((role) => writeTestCredentials(resolveProjectPath("build/dev"), role)),
   );
   const simulator = await connectSimulator(datasetPath);
-  await Promise.all([warmUpFunctions(["network", "places", "plan"]), simulator.publishFeeds()]);
+  await Promise.all([
+    warmUpFunctions(["network", "places", "plan"]),
+    simulator.publishFeeds(),
+    simulator.publishDisruptions(),
+  ]);
   simulator.resume();
   supervisor.onStop(() => simulator.pause());
 

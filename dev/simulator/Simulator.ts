@@ -2,6 +2,7 @@ import type { Clock } from "@thonder/backend/handlers";
 import type { Dataset } from "@thonder/transit";
 
 import type { FunctionsClient } from "../../packages/cli/src/operator/createFunctionsClient";
+import { buildSeedDisruptions } from "./buildSeedDisruptions";
 import { simulateFeeds } from "./simulateFeeds";
 
 const STEP_INTERVAL_MS = 5000;
@@ -31,6 +32,11 @@ export class Simulator {
     // In sequence, since the emulator starts another worker for each concurrent request.
     for (const feed of simulateFeeds(dataset, seed, await clock.getNowMs()))
       await client.call("publishRealtimeFeed", feed);
+  }
+
+  async publishDisruptions(): Promise<void> {
+    const { dataset, clock, client } = this.dependencies;
+    await client.call("publishDisruptions", buildSeedDisruptions(dataset, await clock.getNowMs()));
   }
 
   /** Posts the feeds on an interval. A failed step is logged, and a slow one is not overlapped. */

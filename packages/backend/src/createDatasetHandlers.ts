@@ -3,6 +3,7 @@ import type { EndpointName } from "@thonder/domain";
 import { createAssistanceHandlers } from "./assistance/assistanceHandlers";
 import { createDepartureHandlers } from "./departures/departureHandlers";
 import type { EndpointHandlers } from "./http/endpointHandler";
+import { createLineHandlers } from "./lines/lineHandlers";
 import { createNetworkHandlers } from "./network/networkHandlers";
 import { createPlaceHandlers } from "./places/placeHandlers";
 import { createPlanHandlers } from "./planning/planHandlers";
@@ -21,6 +22,7 @@ export function createDatasetHandlers(dependencies: LiveQueryDependencies): Data
     ...createAssistanceHandlers(dependencies),
     ...createDepartureHandlers(dependencies),
     ...createVehicleHandlers(dependencies),
+    ...createLineHandlers(dependencies.dataset),
     ...createFareHandlers(dependencies.dataset),
   };
 }

@@ -1,4 +1,5 @@
 // The part of the backend that imports no Firebase module.
+export type { PushRecipient, PushResult, PushSender } from "./alerts/pushSender";
 export * from "./clock/clock";
 export * from "./dataset/openDatasetFile";
 export * from "./departures/departureHandlers";

@@ -7,3 +7,4 @@ export * from "./places";
 export * from "./planning";
 export * from "./tickets";
 export * from "./time";
+export * from "./updates";

@@ -1,6 +1,7 @@
 import { SNAPSHOT_FEED_TYPES, type SnapshotFeedType } from "@thonder/domain";
 
 import { createDepartureHandlers } from "../departures/departureHandlers";
+import { createDisruptionRepository } from "../disruptions/disruptionRepository";
 import type { FunctionContext } from "../firebase/functionContext";
 import { createVehicleHandlers } from "../vehicles/vehicleHandlers";
 import { createFeedLoader } from "./createFeedLoader";
@@ -24,6 +25,10 @@ export function createRealtimeFunctions(context: FunctionContext): Record<string
       createLiveQueryDependencies(context, ["tripUpdates", "vehiclePositions"]),
     ),
     ...createVehicleHandlers(createLiveQueryDependencies(context)),
-    ...createRealtimeHandlers({ dataset, snapshots: createSnapshotRepository(firestore) }),
+    ...createRealtimeHandlers({
+      dataset,
+      snapshots: createSnapshotRepository(firestore),
+      disruptions: createDisruptionRepository(firestore),
+    }),
   });
 }

@@ -1,11 +1,10 @@
-import type { Dataset } from "@thonder/transit";
-
+import { publishAlertFeed } from "../disruptions/alertFeedService";
+import type { DisruptionDependencies } from "../disruptions/publishService";
 import type { EndpointHandlers } from "../http/endpointHandler";
 import type { SnapshotRepository } from "./feedSnapshot";
 import { publishSnapshot } from "./publishService";
 
-export interface RealtimeDependencies {
-  dataset: Dataset;
+export interface RealtimeDependencies extends DisruptionDependencies {
   snapshots: SnapshotRepository;
 }
 
@@ -14,6 +13,8 @@ export function createRealtimeHandlers(
 ): EndpointHandlers<"publishRealtimeFeed"> {
   return {
     publishRealtimeFeed: (request, { nowMs }) =>
-      publishSnapshot(dependencies, request.feed, request, nowMs),
+      request.feed === "alerts"
+        ? publishAlertFeed(dependencies, request, nowMs)
+        : publishSnapshot(dependencies, request.feed, request, nowMs),
   };
 }

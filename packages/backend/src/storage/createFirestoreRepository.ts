@@ -4,7 +4,10 @@ import type { z } from "zod";
 import type { DocumentRepository } from "./documentRepository";
 
 /** Returns false when `write` fails with `conflictStatus`. */
-async function attemptWrite(write: Promise<unknown>, conflictStatus: GrpcStatus): Promise<boolean> {
+export async function attemptWrite(
+  write: Promise<unknown>,
+  conflictStatus: GrpcStatus,
+): Promise<boolean> {
   try {
     await write;
     return true;

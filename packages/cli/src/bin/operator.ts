@@ -1,6 +1,13 @@
 import { Command } from "commander";
 
 import { createClientCommand, revokeClientCommand } from "../operator/clientCommands";
+import {
+  endDisruptionCommand,
+  listDisruptionsCommand,
+  publishDisruptionCommand,
+  publishDisruptionsCommand,
+  searchLinesCommand,
+} from "../operator/disruptionCommands";
 import { publishFeedCommand } from "../operator/publishFeedCommand";
 import {
   createSigningKeyCommand,
@@ -15,6 +22,11 @@ const program = new Command("npm run operator --")
   .addCommand(createClientCommand)
   .addCommand(revokeClientCommand)
   .addCommand(publishFeedCommand)
+  .addCommand(publishDisruptionCommand)
+  .addCommand(publishDisruptionsCommand)
+  .addCommand(endDisruptionCommand)
+  .addCommand(listDisruptionsCommand)
+  .addCommand(searchLinesCommand)
   .addCommand(createSigningKeyCommand)
   .addCommand(verifyTicketCommand)
   .addCommand(redeemTicketCommand)

@@ -6,6 +6,7 @@ import { networkEndpoints } from "../network/networkEndpoints";
 import { placeEndpoints } from "../places/placeEndpoints";
 import { planEndpoints } from "../planning/planEndpoints";
 import { ticketEndpoints } from "../tickets/ticketEndpoints";
+import { updateEndpoints } from "../updates/updateEndpoints";
 
 /** The contract between the app and the functions, keyed by function name. */
 export const endpoints = {
@@ -15,6 +16,7 @@ export const endpoints = {
   ...placeEndpoints,
   ...planEndpoints,
   ...ticketEndpoints,
+  ...updateEndpoints,
 };
 
 type Endpoints = typeof endpoints;

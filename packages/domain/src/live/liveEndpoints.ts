@@ -16,7 +16,7 @@ export const SNAPSHOT_FEED_TYPES = ["tripUpdates", "vehiclePositions", "stationS
 export type SnapshotFeedType = (typeof SNAPSHOT_FEED_TYPES)[number];
 
 /** The feeds that `publishRealtimeFeed` accepts. */
-export const REALTIME_FEED_TYPES = [...SNAPSHOT_FEED_TYPES] as const;
+export const REALTIME_FEED_TYPES = [...SNAPSHOT_FEED_TYPES, "alerts"] as const;
 export type RealtimeFeedType = (typeof REALTIME_FEED_TYPES)[number];
 
 export const MAX_FEED_MESSAGE_BYTES = 4 * 1024 * 1024;

@@ -15,6 +15,8 @@ export type SkipReason =
   | "invalidVehicleId"
   | "unknownStation"
   | "invalidStation"
+  | "unknownEntity"
+  | "missingText"
   | "duplicate";
 
 export interface ReportedPrediction {

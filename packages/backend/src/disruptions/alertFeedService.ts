@@ -1,0 +1,61 @@
+import {
+  type EndpointRequest,
+  type EndpointResponse,
+  formatInstant,
+  HOUR_MS,
+} from "@thonder/domain";
+import { readAlertFeed } from "@thonder/transit";
+
+import { assertKnownSource, assertMessageOrder } from "../realtime/publishService";
+import { hashDocumentId } from "../storage/hashDocumentId";
+import { commitPublication, extendReports } from "./disruptionService";
+import { mergeDisruption } from "./mergeDisruption";
+import { cleanDisruptionText } from "./plainText";
+import type { DisruptionDependencies } from "./publishService";
+
+/** After this long without a message, a feed no longer vouches for a good service. */
+const REPORT_VALIDITY_MS = HOUR_MS;
+
+/** Replaces the disruptions of one source with the alerts of a GTFS-Realtime message. */
+export async function publishAlertFeed(
+  { dataset, disruptions }: DisruptionDependencies,
+  { sourceId, message }: EndpointRequest<"publishRealtimeFeed">,
+  nowMs: number,
+): Promise<EndpointResponse<"publishRealtimeFeed">> {
+  const { feeds } = dataset.metadata;
+  assertKnownSource(
+    sourceId,
+    feeds.map((feed) => feed.sourceId),
+  );
+  const serviceTypes = feeds.flatMap((feed) =>
+    feed.sourceId === sourceId ? feed.serviceTypes : [],
+  );
+  const { timestampMs, items, skippedCounts } = readAlertFeed(dataset, sourceId, message);
+  const drafts = items
+    .map((draft) =>
+      cleanDisruptionText({ ...draft, id: `feed:${hashDocumentId(sourceId, draft.id)}` }),
+    )
+    .filter(({ title }) => title !== "");
+  if (drafts.length < items.length)
+    skippedCounts.missingText = (skippedCounts.missingText ?? 0) + items.length - drafts.length;
+  const draftIds = new Set(drafts.map(({ id }) => id));
+
+  await commitPublication(disruptions, nowMs, ({ state, recordsById }) => {
+    assertMessageOrder(timestampMs, state.feedTimestampsMs[sourceId], nowMs);
+    const mergedRecords = drafts.flatMap(
+      (draft) => mergeDisruption(recordsById.get(draft.id), draft, sourceId, nowMs) ?? [],
+    );
+    const endedRecords = [...recordsById.values()]
+      .filter((record) => record.sourceId === sourceId && record.endsAtMs > nowMs)
+      .filter(({ disruption }) => !draftIds.has(disruption.id))
+      .map((record) => ({ ...record, endsAtMs: nowMs }));
+    return {
+      state: {
+        ...extendReports(state, serviceTypes, nowMs + REPORT_VALIDITY_MS),
+        feedTimestampsMs: { ...state.feedTimestampsMs, [sourceId]: timestampMs },
+      },
+      changedRecords: [...mergedRecords, ...endedRecords],
+    };
+  });
+  return { publishedAt: formatInstant(timestampMs), acceptedCount: drafts.length, skippedCounts };
+}

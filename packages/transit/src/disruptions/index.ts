@@ -1,0 +1,3 @@
+export type * from "./disruptionDraft";
+export * from "./readAlertFeed";
+export * from "./resolveDisruptionInput";

@@ -1,0 +1,3 @@
+export * from "./lineCatalogue";
+export * from "./searchLines";
+export * from "./suggestLines";
