@@ -10,6 +10,7 @@ import { connectToEmulators } from "../app/connectToEmulators";
 import { FakePushGateway } from "../app/FakePushGateway";
 import { testPaymentGateway, TestPaymentSheet } from "../app/TestPaymentSheet";
 import { activateControlOnSpace } from "./activateControlOnSpace";
+import { copyToClipboard } from "./copyToClipboard";
 import { HtmlDateTimePicker } from "./HtmlDateTimePicker";
 import { MapLibreView } from "./map/MapLibreView";
 import { NotificationBanners } from "./notifications/NotificationBanners";
@@ -26,6 +27,8 @@ registerRootComponent(
     DateTimePicker: HtmlDateTimePicker,
     MapView: MapLibreView,
     display: pageDisplay,
+    shareText: copyToClipboard,
+    requestExactAlarms: null,
     notifications: pageNotifications,
     paymentGateway: testPaymentGateway,
     pushGateway: new FakePushGateway(),

@@ -15,6 +15,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    // Without it, Android may deliver a leave reminder up to an hour late.
+    permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
     // expo-brightness declares it, but raising the brightness of one window does not need it.
     blockedPermissions: ["android.permission.WRITE_SETTINGS"],
   },

@@ -20,6 +20,8 @@ export function createTestServices(overrides = {}) {
     MapView: () => null,
     display: { setScanMode: jest.fn() },
     notifications: createTestNotifications(),
+    requestExactAlarms: null,
+    shareText: jest.fn(async () => {}),
     pushGateway: noVendorPushGateway,
     paymentGateway: null,
     ...overrides,

@@ -5,6 +5,7 @@ import { type ReactNode, useEffect } from "react";
 import { useNotificationTaps } from "@/components/notifications";
 import { AppFrame } from "@/components/shell/AppFrame";
 import { ScreenErrorBoundary } from "@/components/shell/ScreenErrorBoundary";
+import { SavedJourneySync } from "@/features/saved-journeys/components/SavedJourneySync";
 import { ConfirmationPoller } from "@/features/wallet/components/ConfirmationPoller";
 import { useTheme } from "@/theme";
 
@@ -24,6 +25,7 @@ export default function RootLayout(): ReactNode {
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
       />
       <ConfirmationPoller />
+      <SavedJourneySync />
     </AppFrame>
   );
 }

@@ -3,7 +3,11 @@ import type { ReactNode } from "react";
 
 import { InvalidLinkRedirect } from "@/components/feedback";
 import { ItineraryFares } from "@/features/buy/components/ItineraryFares";
+import { TightChangeNote } from "@/features/changes/components/TightChangeNote";
+import { listTagLabels } from "@/features/personal/lib/listTagLabels";
 import { ResultsView } from "@/features/planning/components/ResultsView";
+import { LastWayBack } from "@/features/way-back/components/LastWayBack";
+import { NoWayBackNote } from "@/features/way-back/components/NoWayBackNote";
 import { decodePlanSearch } from "@/lib/planLink";
 
 export default function ResultsRoute(): ReactNode {
@@ -14,7 +18,15 @@ export default function ResultsRoute(): ReactNode {
     <ResultsView
       key={JSON.stringify(search)}
       search={search}
-      renderItineraryNotes={({ itinerary }) => <ItineraryFares itinerary={itinerary} />}
+      getItineraryTags={listTagLabels}
+      renderItineraryNotes={({ request, itinerary, itineraries }) => (
+        <>
+          <TightChangeNote request={request} itinerary={itinerary} itineraries={itineraries} />
+          <NoWayBackNote request={request} itinerary={itinerary} />
+          <ItineraryFares itinerary={itinerary} />
+        </>
+      )}
+      renderFooter={(context) => <LastWayBack {...context} />}
       isReplacement={params.replacement === "true"}
     />
   );

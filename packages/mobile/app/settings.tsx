@@ -1,7 +1,13 @@
 import type { ReactNode } from "react";
 
+import { PaceSettings } from "@/features/personal/components/PaceSettings";
+import { SavedPlacesSection } from "@/features/personal/components/SavedPlacesSection";
 import { SettingsView } from "@/features/settings/components/SettingsView";
 
 export default function SettingsRoute(): ReactNode {
-  return <SettingsView />;
+  return (
+    <SettingsView planningSettings={<PaceSettings />}>
+      <SavedPlacesSection />
+    </SettingsView>
+  );
 }

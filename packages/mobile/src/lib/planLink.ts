@@ -1,6 +1,7 @@
 import { instantSchema, type Place, planRequestSchema } from "@thonder/domain";
 import type { z } from "zod";
 
+import { countMinutesBetween } from "./format";
 import { parseJson } from "./parseJson";
 
 const { shape } = planRequestSchema;
@@ -62,6 +63,16 @@ export function decodePlanSearch(params: Record<string, unknown>): PlanSearch | 
 
 export function getResultsHref(search: PlanSearch): { pathname: "/plan"; params: LinkParams } {
   return { pathname: "/plan", params: encodePlanSearch(search) };
+}
+
+/** Links to the results that replace a journey which no longer runs; from now, if `search` is past. */
+export function getReplacementHref(
+  search: PlanSearch,
+  nowMs: number,
+): { pathname: "/plan"; params: LinkParams } {
+  const isPast = search.time !== null && countMinutesBetween(nowMs, search.time) < 0;
+  const params = encodePlanSearch(isPast ? { ...search, time: null, timeMode: "depart" } : search);
+  return { pathname: "/plan", params: { ...params, replacement: "true" } };
 }
 
 /** `search` must be one whose results contain `itineraryId`, since the screen plans it again. */

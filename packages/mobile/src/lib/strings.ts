@@ -1,5 +1,6 @@
 export const strings = {
   currentLocation: "Current location",
+  savedPlaces: { home: "Home", work: "Work" },
   yesterday: "Yesterday",
   today: "Today",
   tomorrow: "Tomorrow",

@@ -16,6 +16,10 @@ export interface AppServices {
   MapView: ComponentType<MapViewProps>;
   display: DisplayControl;
   notifications: LocalNotifications;
+  /** Opens Android's exact-alarm setting and resolves on return. Null where none is needed. */
+  requestExactAlarms: (() => Promise<void>) | null;
+  /** Offers `text` to other apps. Closing the share sheet is not an error. */
+  shareText: (text: string) => Promise<void>;
   pushGateway: PushGateway;
   /** Null until a card processor is connected. */
   paymentGateway: PaymentGateway | null;

@@ -11,6 +11,7 @@ import { useRecentsStore } from "@/store/recentsStore";
 
 import { isStopOrStation } from "./describePlace";
 import { PlaceSection } from "./PlaceSection";
+import { SavedPlaceOptions } from "./SavedPlaceOptions";
 import { strings } from "./strings";
 import type { PlaceScope } from "./usePlaceSearch";
 
@@ -52,6 +53,7 @@ export function PlaceSuggestions({ scope, onSelect }: PlaceSuggestionsProps): Re
           detail={strings.offlineDetail}
         />
       )}
+      {scope === "all" && <SavedPlaceOptions onSelect={onSelect} />}
       <PlaceSection title={strings.favourites} places={favouritePlaces} onSelect={onSelect} />
       <PlaceSection title={strings.recents} places={recentPlaces} onSelect={onSelect} />
       {isOnline && (

@@ -6,5 +6,6 @@ export * from "./PlaceRow";
 export * from "./PlaceSearchField";
 export * from "./PlaceSearchResults";
 export * from "./PlaceSection";
+export * from "./savedPlaceIcons";
 export * from "./StepFreeStatus";
 export * from "./usePlaceSearch";

@@ -25,6 +25,7 @@ export function ItineraryActions({
   const editReturnSearch = useEditSearch(returnSearch);
   return (
     <Row wrap align="stretch">
+      {children}
       {isSaved ? (
         <Row role="status" justify="center" style={[styles.action, styles.saved]}>
           <Icon icon={Check} size={18} color="success" />
@@ -52,7 +53,6 @@ export function ItineraryActions({
           style={styles.action}
         />
       )}
-      {children}
     </Row>
   );
 }

@@ -5,8 +5,8 @@ import { StaleDataBanner } from "@/components/feedback";
 import { Screen } from "@/components/layout";
 import { Banner, Skeleton, SkeletonList } from "@/components/ui";
 import { useNow } from "@/hooks/useNow";
-import { countMinutesBetween, formatJourneyEnds } from "@/lib/format";
-import { encodePlanSearch, type PlanSearch } from "@/lib/planLink";
+import { formatJourneyEnds } from "@/lib/format";
+import { getReplacementHref, type PlanSearch } from "@/lib/planLink";
 
 import { useItinerary } from "../hooks/useItinerary";
 import { detailStrings as strings } from "../strings";
@@ -22,14 +22,7 @@ export function ItineraryView({ search, itineraryId, ...slots }: ItineraryViewPr
   const router = useRouter();
   const nowMs = useNow();
   const { request, query, itinerary, isMissing } = useItinerary(search, itineraryId);
-  const isPast = countMinutesBetween(nowMs, request.time) < 0;
-  const replacementSearch: PlanSearch = isPast
-    ? { ...search, time: null, timeMode: "depart" }
-    : search;
-  const replacementHref = {
-    pathname: "/plan",
-    params: { ...encodePlanSearch(replacementSearch), replacement: "true" },
-  } as const;
+  const replacementHref = getReplacementHref(search, nowMs);
 
   if (!itinerary && isMissing) return <Redirect href={replacementHref} />;
   if (!itinerary) {

@@ -14,7 +14,7 @@ const THEME_OPTIONS = THEME_MODES.map((value) => ({ value, label: strings.themeM
 interface SettingsViewProps {
   /** Further fields in the planning card, each preceded by a `Divider`. */
   planningSettings?: ReactNode;
-  /** Further sections, at the end. */
+  /** Further sections, after the planning card. */
   children?: ReactNode;
 }
 
@@ -23,6 +23,7 @@ export function SettingsView({ planningSettings, children }: SettingsViewProps):
   return (
     <Screen showBack title={strings.title} eyebrow={strings.eyebrow}>
       <PlanningSection>{planningSettings}</PlanningSection>
+      {children}
       <Section title={strings.appearance}>
         <Card>
           <SegmentedControl
@@ -35,7 +36,6 @@ export function SettingsView({ planningSettings, children }: SettingsViewProps):
       </Section>
       <RecentsSection />
       <DataSourcesSection />
-      {children}
     </Screen>
   );
 }

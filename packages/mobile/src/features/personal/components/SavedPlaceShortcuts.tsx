@@ -1,0 +1,107 @@
+import { isSamePlace, type Place } from "@thonder/domain";
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { PlacePicker, SAVED_PLACE_ICONS } from "@/components/places";
+import { Card, Column, IconTile, Row, Text } from "@/components/ui";
+import { useStartPlan } from "@/hooks/useStartPlan";
+import { strings as sharedStrings } from "@/lib/strings";
+import { isLocationUsable, useLocationStore } from "@/store/locationStore";
+import { usePlanDraftStore } from "@/store/planDraftStore";
+import {
+  SAVED_PLACE_KEYS,
+  type SavedPlaceKey,
+  useSavedPlacesStore,
+} from "@/store/savedPlacesStore";
+import { spacing } from "@/theme";
+
+import { strings } from "../strings";
+import { SavedPlacePicker } from "./SavedPlacePicker";
+
+interface ShortcutProps {
+  placeKey: SavedPlaceKey;
+  place: Place | null;
+  onPress: () => void;
+}
+
+function Shortcut({ placeKey, place, onPress }: ShortcutProps): ReactNode {
+  const label = sharedStrings.savedPlaces[placeKey];
+  return (
+    <Card
+      aria-label={(place ? strings.goTo : strings.add)[placeKey]}
+      onPress={onPress}
+      style={styles.shortcut}
+    >
+      <IconTile icon={SAVED_PLACE_ICONS[placeKey]} tone={place ? "primary" : "neutral"} />
+      <Column fill>
+        <Text variant={place ? "bodyStrong" : "label"} color={place ? "text" : "textSecondary"}>
+          {place ? label : strings.add[placeKey]}
+        </Text>
+        {place && place.name !== label && (
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {place.name}
+          </Text>
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+/** Plans to Home or Work from the form's From, and asks for a start only when there is none. */
+export function SavedPlaceShortcuts(): ReactNode {
+  const startPlan = useStartPlan();
+  const savedPlaces = useSavedPlacesStore();
+  const draft = usePlanDraftStore();
+  const hasLocation = useLocationStore(isLocationUsable);
+  const [editedKey, setEditedKey] = useState<SavedPlaceKey | null>(null);
+  const [pendingDestination, setPendingDestination] = useState<Place | null>(null);
+
+  function planTo(to: Place): void {
+    // A form that starts at the destination still holds the outward trip.
+    const isReturn = draft.from !== null && isSamePlace(draft.from, to);
+    const returnStart = hasLocation ? null : draft.to;
+    const from = isReturn ? returnStart : draft.from;
+    if (from || hasLocation) void startPlan({ from, to });
+    else setPendingDestination(to);
+  }
+
+  return (
+    <>
+      <Row gap="md" align="stretch">
+        {SAVED_PLACE_KEYS.map((key) => {
+          const place = savedPlaces[key];
+          return (
+            <Shortcut
+              key={key}
+              placeKey={key}
+              place={place}
+              onPress={() => (place ? planTo(place) : setEditedKey(key))}
+            />
+          );
+        })}
+      </Row>
+      {editedKey && <SavedPlacePicker placeKey={editedKey} onClose={() => setEditedKey(null)} />}
+      {pendingDestination && (
+        <PlacePicker
+          title={strings.fromPickerTitle}
+          allowCurrentLocation
+          onSelect={(from) => {
+            setPendingDestination(null);
+            void startPlan({ from, to: pendingDestination });
+          }}
+          onClose={() => setPendingDestination(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  shortcut: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    padding: spacing.md,
+  },
+});

@@ -1,0 +1,105 @@
+import { formatRegionalTime, type Itinerary, type JourneyProgress } from "@thonder/domain";
+import { useRouter } from "expo-router";
+import BellRing from "lucide-react-native/icons/bell-ring";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Pin from "lucide-react-native/icons/pin";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { LastUpdated } from "@/components/feedback";
+import { describeLiveStatus, LegStrip, LiveStatus, type LiveTimes } from "@/components/transit";
+import { Card, Icon, Row, Text, Touchable } from "@/components/ui";
+import { formatJourneyEnds, joinDetails } from "@/lib/format";
+import type { SavedJourney } from "@/store/savedJourneysStore";
+import { radius, spacing } from "@/theme";
+
+import { useLiveJourney } from "../hooks/useLiveJourney";
+import { describeProgress, findCurrentRide } from "../lib/describeProgress";
+import { getSavedJourneyHref } from "../lib/getSavedJourneyHref";
+import { reminderStrings, strings } from "../strings";
+import { JourneyAlerts } from "./JourneyAlerts";
+import { ProgressSummary } from "./ProgressSummary";
+
+/** Returns the times of the next boarding or alighting. */
+function findNextEventTimes(itinerary: Itinerary, progress: JourneyProgress): LiveTimes | null {
+  const ride = findCurrentRide(itinerary, progress);
+  if (!ride) return null;
+  return progress.phase === "riding"
+    ? { scheduled: ride.arrive, expected: ride.expectedArrive }
+    : { scheduled: ride.depart, expected: ride.expectedDepart };
+}
+
+/** A compact card has one line of progress, which keeps the plan form in view. */
+export function SavedJourneyCard({
+  journey,
+  isCompact,
+}: {
+  journey: SavedJourney;
+  isCompact: boolean;
+}): ReactNode {
+  const router = useRouter();
+  const { itinerary, problem, progress, nowMs, query } = useLiveJourney(journey);
+  const { request, remindAtMs, updatedAtMs } = journey;
+  const description = progress && describeProgress(itinerary, progress, nowMs);
+  const liveTimes = progress && findNextEventTimes(itinerary, progress);
+  const arrival = !problem && strings.arrival(formatRegionalTime(itinerary.arriveAt));
+  const reminder =
+    remindAtMs !== null &&
+    remindAtMs > nowMs &&
+    reminderStrings.reminderAt(formatRegionalTime(remindAtMs));
+  const label = joinDetails(
+    [
+      strings.pinned,
+      formatJourneyEnds(request),
+      description?.headline,
+      description?.detail,
+      liveTimes && describeLiveStatus(liveTimes).text,
+      arrival,
+      reminder,
+    ],
+    ", ",
+  );
+
+  return (
+    <Card testID="saved-journey">
+      <Touchable
+        aria-label={label}
+        onPress={() => router.push(getSavedJourneyHref(itinerary.id))}
+        style={styles.summary}
+      >
+        <Row>
+          <Icon icon={reminder ? BellRing : Pin} size={16} color="primary" />
+          <Text variant="label" color="primary" style={styles.title}>
+            {formatJourneyEnds(request)}
+          </Text>
+          <Icon icon={ChevronRight} size={18} color="textSecondary" />
+        </Row>
+        {description && isCompact && <Text variant="bodyStrong">{description.headline}</Text>}
+        {description && !isCompact && (
+          <>
+            <ProgressSummary {...description} />
+            {progress.phase !== "arrived" && (
+              <LegStrip legs={itinerary.legs.slice(progress.legIndex, problem?.legIndex)} />
+            )}
+            <Row wrap justify="space-between">
+              {arrival && (
+                <Text variant="label" tabular>
+                  {arrival}
+                </Text>
+              )}
+              {liveTimes && <LiveStatus {...liveTimes} />}
+            </Row>
+          </>
+        )}
+      </Touchable>
+      <JourneyAlerts journey={journey} problem={problem} nowMs={nowMs} />
+      {query.error && !isCompact && <LastUpdated updatedAtMs={updatedAtMs} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The target extends over the card's padding.
+  summary: { gap: spacing.sm, margin: -spacing.lg, padding: spacing.lg, borderRadius: radius.card },
+  title: { flexGrow: 1 },
+});

@@ -1,0 +1,48 @@
+import {
+  BOARD_REFRESH_INTERVAL_MS,
+  HOUR_MS,
+  isTransitLeg,
+  MINUTE_MS,
+  toEpochMs,
+  toRideReference,
+} from "@thonder/domain";
+import { useEffect } from "react";
+
+import { type ApiQueryResult, useApiQuery } from "@/api/useApiQuery";
+import { useNow } from "@/hooks/useNow";
+import { correctDeviceTime } from "@/store/clockStore";
+import { type SavedJourney, updateSavedJourney } from "@/store/savedJourneysStore";
+
+import { getJourneyState, type JourneyState } from "../lib/journeyState";
+
+/** Further ahead there are no predictions, only cancellations and new timetables. */
+const LIVE_WINDOW_MS = 3 * HOUR_MS;
+const DISTANT_REFRESH_INTERVAL_MS = 10 * MINUTE_MS;
+
+interface LiveJourney extends JourneyState {
+  nowMs: number;
+  query: ApiQueryResult<"refreshRides">;
+}
+
+/** Refreshes the rides of `journey` while the screen is active, and stores each response. */
+export function useLiveJourney(journey: SavedJourney): LiveJourney {
+  const nowMs = useNow();
+  const { id, legs, departAt } = journey.itinerary;
+  const isNear = toEpochMs(departAt) - nowMs < LIVE_WINDOW_MS;
+  const query = useApiQuery(
+    "refreshRides",
+    { rides: legs.filter(isTransitLeg).map(toRideReference) },
+    { pollIntervalMs: isNear ? BOARD_REFRESH_INTERVAL_MS : DISTANT_REFRESH_INTERVAL_MS },
+  );
+
+  const { data, dataUpdatedAt } = query;
+  useEffect(() => {
+    if (data)
+      updateSavedJourney(id, {
+        updates: data.updates,
+        updatedAtMs: correctDeviceTime(dataUpdatedAt),
+      });
+  }, [id, data, dataUpdatedAt]);
+
+  return { ...getJourneyState(journey, nowMs), nowMs, query };
+}

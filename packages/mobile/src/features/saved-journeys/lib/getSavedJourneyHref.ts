@@ -1,0 +1,3 @@
+export function getSavedJourneyHref(id: string): `/itinerary?${string}` {
+  return `/itinerary?saved=${encodeURIComponent(id)}`;
+}

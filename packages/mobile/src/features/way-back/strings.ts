@@ -1,0 +1,16 @@
+export const strings = {
+  lastWayBack: (day: string, time: string): string => `Last way back ${day}: ${time}`,
+  allNight: "Ways back run through the night",
+  noneAfterArrival: (day: string): string => `No way back ${day} after you arrive`,
+  noneAllDay: (day: string): string => `No way back ${day}`,
+  lastLeavesAt: (time: string): string => `The last one leaves at ${time}.`,
+  lastLeftAt: (time: string): string => `The last one left at ${time}.`,
+  seeNext: "See the next way back.",
+  arrivesAt: (time: string): string => `Arrives ${time}`,
+  direct: "direct",
+  today: "today",
+  tonight: "tonight",
+  tomorrow: "tomorrow",
+  onDate: (date: string): string => `on ${date}`,
+  afterMidnight: (time: string): string => `${time}, after midnight`,
+} as const;
