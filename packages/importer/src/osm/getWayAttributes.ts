@@ -26,6 +26,13 @@ function hasContraflowLane(tags: OsmTags, keys: readonly string[]): boolean {
   return keys.some((key) => tags.get(key)?.startsWith("opposite"));
 }
 
+function hasContraflowBusLane(tags: OsmTags): boolean {
+  return (
+    hasContraflowLane(tags, BUSWAY_KEYS) ||
+    Number(tags.get("lanes:psv:backward") ?? tags.get("lanes:bus:backward")) > 0
+  );
+}
+
 /** Returns the `Permission` bits that one-way rules forbid in `direction`. */
 function getWrongWayPermissions(tags: OsmTags, direction: Direction): number {
   const isImplied =
@@ -35,7 +42,7 @@ function getWrongWayPermissions(tags: OsmTags, direction: Direction): number {
     parseOneway(tags.get("oneway:bicycle")) ?? (hasContraflowLane(tags, CYCLEWAY_KEYS) ? 0 : car);
   const bus =
     parseOneway(tags.get("oneway:bus") ?? tags.get("oneway:psv")) ??
-    (hasContraflowLane(tags, BUSWAY_KEYS) ? 0 : car);
+    (hasContraflowBusLane(tags) ? 0 : car);
   return (
     (car === -direction ? Permission.car : 0) |
     (bicycle === -direction ? Permission.ride : 0) |

@@ -20,7 +20,7 @@ export interface StreetLocation {
   position: Position;
   /** The station or lone stop at `position`, or -1. */
   stationIndex: number;
-  /** The entrances that the mode can use; `position` itself outside a station that has any. */
+  /** A station's entrances that the mode can use, or `position` itself; none when cut off. */
   entrances: Position[];
   snaps: EntranceSnap[];
   isCovered: boolean;
@@ -75,10 +75,8 @@ export class StreetLocator {
     };
     const snaps = this.snapper?.findSnaps(position, mode) ?? [];
     if (this.snapper === null || snaps.length === 0) return location;
+    if (this.snapper.isCutOff(position, snaps[0])) return { ...location, entrances: [] };
     const isCovered = this.snapper.isCovered(position, snaps[0]);
-    // With streets all around it and none in reach, the position is cut off, as in a harbour.
-    if (isCovered && !this.snapper.isConnectorPlausible(snaps[0]))
-      return { ...location, entrances: [] };
     return {
       ...location,
       snaps: snaps.map((snap) => createEntranceSnap(position, position, snap)),

@@ -38,7 +38,8 @@ export class StreetSearch<Origin extends StreetSnap = StreetSnap> {
   /** Per node: the arc that reached it, or the `originLink` that did. */
   private readonly parentLinks: Int32Array;
   private readonly isSettled: Uint8Array;
-  private readonly reachedNodeIndexes: number[] = [];
+  private readonly reachedNodeIndexes: Int32Array;
+  private reachedNodeCount = 0;
   private readonly queue = new FlatQueue();
   private origins: readonly Origin[] = [];
   private mode: GraphMode = "walk";
@@ -57,15 +58,11 @@ export class StreetSearch<Origin extends StreetSnap = StreetSnap> {
     this.costs = new Float64Array(nodeCount).fill(Infinity);
     this.parentLinks = new Int32Array(nodeCount);
     this.isSettled = new Uint8Array(nodeCount);
+    this.reachedNodeIndexes = new Int32Array(nodeCount);
   }
 
   start(origins: readonly Origin[], { mode, direction, goal }: SearchOptions): void {
-    for (const nodeIndex of this.reachedNodeIndexes) {
-      this.costs[nodeIndex] = Infinity;
-      this.isSettled[nodeIndex] = 0;
-    }
-    this.reachedNodeIndexes.length = 0;
-    this.queue.clear();
+    this.clearLabels();
     this.origins = origins;
     this.mode = mode;
     this.reverseBit = Number(direction === "egress");
@@ -129,6 +126,16 @@ export class StreetSearch<Origin extends StreetSnap = StreetSnap> {
     };
   }
 
+  private clearLabels(): void {
+    const { costs, isSettled, reachedNodeIndexes, reachedNodeCount } = this;
+    this.reachedNodeCount = 0;
+    this.queue.clear();
+    for (let index = 0; index < reachedNodeCount; index++) {
+      costs[reachedNodeIndexes[index]] = Infinity;
+      isSettled[reachedNodeIndexes[index]] = 0;
+    }
+  }
+
   private settleNode(nodeIndex: number): void {
     const { graph, mode, reverseBit } = this;
     const { nodeArcOffsets, nodeArcIndexes, arcPermissions, edgeLengthsMetres } = graph;
@@ -149,7 +156,8 @@ export class StreetSearch<Origin extends StreetSnap = StreetSnap> {
       this.graph;
     const nodeIndex = arcTargetNodeIndexes[arcIndex];
     if (cost >= this.costs[nodeIndex]) return;
-    if (this.costs[nodeIndex] === Infinity) this.reachedNodeIndexes.push(nodeIndex);
+    if (this.costs[nodeIndex] === Infinity)
+      this.reachedNodeIndexes[this.reachedNodeCount++] = nodeIndex;
     this.costs[nodeIndex] = cost;
     this.parentLinks[nodeIndex] = parentLink;
     // A dead end leads nowhere, and a target on its edge is priced from the other end.

@@ -23,10 +23,12 @@ const ALL_QUADRANTS = 0b1111;
 export class StreetSnapper {
   readonly graph: StreetGraph;
   private readonly tree: Flatbush;
+  private readonly hasWater: boolean;
 
   constructor(graph: StreetGraph) {
     this.graph = graph;
     this.tree = Flatbush.from(graph.spatialIndex.buffer, graph.spatialIndex.byteOffset);
+    this.hasWater = graph.edgeFlags.includes(EdgeFlag.barrier | EdgeFlag.water);
   }
 
   /** Returns a snap for each edge within the radius on which `mode` may start, nearest first. */
@@ -70,11 +72,20 @@ export class StreetSnapper {
     return quadrants === ALL_QUADRANTS;
   }
 
-  isConnectorPlausible({ connectorMetres }: StreetSnap): boolean {
-    return (
-      connectorMetres <= MAX_UNCHECKED_CONNECTOR_METRES ||
-      this.graph.edgeFlags.includes(EdgeFlag.barrier | EdgeFlag.water)
-    );
+  /** Tells whether water separates `position` from `snap`, or may do so in a graph without any. */
+  isCutOff(position: Position, snap: StreetSnap): boolean {
+    if (snap.connectorMetres <= MAX_EXACT_CONNECTOR_METRES) return false;
+    if (this.hasWater) return this.crossesWater(position, snap);
+    return snap.connectorMetres > MAX_UNCHECKED_CONNECTOR_METRES && this.isCovered(position, snap);
+  }
+
+  private crossesWater(position: Position, snap: StreetSnap): boolean {
+    return this.findEdges(
+      position,
+      snap.connectorMetres,
+      this.graph.edgeFlags,
+      EdgeFlag.water,
+    ).some((edgeIndex) => crossesPolyline(position, snap, listEdgePoints(this.graph, edgeIndex)));
   }
 
   private findUnobstructedSnaps(position: Position, mode: StreetMode): StreetSnap[] {
@@ -99,7 +110,7 @@ export class StreetSnapper {
         return road === nearest ? [nearest] : [nearest, road];
       }
       // Barriers at two radii enclose the position, as tracks do an island platform.
-      if (obstructedSnaps.length > 0) break;
+      if (obstructedSnaps.length > 0 && !this.crossesWater(position, snaps[0])) break;
       obstructedSnaps = [snaps[0]];
     }
     return obstructedSnaps;
