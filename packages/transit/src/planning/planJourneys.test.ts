@@ -92,6 +92,17 @@ describe("trips", () => {
     expect(planBothDirections(dataset, "C", "D", "08:00-09:00")).toEqual([]);
   });
 
+  it("boards near either end of a trip with 200 stops", () => {
+    const calls = Array.from({ length: 200 }, (_value, index) => `S${index} 08:${index}`);
+    const dataset = buildTestDataset(`bus ${calls.join(" ")}`);
+    expect(planBothDirections(dataset, "S10", "S20", "08:00-12:00")).toEqual([
+      "S10 08:10 bus S20 08:20",
+    ]);
+    expect(planBothDirections(dataset, "S180", "S190", "08:00-12:00")).toEqual([
+      "S180 11:00 bus S190 11:10",
+    ]);
+  });
+
   it("uses only the requested modes", () => {
     const dataset = buildTestDataset("bus A 08:00 B 08:50\ntrain A 08:10 B 08:30", {
       lines: { train: { serviceType: "nationalRail" } },

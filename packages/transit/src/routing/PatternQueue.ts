@@ -1,5 +1,6 @@
 import type { RideScanner } from "./RideScanner";
-import type { PatternView } from "./scheduleView";
+import type { PatternView, ScheduleView } from "./scheduleView";
+import { canOverlap } from "./timeMask";
 
 /** One bit of a mask stands for 4 consecutive stops, and the last bit for all remaining stops. */
 const STOPS_PER_BIT_LOG2 = 2;
@@ -25,13 +26,22 @@ export class PatternQueue {
     }
   }
 
-  /** Empties the queue in index order, which reads every column of the schedule sequentially. */
-  scanPatterns({ stopCounts }: PatternView, scanner: RideScanner): void {
+  /**
+   * Empties the queue and scans the patterns that run within `timeMask`. Index order reads every
+   * column of the schedule sequentially.
+   */
+  scanPatterns(
+    { patterns, timeMasks }: ScheduleView,
+    scanner: RideScanner,
+    timeMask: number,
+  ): void {
+    const { stopCounts } = patterns;
     const { stopMasks } = this;
     for (let patternIndex = 0; patternIndex < stopMasks.length; patternIndex++) {
       const mask = stopMasks[patternIndex];
       if (mask === 0) continue;
       stopMasks[patternIndex] = 0;
+      if (!canOverlap(timeMasks[patternIndex], timeMask)) continue;
       const firstBit = LAST_BIT - Math.clz32(mask & -mask);
       const lastBit = LAST_BIT - Math.clz32(mask);
       const stopCount = stopCounts[patternIndex];

@@ -2,6 +2,7 @@ import { PatternQueue } from "./PatternQueue";
 import { RideScanner } from "./RideScanner";
 import type { SearchDirection } from "./searchDirection";
 import { StopLabels, UNREACHED } from "./StopLabels";
+import { createTimeMask } from "./timeMask";
 
 /** A time span in the seconds of one `ScheduleView`, and a number of vehicles boarded. */
 export interface SearchBounds {
@@ -72,7 +73,11 @@ export class RoundSearch {
         rideCount > 1 ? opposite?.arrivals : undefined,
         remainingRideCount,
       );
-      this.queue.scanPatterns(direction.view.patterns, scanner);
+      this.queue.scanPatterns(
+        direction.view,
+        scanner,
+        createTimeMask(startSeconds, scanner.limitSeconds),
+      );
 
       const endSeconds = this.tightenLimit(direction, scanner);
       if (endSeconds < (results.at(-1)?.endSeconds ?? bounds.endSeconds + 1))

@@ -9,6 +9,7 @@ import {
   type PatternView,
   type Schedule,
 } from "./scheduleView";
+import { createTimeMask } from "./timeMask";
 
 type ForwardSchedule = Pick<Schedule, "forward" | "tripIndexes" | "serviceDays">;
 
@@ -20,6 +21,7 @@ function flattenGroups(patterns: PatternView, patternGroups: Run[][][]): Forward
   const forward = {
     patterns,
     groupOffsets: new Int32Array(patternGroups.length + 1),
+    timeMasks: new Int32Array(patternGroups.length),
     firstRunIndexes: new Int32Array(groups.length),
     endRunIndexes: new Int32Array(groups.length),
     flagStarts: new Int32Array(groups.length),
@@ -41,6 +43,10 @@ function flattenGroups(patterns: PatternView, patternGroups: Run[][][]): Forward
     forward.endRunIndexes[groupIndex] = runIndex + runs.length;
     forward.flagStarts[groupIndex] = runs[0].flagStart;
     for (const run of runs) {
+      forward.timeMasks[forward.patternIndexes[groupIndex]] |= createTimeMask(
+        run.startSeconds,
+        run.endSeconds,
+      );
       tripIndexes[runIndex] = run.tripIndex;
       serviceDays[runIndex] = run.serviceDay;
       forward.groupIndexes[runIndex] = groupIndex;

@@ -27,7 +27,7 @@ const randomQuery = fc.noBias(
     offsetMinutes: fc.nat(120),
     windowSeconds: fc.constantFrom(1800, 7200, 86_400),
     horizonSeconds: fc.constantFrom(10_800, 172_800),
-    maxChangeCount: fc.constantFrom(0, 2, 5, 5),
+    maxChangeCount: fc.constantFrom(0, 1, 2, 3, 5, 5),
     transferRules: fc.record({
       walkMetresPerSecond: fc.constantFrom(0.7, 4 / 3),
       maxWalkMetres: fc.constantFrom(0, 400, 1000),

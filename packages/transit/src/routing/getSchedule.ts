@@ -55,10 +55,15 @@ export function getSchedule(
   );
   const { timetable, schedules } = getCache(dataset, isLive ? predictions : NO_PREDICTIONS);
 
-  const key = `${firstDay}:${lastDay}:${tripFilter?.key}`;
+  const key = `${dayStartMs}:${lastDay}:${tripFilter?.key}`;
   let schedule = schedules.get(key);
   if (schedule === undefined) {
-    schedule = buildSchedule(dataset, timetable, { firstDay, lastDay, tripFilter });
+    schedule = buildSchedule(dataset, timetable, {
+      startMs: dayStartMs,
+      firstDay,
+      lastDay,
+      tripFilter,
+    });
     schedules.set(key, schedule);
   }
   return schedule;

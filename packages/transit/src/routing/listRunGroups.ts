@@ -14,6 +14,8 @@ import type { LiveTimetable, PredictedRun } from "./liveTimetable";
 import type { PatternView } from "./scheduleView";
 
 export interface ScheduleScope {
+  /** Runs that end before this are left out. */
+  startMs: number;
   firstDay: number;
   lastDay: number;
   tripFilter: TripFilter | undefined;
@@ -28,6 +30,8 @@ export interface Run {
   arrivalProfileStart: number;
   departureProfileStart: number;
   flagStart: number;
+  startSeconds: number;
+  endSeconds: number;
 }
 
 interface ScheduleDay {
@@ -68,9 +72,8 @@ function staysAhead(
   if (first.serviceDay === second.serviceDay && !first.isPredicted && !second.isPredicted)
     return true;
   if (first.flagStart !== second.flagStart) return false;
+  if (first.endSeconds <= second.startSeconds) return true;
   const leadSeconds = second.baseSeconds - first.baseSeconds;
-  const lastSeconds = profileSeconds[first.departureProfileStart + stopCount - 1];
-  if (lastSeconds - profileSeconds[second.arrivalProfileStart] <= leadSeconds) return true;
   for (let index = 0; index < stopCount; index++) {
     const lossSeconds = Math.max(
       profileSeconds[first.arrivalProfileStart + index] -
@@ -91,34 +94,46 @@ export function listRunGroups(
 ): Run[][][] {
   const { tripOffsets, stopOffsets } = dataset.getSection(tripPatternsSection);
   const trips = dataset.getSection(tripsSection);
+  const { profileSeconds, stopCounts } = timetable.forward;
   const days = listDays(dataset, timetable, scope);
+  const minEndSeconds = (scope.startMs - getServiceDayStartMs(dataset, scope.firstDay)) / SECOND_MS;
+
+  function createRun(
+    tripIndex: number,
+    day: ScheduleDay,
+    predicted: PredictedRun | undefined,
+  ): Run {
+    const patternIndex = trips.patternIndexes[tripIndex];
+    const baseSeconds = day.startSeconds + (predicted ? 0 : trips.startSeconds[tripIndex]);
+    const arrivalProfileStart =
+      predicted?.arrivalProfileStart ?? trips.arrivalProfileStarts[tripIndex];
+    const departureProfileStart =
+      predicted?.departureProfileStart ?? trips.departureProfileStarts[tripIndex];
+    return {
+      tripIndex,
+      serviceDay: day.serviceDay,
+      isPredicted: predicted !== undefined,
+      baseSeconds,
+      arrivalProfileStart,
+      departureProfileStart,
+      flagStart: predicted?.flagStart ?? stopOffsets[patternIndex],
+      startSeconds: baseSeconds + profileSeconds[arrivalProfileStart],
+      endSeconds:
+        baseSeconds + profileSeconds[departureProfileStart + stopCounts[patternIndex] - 1],
+    };
+  }
 
   function listRuns(patternIndex: number): Run[] {
     const runs: Run[] = [];
-    for (const { serviceDay, startSeconds, activeServices, predictedRuns } of days) {
-      for (
-        let tripIndex = tripOffsets[patternIndex];
-        tripIndex < tripOffsets[patternIndex + 1];
-        tripIndex++
-      ) {
-        if (!activeServices[trips.serviceIndexes[tripIndex]]) continue;
-        const predicted = predictedRuns?.get(tripIndex);
-        if (predicted?.cancelled || scope.tripFilter?.acceptsTrip(tripIndex, serviceDay) === false)
-          continue;
-        const isPredicted = predicted !== undefined;
-        runs.push({
-          tripIndex,
-          serviceDay,
-          isPredicted,
-          baseSeconds: startSeconds + (isPredicted ? 0 : trips.startSeconds[tripIndex]),
-          arrivalProfileStart: isPredicted
-            ? predicted.arrivalProfileStart
-            : trips.arrivalProfileStarts[tripIndex],
-          departureProfileStart: isPredicted
-            ? predicted.departureProfileStart
-            : trips.departureProfileStarts[tripIndex],
-          flagStart: isPredicted ? predicted.flagStart : stopOffsets[patternIndex],
-        });
+    const endTripIndex = tripOffsets[patternIndex + 1];
+    for (const day of days) {
+      for (let tripIndex = tripOffsets[patternIndex]; tripIndex < endTripIndex; tripIndex++) {
+        if (!day.activeServices[trips.serviceIndexes[tripIndex]]) continue;
+        const predicted = day.predictedRuns?.get(tripIndex);
+        if (predicted?.cancelled) continue;
+        const run = createRun(tripIndex, day, predicted);
+        if (run.endSeconds < minEndSeconds) continue;
+        if (scope.tripFilter?.acceptsTrip(tripIndex, day.serviceDay) !== false) runs.push(run);
       }
     }
     return runs;

@@ -61,6 +61,7 @@ export function reverseScheduleView(view: ScheduleView, patterns: PatternView): 
   return {
     patterns,
     groupOffsets: view.groupOffsets,
+    timeMasks: view.timeMasks,
     firstRunIndexes: view.endRunIndexes.map((runIndex) => runCount - runIndex),
     endRunIndexes: view.firstRunIndexes.map((runIndex) => runCount - runIndex),
     flagStarts: view.flagStarts.map(

@@ -27,6 +27,8 @@ export interface ScheduleView {
   patterns: PatternView;
   /** Per pattern: its groups. There are several only where runs overtake or skip stops. */
   groupOffsets: Int32Array;
+  /** Per pattern: the time mask of all its runs. */
+  timeMasks: Int32Array;
   /** Per group: its runs lie from `firstRunIndexes` up to `endRunIndexes`. */
   firstRunIndexes: Int32Array;
   endRunIndexes: Int32Array;
