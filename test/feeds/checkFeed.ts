@@ -1,7 +1,5 @@
 import assert from "node:assert/strict";
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join, resolve } from "node:path";
+import { resolve } from "node:path";
 
 import {
   formatInstant,
@@ -10,7 +8,7 @@ import {
   planRequestSchema,
   toEpochDay,
 } from "@thonder/domain";
-import { buildDataset, type BuildResult, type Network, type NetworkTrip } from "@thonder/importer";
+import type { Network, NetworkTrip } from "@thonder/importer";
 import {
   Dataset,
   getServiceDayStartMs,
@@ -24,6 +22,7 @@ import fc from "fast-check";
 import { assertMatchesReference } from "../reference/assertMatchesReference";
 import { listChanges } from "../reference/searchByReference";
 import "../support/seedProperties";
+import { importSources } from "./importSources";
 
 interface FeedSummary {
   tripCount: number;
@@ -33,20 +32,6 @@ interface FeedSummary {
 
 const SEARCH_COUNT = 12;
 const CANDIDATE_DAY_COUNT = 28;
-
-async function importFeed(path: string): Promise<BuildResult> {
-  const directory = await mkdtemp(join(tmpdir(), "thonder-feed-"));
-  try {
-    const sourcesPath = join(directory, "sources.json");
-    await writeFile(
-      sourcesPath,
-      JSON.stringify({ sources: [{ type: "gtfs", id: "feed", path: resolve(path) }] }),
-    );
-    return await buildDataset(sourcesPath);
-  } finally {
-    await rm(directory, { recursive: true });
-  }
-}
 
 function findBusiestDay({ feeds, trips, services }: Network): {
   serviceDay: number;
@@ -63,7 +48,9 @@ function findBusiestDay({ feeds, trips, services }: Network): {
 
 /** Throws if the GTFS zip at `path` does not import, or a search on it differs from the reference. */
 export async function checkFeed(path: string): Promise<FeedSummary> {
-  const { bytes, network } = await importFeed(path);
+  const { bytes, network } = await importSources([
+    { type: "gtfs", id: "feed", path: resolve(path) },
+  ]);
   const dataset = Dataset.fromBytes(bytes);
   const { serviceDay, trips } = findBusiestDay(network);
   const stopIndexes = trips.flatMap((trip) => [...trip.stopIndexes]);

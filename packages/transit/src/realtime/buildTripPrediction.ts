@@ -3,7 +3,7 @@ import { getArrivalSeconds, getDepartureSeconds, getTripStopIndexes } from "../t
 import { StopTimeState, type TripPrediction } from "./realtimeOverlay";
 import type { TripRun } from "./tripRun";
 
-export interface StopDelay {
+interface StopDelay {
   arrivalDelaySeconds: number;
   departureDelaySeconds: number;
 }
