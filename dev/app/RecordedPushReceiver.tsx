@@ -14,7 +14,7 @@ export function RecordedPushReceiver(): null {
   async function receivePushes(): Promise<null> {
     const response = await fetch(`${backend.functionsUrl}/pushInbox`, {
       method: "POST",
-      body: await backend.getIdToken(),
+      body: await backend.getIdToken(false),
     });
     const alerts: AlertMessage[] = await response.json();
     for (const alert of alerts) await notifications.show({ ...alert, channel: "travelUpdates" });

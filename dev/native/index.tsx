@@ -7,6 +7,7 @@ import { createApp } from "@/createApp";
 
 import { connectToEmulators } from "../app/connectToEmulators";
 import { FakePushGateway } from "../app/FakePushGateway";
+import { RecordedPushReceiver } from "../app/RecordedPushReceiver";
 import { testPaymentGateway, TestPaymentSheet } from "../app/TestPaymentSheet";
 
 registerRootComponent(
@@ -15,6 +16,6 @@ registerRootComponent(
     backend: connectToEmulators(createDeviceAuth),
     paymentGateway: testPaymentGateway,
     pushGateway: new FakePushGateway(),
-    overlays: [TestPaymentSheet],
+    overlays: [RecordedPushReceiver, TestPaymentSheet],
   }),
 );

@@ -8,6 +8,7 @@ import { createApp } from "@/createApp";
 
 import { connectToEmulators } from "../app/connectToEmulators";
 import { FakePushGateway } from "../app/FakePushGateway";
+import { RecordedPushReceiver } from "../app/RecordedPushReceiver";
 import { testPaymentGateway, TestPaymentSheet } from "../app/TestPaymentSheet";
 import { activateControlOnSpace } from "./activateControlOnSpace";
 import { copyToClipboard } from "./copyToClipboard";
@@ -32,6 +33,6 @@ registerRootComponent(
     notifications: pageNotifications,
     paymentGateway: testPaymentGateway,
     pushGateway: new FakePushGateway(),
-    overlays: [NotificationBanners, TestPaymentSheet],
+    overlays: [NotificationBanners, RecordedPushReceiver, TestPaymentSheet],
   }),
 );

@@ -6,6 +6,7 @@ import { useNotificationTaps } from "@/components/notifications";
 import { AppFrame } from "@/components/shell/AppFrame";
 import { ScreenErrorBoundary } from "@/components/shell/ScreenErrorBoundary";
 import { SavedJourneySync } from "@/features/saved-journeys/components/SavedJourneySync";
+import { AlertMonitor } from "@/features/updates/components/AlertMonitor";
 import { ConfirmationPoller } from "@/features/wallet/components/ConfirmationPoller";
 import { useTheme } from "@/theme";
 
@@ -25,6 +26,7 @@ export default function RootLayout(): ReactNode {
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
       />
       <ConfirmationPoller />
+      <AlertMonitor />
       <SavedJourneySync />
     </AppFrame>
   );

@@ -1,3 +1,4 @@
+import { isTransitLeg } from "@thonder/domain";
 import { useLocalSearchParams } from "expo-router";
 import type { ComponentProps, ReactNode } from "react";
 
@@ -14,6 +15,8 @@ import { SavedJourneyActions } from "@/features/saved-journeys/components/SavedJ
 import { SavedJourneyView } from "@/features/saved-journeys/components/SavedJourneyView";
 import { ShareButton } from "@/features/share/components/ShareButton";
 import { SharedJourneyView } from "@/features/share/components/SharedJourneyView";
+import { LegNotices } from "@/features/updates/components/DisruptionNotices";
+import { FollowLineChips } from "@/features/updates/components/FollowLineChips";
 import { LastWayBack } from "@/features/way-back/components/LastWayBack";
 import { decodePlanSearch } from "@/lib/planLink";
 
@@ -25,13 +28,17 @@ const SLOTS: ItinerarySlots = {
   renderLegContent: ({ request, itinerary, leg, legIndex }) => (
     <>
       <LegProgress journeyId={itinerary.id} legIndex={legIndex} />
+      <LegNotices legs={[leg]} />
       <LegTicketActions itinerary={itinerary} legIndex={legIndex} />
       <TightChangeNotice request={request} itinerary={itinerary} leg={leg} />
     </>
   ),
   renderActions: (context) => <SavedJourneyActions {...context} />,
   renderFooter: ({ request, itinerary }) => (
-    <LastWayBack request={request} itineraries={[itinerary]} only="information" />
+    <>
+      <LastWayBack request={request} itineraries={[itinerary]} only="information" />
+      <FollowLineChips lines={itinerary.legs.filter(isTransitLeg)} />
+    </>
   ),
 };
 

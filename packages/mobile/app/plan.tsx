@@ -6,6 +6,7 @@ import { ItineraryFares } from "@/features/buy/components/ItineraryFares";
 import { TightChangeNote } from "@/features/changes/components/TightChangeNote";
 import { listTagLabels } from "@/features/personal/lib/listTagLabels";
 import { ResultsView } from "@/features/planning/components/ResultsView";
+import { LegNotices } from "@/features/updates/components/DisruptionNotices";
 import { LastWayBack } from "@/features/way-back/components/LastWayBack";
 import { NoWayBackNote } from "@/features/way-back/components/NoWayBackNote";
 import { decodePlanSearch } from "@/lib/planLink";
@@ -21,6 +22,7 @@ export default function ResultsRoute(): ReactNode {
       getItineraryTags={listTagLabels}
       renderItineraryNotes={({ request, itinerary, itineraries }) => (
         <>
+          <LegNotices legs={itinerary.legs} />
           <TightChangeNote request={request} itinerary={itinerary} itineraries={itineraries} />
           <NoWayBackNote request={request} itinerary={itinerary} />
           <ItineraryFares itinerary={itinerary} />

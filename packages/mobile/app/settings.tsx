@@ -3,11 +3,13 @@ import type { ReactNode } from "react";
 import { PaceSettings } from "@/features/personal/components/PaceSettings";
 import { SavedPlacesSection } from "@/features/personal/components/SavedPlacesSection";
 import { SettingsView } from "@/features/settings/components/SettingsView";
+import { PreferencesLink } from "@/features/updates/components/PreferencesLink";
 
 export default function SettingsRoute(): ReactNode {
   return (
     <SettingsView planningSettings={<PaceSettings />}>
       <SavedPlacesSection />
+      <PreferencesLink />
     </SettingsView>
   );
 }

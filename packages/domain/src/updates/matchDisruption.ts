@@ -9,8 +9,9 @@ interface Service {
   serviceDate?: string;
 }
 
-function isOperatorLine(operatorCode: string, lineId: string): boolean {
-  return lineId.startsWith(`${operatorCode}:`);
+/** Returns whether the selector stands for every line of the operator of `lineId`. */
+export function selectsOperatorOf({ operatorCode }: DisruptionSelector, lineId: string): boolean {
+  return operatorCode !== undefined && lineId.startsWith(`${operatorCode}:`);
 }
 
 function matchesSelector(
@@ -19,7 +20,7 @@ function matchesSelector(
   usedStopIds: readonly string[],
 ): boolean {
   return (
-    (!operatorCode || isOperatorLine(operatorCode, service.lineId)) &&
+    (!operatorCode || selectsOperatorOf({ operatorCode }, service.lineId)) &&
     (!lineIds || lineIds.includes(service.lineId)) &&
     (!tripId || tripId === service.tripId) &&
     (!serviceDate || serviceDate === service.serviceDate) &&
@@ -42,8 +43,7 @@ export function affectsAnyLine(
 ): boolean {
   return lineIds.some(
     (lineId) =>
-      lines.includes(lineId) ||
-      selectors.some(({ operatorCode }) => operatorCode && isOperatorLine(operatorCode, lineId)),
+      lines.includes(lineId) || selectors.some((selector) => selectsOperatorOf(selector, lineId)),
   );
 }
 

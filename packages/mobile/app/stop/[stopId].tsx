@@ -3,6 +3,8 @@ import type { ReactNode } from "react";
 
 import { BoardView } from "@/features/departures/components/BoardView";
 import { FavouriteButton } from "@/features/favourites/components/FavouriteButton";
+import { BoardNotices } from "@/features/updates/components/DisruptionNotices";
+import { FollowLineChips } from "@/features/updates/components/FollowLineChips";
 
 export default function StopRoute(): ReactNode {
   const { stopId } = useLocalSearchParams<{ stopId: string }>();
@@ -11,6 +13,8 @@ export default function StopRoute(): ReactNode {
       key={stopId}
       stopId={stopId}
       renderHeaderAction={(stop) => <FavouriteButton place={stop} />}
+      renderNotices={(board) => <BoardNotices board={board} />}
+      renderFooter={(board) => <FollowLineChips lines={board.departures} />}
     />
   );
 }

@@ -4,6 +4,7 @@ import { loadRecents } from "./recentsStore";
 import { loadSavedJourneys } from "./savedJourneysStore";
 import { loadSavedPlaces } from "./savedPlacesStore";
 import { loadSettings } from "./settingsStore";
+import { loadUpdates } from "./updatesStore";
 import { loadWallet } from "./wallet";
 
 /** Waits for the stores that the first screen reads. Never rejects. */
@@ -15,6 +16,7 @@ export async function loadStores(): Promise<void> {
     loadSavedJourneys(),
     loadSavedPlaces(),
     loadSettings(),
+    loadUpdates(),
     loadWallet(),
   ]);
 }

@@ -1,0 +1,73 @@
+import type { DescribedLine } from "@thonder/domain";
+import Check from "lucide-react-native/icons/check";
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { LineBadge } from "@/components/transit";
+import { Badge, Column, Row, Text, Touchable } from "@/components/ui";
+import { joinDetails } from "@/lib/format";
+import { spacing } from "@/theme";
+
+import { useFollowedLineIds } from "../hooks/useFollowedLineIds";
+import { formatLineName } from "../lib/describeDisruption";
+import { followLines, unfollowLine } from "../lib/followedLines";
+import { strings } from "../strings";
+
+interface LineRowProps {
+  line: DescribedLine;
+  onUnfollow?: () => void;
+}
+
+/** The whole row follows or unfollows the line. */
+export function LineRow({ line, onUnfollow }: LineRowProps): ReactNode {
+  const isFollowed = useFollowedLineIds().includes(line.lineId);
+
+  function toggleLine(): void {
+    if (isFollowed) {
+      unfollowLine(line.lineId);
+      onUnfollow?.();
+    } else {
+      followLines([line]);
+    }
+  }
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isFollowed}
+      aria-label={joinDetails([strings.followLine(formatLineName(line)), line.description], ", ")}
+      onPress={toggleLine}
+      style={styles.row}
+    >
+      <Column gap="xs" style={styles.description}>
+        <Row wrap style={styles.name}>
+          <LineBadge line={line} />
+          {line.operator !== line.line && <Text variant="label">{line.operator}</Text>}
+        </Row>
+        {line.description ? (
+          <Text variant="caption" color="textSecondary">
+            {line.description}
+          </Text>
+        ) : null}
+      </Column>
+      {isFollowed ? (
+        <Badge label={strings.following} icon={Check} tone="neutral" />
+      ) : (
+        <Badge label={strings.follow} icon={Plus} />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  description: { flexGrow: 1, flexBasis: 140 },
+  name: { rowGap: 2 },
+});

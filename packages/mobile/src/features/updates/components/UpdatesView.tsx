@@ -1,0 +1,42 @@
+import { useRouter } from "expo-router";
+import Bell from "lucide-react-native/icons/bell";
+import type { ReactNode } from "react";
+
+import { ErrorState, StaleDataBanner } from "@/components/feedback";
+import { Screen } from "@/components/layout";
+import { IconButton, SkeletonList } from "@/components/ui";
+import { correctDeviceTime } from "@/store/clockStore";
+
+import { useDisruptions } from "../hooks/useDisruptions";
+import { strings } from "../strings";
+import { UpdateList } from "./UpdateList";
+
+export function UpdatesView(): ReactNode {
+  const router = useRouter();
+  const { data, dataUpdatedAt, error, refetch } = useDisruptions();
+  return (
+    <Screen
+      title={strings.title}
+      eyebrow={strings.eyebrow}
+      scrollable={!data}
+      action={
+        <IconButton
+          icon={Bell}
+          label={strings.preferencesTitle}
+          onPress={() => router.push("/update-preferences")}
+        />
+      }
+    >
+      {!data && (error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonList />)}
+      {data && (
+        <UpdateList
+          report={{ ...data, fetchedAtMs: correctDeviceTime(dataUpdatedAt) }}
+          staleNotice={
+            error && <StaleDataBanner error={error} updatedAtMs={dataUpdatedAt} onRetry={refetch} />
+          }
+          onRefresh={refetch}
+        />
+      )}
+    </Screen>
+  );
+}
