@@ -49,7 +49,7 @@ export function createDisruptionRepository(firestore: Firestore): DisruptionRepo
       const state = publicationStateSchema.parse(stored.data() ?? INITIAL_PUBLICATION_STATE);
       return {
         state,
-        recordsById: await loadRecords(state.revision, nowMs),
+        recordsById: stored.exists ? await loadRecords(state.revision, nowMs) : new Map(),
         commit(nextState, changedRecords) {
           const batch = firestore.batch();
           if (stored.exists)

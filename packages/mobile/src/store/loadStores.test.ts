@@ -9,7 +9,7 @@ vi.mock("expo-crypto", () => import("node:crypto"));
 
 it("opens the version 1 fixture of each store", async () => {
   const expectedStates = {};
-  for (const name of ["clock", "favourites", "recents", "settings"]) {
+  for (const name of ["clock", "favourites", "recents", "settings", "updates"]) {
     const text = readFileSync(new URL(`fixtures/${name}.v1.json`, import.meta.url), "utf8");
     storedItems.set(`thonder:${name}`, text);
     expectedStates[name] = JSON.parse(text).data;
@@ -20,5 +20,6 @@ it("opens the version 1 fixture of each store", async () => {
     favourites: (await import("./favouritesStore")).useFavouritesStore.getState(),
     recents: (await import("./recentsStore")).useRecentsStore.getState(),
     settings: (await import("./settingsStore")).useSettingsStore.getState(),
+    updates: (await import("./updatesStore")).useUpdatesStore.getState(),
   }).toMatchObject(expectedStates);
 });
