@@ -12,7 +12,7 @@ export interface TripRun {
   serviceDay: number;
 }
 
-type StopEvent = "arrival" | "departure";
+export type StopEvent = "arrival" | "departure";
 
 /** A prediction outside these bounds names the wrong trip or day, and is skipped. */
 export const MAX_DELAY_SECONDS = 12 * 3600;
