@@ -5,6 +5,7 @@ import {
   type InstantLike,
   MINUTE_MS,
   toEpochMs,
+  type Place,
   type TransitMode,
 } from "@thonder/domain";
 import { format } from "date-fns/format";
@@ -84,9 +85,17 @@ export function joinDetails(
   return details.filter(Boolean).join(separator);
 }
 
+type NamedPlace = Pick<Place, "name" | "category" | "locality">;
+
+/** Adds the town to a street, whose name alone is rarely unique: "Main Street, Bangor". */
+export function formatPlaceName({ name, category, locality }: NamedPlace): string {
+  return joinDetails([name, category === "street" && locality], ", ");
+}
+
 /** Returns "Lisburn to Portrush". */
-export function formatJourneyEnds({ from, to }: Record<"from" | "to", { name: string }>): string {
-  return `${from.name} to ${to.name}`;
+export function formatJourneyEnds({ from, to }: Record<"from" | "to", NamedPlace>): string {
+  if (from.locality === to.locality) return `${from.name} to ${to.name}`;
+  return `${formatPlaceName(from)} to ${formatPlaceName(to)}`;
 }
 
 /** Returns "Platform 4" for rail, and otherwise "Stand 9". */

@@ -23,6 +23,8 @@ export const strings = {
   bikeShare: "Hire bike",
   allTheWay: { walk: "Walk all the way", bike: "Cycle all the way" },
   co2Saved: (grams: number): string => `${formatMass(grams)} CO₂ saved`,
+  longWait: (minutes: number, name: string): string =>
+    `Long wait at ${name}: ${formatDuration(minutes)}`,
   arrivesOn: (day: string): string => `Arrives ${day}`,
   spokenTimes: (departure: string, arrival: string): string =>
     `Depart ${departure}, arrive ${arrival}`,
@@ -56,7 +58,7 @@ export const detailStrings = {
   wait: (minutes: number): string => `Then wait ${formatDuration(minutes)}`,
   streetModes: { walk: "Walk", bike: "Cycle", car: "Drive" },
   about: (distance: string): string => `about ${distance}`,
-  estimatedNote: "Legs marked “about” are estimated, because we have no street map there.",
+  estimatedNote: "Legs marked “about” are estimated from the straight-line distance.",
   parkingTime: (minutes: number): string => `${formatDuration(minutes)} to park and board`,
   parkAt: (name: string): string => `Park at ${name}`,
   collectCar: "Collect your car here",

@@ -5,6 +5,7 @@ import { JourneyEndFields } from "@/components/places";
 import { Banner } from "@/components/ui";
 import { useDeviceLocation } from "@/hooks/useDeviceLocation";
 import { createCurrentLocationPlace, isCurrentLocation } from "@/lib/currentLocation";
+import { formatPlaceName } from "@/lib/format";
 import { isLocationUsable } from "@/store/locationStore";
 import { updatePlanDraft, usePlanDraftStore } from "@/store/planDraftStore";
 
@@ -25,13 +26,13 @@ export function DraftEndFields({ onEdit }: { onEdit: (field: "from" | "to") => v
     <>
       <JourneyEndFields
         from={{
-          name: from?.name,
+          name: from ? formatPlaceName(from) : undefined,
           ...(isCurrentLocation(from) && CURRENT_LOCATION_STYLE),
           error: error === "missing_from" ? strings.errors[error] : undefined,
           onPress: () => onEdit("from"),
         }}
         to={{
-          name: to?.name,
+          name: to ? formatPlaceName(to) : undefined,
           ...(isCurrentLocation(to) && CURRENT_LOCATION_STYLE),
           error:
             error === "missing_to" || error === "same_place" ? strings.errors[error] : undefined,

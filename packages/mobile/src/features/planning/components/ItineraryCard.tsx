@@ -5,10 +5,11 @@ import { StyleSheet } from "react-native";
 
 import { describeStepFreeAccess, StepFreeStatus } from "@/components/places";
 import { DurationText, LegStrip, LiveStatus } from "@/components/transit";
-import { Badge, Card, Icon, Row, Text, Touchable } from "@/components/ui";
+import { Badge, Banner, Card, Icon, Row, Text, Touchable } from "@/components/ui";
 import { countMinutesBetween, formatShortDate, joinDetails } from "@/lib/format";
 import { radius, spacing } from "@/theme";
 
+import { describeLongWaits } from "../lib/describeLongWaits";
 import {
   describeEffort,
   describeItinerary,
@@ -56,12 +57,14 @@ export function ItineraryCard({
     arrivalDate === getRegionalDate(departAt)
       ? tags
       : [...tags, strings.arrivesOn(formatShortDate(arrivalDate))];
+  const longWaits = describeLongWaits(legs);
   const co2Color = co2SavedGrams > 0 ? "success" : "textSecondary";
   const label = joinDetails(
     [
       describeItinerary(itinerary, nowMs),
       countdown,
       ...tags,
+      ...longWaits,
       showsAccess && describeStepFreeAccess(stepFree),
     ],
     ", ",
@@ -97,6 +100,9 @@ export function ItineraryCard({
           <DurationText minutes={getItineraryMinutes(itinerary)} />
         </Row>
         <LegStrip legs={legs} />
+        {longWaits.map((message) => (
+          <Banner key={message} tone="warning" message={message} />
+        ))}
         <Row wrap justify="space-between" style={styles.textRow}>
           <Text variant="caption" color="textSecondary">
             {describeEffort(itinerary)}

@@ -102,7 +102,9 @@ export function ResultsList({
       renderItem={({ item: itinerary, index }) => {
         const context = { request, itinerary, itineraries };
         const date = getRegionalDate(itinerary.departAt);
-        const previousDate = getRegionalDate(orderedItineraries[index - 1]?.departAt ?? nowMs);
+        const previousDate = getRegionalDate(
+          orderedItineraries[index - 1]?.departAt ?? request.time,
+        );
         return (
           <Column gap="sm" style={[styles.item, isLoading && styles.outdated]}>
             {date !== previousDate && <Section title={formatDay(date, nowMs)} />}

@@ -64,7 +64,12 @@ export function StreetLegRow({
           leg.directions.map((step, stepIndex) => (
             <Row key={stepIndex} style={styles.direction}>
               <Icon icon={ICON_BY_TURN[step.turn]} size={16} color="textSecondary" />
-              <Text variant="caption">{describeDirection(step, leg.mode)}</Text>
+              <Column fill>
+                <Text variant="caption">{describeDirection(step, leg.mode)}</Text>
+              </Column>
+              <Text variant="caption" color="textSecondary">
+                {formatDistance(step.distanceMetres)}
+              </Text>
             </Row>
           ))}
         {listVehicleInstructions(leg, legIndex).map((instruction) => (

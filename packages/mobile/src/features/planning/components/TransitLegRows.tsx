@@ -35,19 +35,21 @@ export function TransitLegRows({ leg, rail, children }: TransitLegRowsProps): Re
           )}
           <Row wrap style={styles.wrappingRow}>
             <LineBadge line={leg} />
-            <Text variant="caption" color="textSecondary" style={styles.headsign}>
+            <Text variant="caption" color="textSecondary">
               {strings.headsign(leg.headsign)}
             </Text>
-            <LiveStatus scheduled={leg.depart} expected={leg.expectedDepart} />
           </Row>
-          <Row wrap justify="space-between">
-            {intermediateStops.length > 0 ? (
-              <Expander label={summary} expanded={isExpanded} onChange={setIsExpanded} />
-            ) : (
-              <Text variant="caption" color="textSecondary">
-                {summary}
-              </Text>
-            )}
+          <Row wrap>
+            <Row wrap justify="space-between" style={[styles.wrappingRow, styles.summary]}>
+              {intermediateStops.length > 0 ? (
+                <Expander label={summary} expanded={isExpanded} onChange={setIsExpanded} />
+              ) : (
+                <Text variant="caption" color="textSecondary">
+                  {summary}
+                </Text>
+              )}
+              <LiveStatus scheduled={leg.depart} expected={leg.expectedDepart} />
+            </Row>
             {leg.mode === "bus" && vehicleId !== null && (
               <Button
                 label={strings.track}
@@ -94,7 +96,7 @@ export function TransitLegRows({ leg, rail, children }: TransitLegRowsProps): Re
 const styles = StyleSheet.create({
   section: { paddingVertical: spacing.sm },
   wrappingRow: { rowGap: spacing.xs },
-  headsign: { flexGrow: 1 },
+  summary: { flexGrow: 1, flexBasis: 130 },
   stopName: { paddingBottom: spacing.sm },
   extras: { paddingBottom: spacing.md },
 });

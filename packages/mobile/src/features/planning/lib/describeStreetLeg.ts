@@ -5,17 +5,16 @@ import {
   type StreetLeg,
 } from "@thonder/domain";
 
-import { formatDistance, joinDetails } from "@/lib/format";
+import { joinDetails } from "@/lib/format";
 
 import { detailStrings as strings } from "../strings";
 
 export function describeDirection(
-  { turn, streetName, distanceMetres, hasSteps }: DirectionStep,
+  { turn, streetName, hasSteps }: DirectionStep,
   mode: StreetLeg["mode"],
 ): string {
   return joinDetails([
     `${strings.turns[turn]} ${streetName ?? strings.unnamedWay[mode]}`,
-    formatDistance(distanceMetres),
     hasSteps && strings.steps,
   ]);
 }

@@ -33,13 +33,17 @@ export function describeChanges({ legs, changes }: Itinerary): string {
   return strings.allTheWay[legs.some(({ mode }) => mode === "bike") ? "bike" : "walk"];
 }
 
+/** Adds up the legs as displayed, from which `walkMinutes` can differ by rounding. */
+function describeWalking({ legs }: Itinerary): string {
+  const walks = legs.filter(({ mode }) => mode === "walk");
+  return strings.walking(walks.reduce((minutes, leg) => minutes + getLegMinutes(leg), 0));
+}
+
 export function describeEffort(itinerary: Itinerary): string {
   const isWalkOnly = itinerary.legs.every(({ mode }) => mode === "walk");
   return joinDetails([
     describeChanges(itinerary),
-    isWalkOnly
-      ? formatDistance(itinerary.distanceKm * 1000)
-      : strings.walking(itinerary.walkMinutes),
+    isWalkOnly ? formatDistance(itinerary.distanceKm * 1000) : describeWalking(itinerary),
   ]);
 }
 
@@ -75,7 +79,7 @@ export function describeItinerary(itinerary: Itinerary, nowMs: number): string {
     formatDuration(getItineraryMinutes(itinerary)),
     itinerary.legs.map(describeLeg).join(strings.spokenLegSeparator),
     describeChanges(itinerary),
-    strings.walking(itinerary.walkMinutes),
+    describeWalking(itinerary),
     strings.co2Saved(itinerary.co2SavedGrams),
   ].join(", ");
 }
