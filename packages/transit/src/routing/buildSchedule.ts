@@ -1,8 +1,8 @@
 import type { Dataset } from "../dataset";
 import { findContinuationTripIndex, getServiceDayStartMs, tripsSection } from "../timetable";
-import { listRunGroups, type Run, type ScheduleScope } from "./listRunGroups";
 import type { LiveTimetable } from "./liveTimetable";
 import { reverseScheduleView } from "./reverseViews";
+import { createRunSource, type RunSource, type ScheduleScope } from "./runSource";
 import {
   getRunArrivalSeconds,
   getRunDepartureSeconds,
@@ -13,49 +13,54 @@ import { createTimeMask } from "./timeMask";
 
 type ForwardSchedule = Pick<Schedule, "forward" | "tripIndexes" | "serviceDays">;
 
-function flattenGroups(patterns: PatternView, patternGroups: Run[][][]): ForwardSchedule {
-  const groups = patternGroups.flat();
-  const runCount = groups.reduce((total, runs) => total + runs.length, 0);
-  const tripIndexes = new Int32Array(runCount);
-  const serviceDays = new Int32Array(runCount);
-  const forward = {
-    patterns,
-    groupOffsets: new Int32Array(patternGroups.length + 1),
-    timeMasks: new Int32Array(patternGroups.length),
-    firstRunIndexes: new Int32Array(groups.length),
-    endRunIndexes: new Int32Array(groups.length),
-    flagStarts: new Int32Array(groups.length),
-    patternIndexes: new Int32Array(groups.length),
-    groupIndexes: new Int32Array(runCount),
-    baseSeconds: new Int32Array(runCount),
-    arrivalProfileStarts: new Int32Array(runCount),
-    departureProfileStarts: new Int32Array(runCount),
-    nextRunIndexes: new Int32Array(0),
-  };
-  patternGroups.forEach(({ length }, patternIndex) => {
-    const start = forward.groupOffsets[patternIndex];
-    forward.groupOffsets[patternIndex + 1] = start + length;
-    forward.patternIndexes.fill(patternIndex, start, start + length);
-  });
-  let runIndex = 0;
-  groups.forEach((runs, groupIndex) => {
-    forward.firstRunIndexes[groupIndex] = runIndex;
-    forward.endRunIndexes[groupIndex] = runIndex + runs.length;
-    forward.flagStarts[groupIndex] = runs[0].flagStart;
-    for (const run of runs) {
-      forward.timeMasks[forward.patternIndexes[groupIndex]] |= createTimeMask(
-        run.startSeconds,
-        run.endSeconds,
-      );
-      tripIndexes[runIndex] = run.tripIndex;
-      serviceDays[runIndex] = run.serviceDay;
-      forward.groupIndexes[runIndex] = groupIndex;
-      forward.baseSeconds[runIndex] = run.baseSeconds;
-      forward.arrivalProfileStarts[runIndex] = run.arrivalProfileStart;
-      forward.departureProfileStarts[runIndex++] = run.departureProfileStart;
+function buildColumns(patterns: PatternView, source: RunSource): ForwardSchedule {
+  const patternCount = patterns.stopCounts.length;
+  const groupOffsets = new Int32Array(patternCount + 1);
+  const timeMasks = new Int32Array(patternCount);
+  const runOffsets = [0];
+  const flagStarts: number[] = [];
+  const patternIndexes: number[] = [];
+  const [tripIndexes, serviceDays, groupIndexes, baseSeconds, arrivalStarts, departureStarts] =
+    Array.from({ length: 6 }, () => new Int32Array(source.maxRunCount));
+
+  let runCount = 0;
+  function addPattern(patternIndex: number): void {
+    for (const runs of source.listGroups(patternIndex)) {
+      for (const run of runs) {
+        timeMasks[patternIndex] |= createTimeMask(run.startSeconds, run.endSeconds);
+        tripIndexes[runCount] = run.tripIndex;
+        serviceDays[runCount] = run.serviceDay;
+        groupIndexes[runCount] = patternIndexes.length;
+        baseSeconds[runCount] = run.baseSeconds;
+        arrivalStarts[runCount] = run.arrivalProfileStart;
+        departureStarts[runCount++] = run.departureProfileStart;
+      }
+      runOffsets.push(runCount);
+      flagStarts.push(runs[0].flagStart);
+      patternIndexes.push(patternIndex);
     }
-  });
-  return { forward, tripIndexes, serviceDays };
+    groupOffsets[patternIndex + 1] = patternIndexes.length;
+  }
+  for (let patternIndex = 0; patternIndex < patternCount; patternIndex++) addPattern(patternIndex);
+
+  return {
+    tripIndexes: tripIndexes.subarray(0, runCount),
+    serviceDays: serviceDays.subarray(0, runCount),
+    forward: {
+      patterns,
+      groupOffsets,
+      timeMasks,
+      firstRunIndexes: new Int32Array(runOffsets.slice(0, -1)),
+      endRunIndexes: new Int32Array(runOffsets.slice(1)),
+      flagStarts: new Int32Array(flagStarts),
+      patternIndexes: new Int32Array(patternIndexes),
+      groupIndexes: groupIndexes.subarray(0, runCount),
+      baseSeconds: baseSeconds.subarray(0, runCount),
+      arrivalProfileStarts: arrivalStarts.subarray(0, runCount),
+      departureProfileStarts: departureStarts.subarray(0, runCount),
+      nextRunIndexes: new Int32Array(0),
+    },
+  };
 }
 
 /** Returns the `nextRunIndexes` column. A delay past the next trip's departure breaks the link. */
@@ -90,7 +95,7 @@ export function buildSchedule(
   timetable: LiveTimetable,
   scope: ScheduleScope,
 ): Schedule {
-  const schedule = flattenGroups(timetable.forward, listRunGroups(dataset, timetable, scope));
+  const schedule = buildColumns(timetable.forward, createRunSource(dataset, timetable, scope));
   schedule.forward.nextRunIndexes = linkRuns(dataset, schedule, scope);
   return {
     ...schedule,

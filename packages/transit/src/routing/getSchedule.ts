@@ -9,8 +9,9 @@ import type { TripFilter } from "./journeyQuery";
 import { buildLiveTimetable, type LiveTimetable } from "./liveTimetable";
 import type { Schedule } from "./scheduleView";
 
-/** A run takes 48 bytes, so a cache holds up to 24 MB. */
-const MAX_CACHED_RUN_COUNT = 500_000;
+const MAX_CACHE_BYTES = 16_000_000;
+/** The number of columns with one entry per run, in both views together. */
+const RUN_COLUMN_COUNT = 12;
 const MIN_CACHED_SCHEDULE_COUNT = 4;
 const MAX_CACHED_SCHEDULE_COUNT = 64;
 /** Covers a delayed trip that is still running after its service day's last timetable time. */
@@ -30,9 +31,12 @@ function getCache(dataset: Dataset, predictions: readonly TripPrediction[]): Sch
     timetable: buildLiveTimetable(dataset, predictions),
     schedules: new LRUCache<string, Schedule>({
       max: MAX_CACHED_SCHEDULE_COUNT,
-      maxSize: MAX_CACHED_RUN_COUNT,
+      maxSize: MAX_CACHE_BYTES,
       sizeCalculation: ({ tripIndexes }) =>
-        Math.min(tripIndexes.length + 1, MAX_CACHED_RUN_COUNT / MIN_CACHED_SCHEDULE_COUNT),
+        Math.min(
+          tripIndexes.buffer.byteLength * RUN_COLUMN_COUNT + 1,
+          MAX_CACHE_BYTES / MIN_CACHED_SCHEDULE_COUNT,
+        ),
     }),
   };
   caches.set(predictions, cache);

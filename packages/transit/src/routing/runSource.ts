@@ -22,7 +22,7 @@ export interface ScheduleScope {
 }
 
 /** One trip on one service day; `ScheduleView` describes the fields. */
-export interface Run {
+interface Run {
   tripIndex: number;
   serviceDay: number;
   isPredicted: boolean;
@@ -32,6 +32,12 @@ export interface Run {
   flagStart: number;
   startSeconds: number;
   endSeconds: number;
+}
+
+/** Lists the runs within a scope one pattern at a time, so that their objects are short-lived. */
+export interface RunSource {
+  maxRunCount: number;
+  listGroups(patternIndex: number): Run[][];
 }
 
 interface ScheduleDay {
@@ -86,12 +92,18 @@ function staysAhead(
   return true;
 }
 
-/** Per trip pattern: the groups of its runs that operate within `scope`. */
-export function listRunGroups(
+function countActiveTrips(serviceIndexes: Int32Array, days: readonly ScheduleDay[]): number {
+  const dayCounts = days[0].activeServices.map(
+    (_isActive, serviceIndex) => days.filter((day) => day.activeServices[serviceIndex]).length,
+  );
+  return serviceIndexes.reduce((total, serviceIndex) => total + dayCounts[serviceIndex], 0);
+}
+
+export function createRunSource(
   dataset: Dataset,
   timetable: LiveTimetable,
   scope: ScheduleScope,
-): Run[][][] {
+): RunSource {
   const { tripOffsets, stopOffsets } = dataset.getSection(tripPatternsSection);
   const trips = dataset.getSection(tripsSection);
   const { profileSeconds, stopCounts } = timetable.forward;
@@ -139,9 +151,11 @@ export function listRunGroups(
     return runs;
   }
 
-  return Array.from(timetable.forward.stopCounts, (stopCount, patternIndex) =>
-    partitionWithoutOvertaking(listRuns(patternIndex), (first, second) =>
-      staysAhead(timetable.forward, stopCount, first, second),
-    ),
-  );
+  return {
+    maxRunCount: countActiveTrips(trips.serviceIndexes, days),
+    listGroups: (patternIndex) =>
+      partitionWithoutOvertaking(listRuns(patternIndex), (first, second) =>
+        staysAhead(timetable.forward, stopCounts[patternIndex], first, second),
+      ),
+  };
 }
