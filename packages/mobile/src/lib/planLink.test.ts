@@ -39,9 +39,9 @@ it.each([
   expect(decodePlanSearch({ ...encodePlanSearch(validSearch), ...invalidParams })).toBeNull();
 });
 
-it("survives a second percent-decoding", () => {
-  const params = encodePlanSearch({ ...fc.sample(search, 1)[0], from: buildPlace("100%25") });
-  expect(decodePlanSearch({ ...params, from: decodeURIComponent(params.from) }).from.name).toBe(
-    "100%25",
-  );
+it("survives a query that is decoded, joined and parsed again", () => {
+  const name = "Park & Ride #1 + 100%25?";
+  const params = encodePlanSearch({ ...fc.sample(search, 1)[0], from: buildPlace(name) });
+  const from = new URL(`thonder://plan?from=${params.from}`).searchParams.get("from");
+  expect(decodePlanSearch({ ...params, from }).from.name).toBe(name);
 });

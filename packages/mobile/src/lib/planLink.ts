@@ -21,8 +21,11 @@ export type PlanSearch = z.infer<typeof planSearchSchema>;
 type LinkParams = Record<string, string>;
 
 function encodePlace({ name, lat, lon, kind, id, category, locality }: Place): string {
-  // Expo Router percent-decodes a parameter more than once, so "%" travels as a JSON escape.
-  return JSON.stringify([name, lat, lon, kind, id, category, locality]).replaceAll("%", "\\u0025");
+  // Expo Router decodes a query more than once, so its reserved characters travel as JSON escapes.
+  return JSON.stringify([name, lat, lon, kind, id, category, locality]).replace(
+    /[%&#+?]/g,
+    (character) => `\\u00${character.charCodeAt(0).toString(16)}`,
+  );
 }
 
 function decodePlace(text: unknown): unknown {
