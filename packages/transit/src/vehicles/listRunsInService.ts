@@ -1,4 +1,4 @@
-import { SECOND_MS, SERVICE_TYPES, type ServiceType } from "@thonder/domain";
+import { SECOND_MS, type ServiceType } from "@thonder/domain";
 
 import { type Dataset, memoizePerDataset } from "../dataset";
 import type { TripRun } from "../realtime/tripRun";
@@ -6,32 +6,61 @@ import {
   getArrivalSeconds,
   getDepartureSeconds,
   getFirstRunningServiceDay,
+  getLine,
   getServiceDay,
   getServiceDayStartMs,
-  getTripCount,
   isTripActive,
-  linesSection,
   tripPatternsSection,
 } from "../timetable";
 
-/** Per trip: its service type, first departure and last arrival, so that a scan reads no profiles. */
-const getTripSpans = memoizePerDataset((dataset) => {
+const HOUR_SECONDS = 3600;
+
+interface TripSpan {
+  tripIndex: number;
+  serviceType: ServiceType;
+  startSeconds: number;
+  endSeconds: number;
+}
+
+function getHour(seconds: number): number {
+  return Math.floor(seconds / HOUR_SECONDS);
+}
+
+/** Per hour of the service day: the trips that are under way during any part of it. */
+const getTripSpansByHour = memoizePerDataset((dataset) => {
   const { lineIndexes, tripOffsets, stopOffsets } = dataset.getSection(tripPatternsSection);
-  const lines = dataset.getSection(linesSection);
-  const tripCount = getTripCount(dataset);
-  const serviceTypeIndexes = new Uint8Array(tripCount);
-  const startSeconds = new Int32Array(tripCount);
-  const endSeconds = new Int32Array(tripCount);
+  const spansByHour: (TripSpan[] | undefined)[] = [];
   for (const [patternIndex, lineIndex] of lineIndexes.entries()) {
+    const { serviceType } = getLine(dataset, lineIndex);
     const lastStopIndex = stopOffsets[patternIndex + 1] - stopOffsets[patternIndex] - 1;
     for (let index = tripOffsets[patternIndex]; index < tripOffsets[patternIndex + 1]; index++) {
-      serviceTypeIndexes[index] = lines.serviceTypes[lineIndex];
-      startSeconds[index] = getDepartureSeconds(dataset, index, 0);
-      endSeconds[index] = getArrivalSeconds(dataset, index, lastStopIndex);
+      const startSeconds = getDepartureSeconds(dataset, index, 0);
+      const endSeconds = getArrivalSeconds(dataset, index, lastStopIndex);
+      const span = { tripIndex: index, serviceType, startSeconds, endSeconds };
+      for (let hour = getHour(startSeconds); hour <= getHour(endSeconds); hour++)
+        (spansByHour[hour] ??= []).push(span);
     }
   }
-  return { serviceTypeIndexes, startSeconds, endSeconds };
+  return spansByHour;
 });
+
+function listOverlappingSpans(
+  dataset: Dataset,
+  fromSeconds: number,
+  toSeconds: number,
+): TripSpan[] {
+  const spansByHour = getTripSpansByHour(dataset);
+  const firstHour = Math.max(getHour(fromSeconds), 0);
+  const spans: TripSpan[] = [];
+  for (let hour = firstHour; hour <= getHour(toSeconds); hour++) {
+    for (const span of spansByHour[hour] ?? []) {
+      const isFirstListing = hour === firstHour || hour === getHour(span.startSeconds);
+      if (isFirstListing && span.startSeconds <= toSeconds && span.endSeconds >= fromSeconds)
+        spans.push(span);
+    }
+  }
+  return spans;
+}
 
 /** Returns the runs of `serviceTypes` whose timetable overlaps the period `fromMs` to `toMs`. */
 export function listRunsInService(
@@ -40,8 +69,6 @@ export function listRunsInService(
   fromMs: number,
   toMs: number,
 ): TripRun[] {
-  const { serviceTypeIndexes, startSeconds, endSeconds } = getTripSpans(dataset);
-  const isSelected = SERVICE_TYPES.map((serviceType) => serviceTypes.includes(serviceType));
   const runs: TripRun[] = [];
   const firstDay = getFirstRunningServiceDay(dataset, fromMs);
   const lastDay = getServiceDay(dataset, toMs);
@@ -49,13 +76,12 @@ export function listRunsInService(
     const dayStartMs = getServiceDayStartMs(dataset, serviceDay);
     const fromSeconds = (fromMs - dayStartMs) / SECOND_MS;
     const toSeconds = (toMs - dayStartMs) / SECOND_MS;
-    for (let tripIndex = 0; tripIndex < startSeconds.length; tripIndex++) {
-      if (
-        isSelected[serviceTypeIndexes[tripIndex]] &&
-        startSeconds[tripIndex] <= toSeconds &&
-        endSeconds[tripIndex] >= fromSeconds &&
-        isTripActive(dataset, tripIndex, serviceDay)
-      )
+    for (const { tripIndex, serviceType } of listOverlappingSpans(
+      dataset,
+      fromSeconds,
+      toSeconds,
+    )) {
+      if (serviceTypes.includes(serviceType) && isTripActive(dataset, tripIndex, serviceDay))
         runs.push({ tripIndex, serviceDay });
     }
   }
