@@ -1,4 +1,4 @@
-export interface StoredDocument<Value> {
+interface StoredDocument<Value> {
   value: Value;
   /** Writes `value` unless the document has changed since it was read. Returns whether it wrote. */
   replace(value: Value): Promise<boolean>;

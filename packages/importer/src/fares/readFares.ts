@@ -25,7 +25,7 @@ const PRICE_COLUMNS = [
   "child_three_day_select",
 ] as const;
 
-export type FareColumn = "origin" | "destination" | (typeof PRICE_COLUMNS)[number];
+type FareColumn = "origin" | "destination" | (typeof PRICE_COLUMNS)[number];
 
 const FARE_COLUMNS: TableColumns<FareColumn> = {
   required: ["origin", "destination", ...PRICE_COLUMNS],
