@@ -3,7 +3,7 @@ import { MAX_ITINERARY_COUNT } from "@thonder/domain";
 import type { Candidate } from "./candidate";
 import { findCandidates } from "./findCandidates";
 import type { PlanContext } from "./planContext";
-import type { SearchVariant } from "./searchVariant";
+import { type SearchVariant, usesTransit } from "./searchVariant";
 import { getFarSideSeconds, getNearSideSeconds, supersedes } from "./selectCandidates";
 
 /** A later variant looks this far beyond the journeys that are already found. */
@@ -13,7 +13,8 @@ const REQUESTED_MODE_TOLERANCE_SECONDS = 3600;
 
 /** A journey this close to the requested time reduces how many a later variant must find. */
 const PROMPT_JOURNEY_SECONDS = 3600;
-const MIN_COUNT_PER_VARIANT = 2;
+/** The steps that a later variant may spend on journeys that are rejected. */
+const SPARE_STEP_COUNT = 2;
 /** Mixes the variants: each further journey of one counts as this much further from the time. */
 const RANK_PENALTY_SECONDS = 20 * 60;
 
@@ -32,30 +33,44 @@ function chasesSameTrip(rival: Candidate, candidate: Candidate): boolean {
   );
 }
 
-function searchVariant(
+/** Searches the first of `variants` for its share of the results that `earlier` leaves open. */
+function searchFirstVariant(
   context: PlanContext,
-  variant: SearchVariant,
+  variants: readonly SearchVariant[],
   earlier: readonly RankedCandidate[],
 ): Candidate[] {
-  const { timeMs } = context;
-  const transit = earlier.filter(({ candidate }) => candidate.vehicleCount > 0);
-  if (transit.length === 0 || variant.directRoutes.length > 0)
+  const [variant] = variants;
+  const nearSideSeconds = earlier
+    .filter(({ candidate }) => candidate.vehicleCount > 0)
+    .map(({ candidate }) => getNearSideSeconds(candidate, context.timeMs));
+  if (nearSideSeconds.length === 0 || !usesTransit(variant))
     return findCandidates(context, variant);
 
-  const nearSideSeconds = transit.map(({ candidate }) => getNearSideSeconds(candidate, timeMs));
   const promptCount = nearSideSeconds.filter((seconds) => seconds <= PROMPT_JOURNEY_SECONDS).length;
-  const count = Math.max(MIN_COUNT_PER_VARIANT, MAX_ITINERARY_COUNT - promptCount);
-  const selection = findCandidates(
+  const openCount =
+    MAX_ITINERARY_COUNT - Math.min(Math.max(promptCount, 1), MAX_ITINERARY_COUNT / 2);
+  const count = Math.ceil(openCount / variants.filter(usesTransit).length);
+  const windowSeconds = Math.max(...nearSideSeconds) + EXTRA_WINDOW_SECONDS;
+  return findCandidates(
     context,
-    variant,
+    { maxStepCount: count + SPARE_STEP_COUNT, ...variant },
     count,
-    Math.max(...nearSideSeconds) + EXTRA_WINDOW_SECONDS,
+    windowSeconds,
   );
+}
 
+function dropSuperseded(
+  { timeMs }: PlanContext,
+  variant: SearchVariant,
+  selection: Candidate[],
+  earlier: readonly RankedCandidate[],
+): Candidate[] {
+  if (!usesTransit(variant)) return selection;
   // A car does not make a bike journey pointless, nor an own bike a hired one.
-  const rivals = transit
+  const rivals = earlier
     .filter(({ vehicle }) => vehicle === undefined || vehicle === variant.vehicle)
-    .map(({ candidate }) => candidate);
+    .map(({ candidate }) => candidate)
+    .filter(({ vehicleCount }) => vehicleCount > 0);
   const sensible = selection.filter(
     (candidate) => !rivals.some((rival) => chasesSameTrip(rival, candidate)),
   );
@@ -84,8 +99,12 @@ export function combineVariants(
   variants: readonly SearchVariant[],
 ): Candidate[] {
   const ranked: RankedCandidate[] = [];
-  for (const variant of variants) {
-    const candidates = searchVariant(context, variant, ranked).slice(0, MAX_ITINERARY_COUNT);
+  for (const [index, variant] of variants.entries()) {
+    const selection = searchFirstVariant(context, variants.slice(index), ranked);
+    const candidates = dropSuperseded(context, variant, selection, ranked).slice(
+      0,
+      MAX_ITINERARY_COUNT,
+    );
     ranked.push(
       ...candidates.map((candidate, rank) => ({ candidate, rank, vehicle: variant.vehicle })),
     );

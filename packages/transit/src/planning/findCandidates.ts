@@ -9,7 +9,7 @@ import {
   getDurationSeconds,
 } from "./candidate";
 import type { PlanContext } from "./planContext";
-import type { SearchVariant, StopConnection } from "./searchVariant";
+import { type SearchVariant, type StopConnection, usesTransit } from "./searchVariant";
 import {
   getFarSideSeconds,
   getNearSideSeconds,
@@ -63,11 +63,11 @@ function searchWindow(
   const { timeMs } = context;
   const candidates = variant.directRoutes.map((route) => createDirectCandidate(context, route));
   let selection = selectCandidates(candidates, timeMs);
-  if ([variant.access, variant.egress, variant.rules.modes].some(({ length }) => length === 0))
-    return selection;
+  if (!usesTransit(variant)) return selection;
 
   const search = createSearch(context, variant, windowSeconds);
-  for (let stepCount = 0; stepCount < MAX_STEP_COUNT && !search.isFinished; stepCount++) {
+  const { maxStepCount = MAX_STEP_COUNT } = variant;
+  for (let stepCount = 0; stepCount < maxStepCount && !search.isFinished; stepCount++) {
     for (const journey of search.findNextJourneys()) {
       if (
         getDurationSeconds(journey) <= MAX_JOURNEY_SECONDS &&

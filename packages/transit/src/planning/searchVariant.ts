@@ -25,6 +25,12 @@ export interface SearchVariant {
   directRoutes: StreetRoute[];
   /** Narrows the trips that `rules` allow. */
   tripFilter?: TripFilter;
+  /** Limits how many departures the search tries. */
+  maxStepCount?: number;
   /** Rejects a journey after the search has found it. */
   acceptsJourney?(journey: Journey<StopConnection>): boolean;
+}
+
+export function usesTransit({ access, egress, rules }: SearchVariant): boolean {
+  return [access, egress, rules.modes].every(({ length }) => length > 0);
 }

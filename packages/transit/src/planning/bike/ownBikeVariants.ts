@@ -11,6 +11,8 @@ import { listStopsInCyclingRange } from "./listStopsInCyclingRange";
 const MAX_DIRECT_METRES = 25_000;
 const MAX_DIRECT_METRES_WITHOUT_TRANSIT = 60_000;
 const MAX_CONNECTION_METRES = 10_000;
+/** A rail search is cheap, and may have to step past the trains that the ban rules out. */
+const MAX_TRAIN_STEP_COUNT = 12;
 /** The time to lock a bike, or to take it to the platform. */
 const BIKE_HANDLING_SECONDS = 2 * 60;
 
@@ -84,6 +86,7 @@ export function createBikeOnTrainVariant(requestContext: PlanContext): SearchVar
     access: listConnectionsWithBike(context, "from"),
     egress: listConnectionsWithBike(context, "to"),
     directRoutes: [],
+    maxStepCount: MAX_TRAIN_STEP_COUNT,
     tripFilter: createBikeTripFilter(dataset),
     // Without any cycling, the journey is one that the walk variant finds.
     acceptsJourney: ({ access, rides, egress }) =>
