@@ -7,7 +7,7 @@ import { buildTestOverlay, type TestTripUpdate } from "./buildTestOverlay";
 
 export const RANDOM_STOP_KEYS = [..."ABCDEFGHIJKL"];
 
-export interface RandomTimetable {
+interface RandomTimetable {
   text: string;
   options: TestNetworkOptions;
   /** The date of the updates; the clocks change in the night after two of the three. */

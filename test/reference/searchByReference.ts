@@ -13,7 +13,7 @@ import {
 
 import { type Call, getQuerySpan, listVehicleCalls } from "./listVehicleCalls";
 
-export interface JourneyTimes {
+interface JourneyTimes {
   departureMs: number;
   arrivalMs: number;
   changeCount: number;

@@ -3,7 +3,7 @@ import { buildSortOrder, type EncodedSection, encodeSection, linesSection } from
 
 import type { Network, NetworkRoute } from "../network/network";
 
-export interface LineTable {
+interface LineTable {
   /** Each line has the fields of its busiest route, and its own `id`. */
   lines: NetworkRoute[];
   routeLineIndexes: Int32Array;

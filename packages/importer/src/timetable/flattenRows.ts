@@ -1,4 +1,4 @@
-export interface FlatRows {
+interface FlatRows {
   /** Row `i` occupies `values[offsets[i]]` up to `values[offsets[i + 1]]`. */
   offsets: Int32Array;
   values: Int32Array;

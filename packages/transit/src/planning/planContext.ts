@@ -23,7 +23,7 @@ export interface Waypoint extends Position {
 
 export type EndpointField = "from" | "to";
 
-export interface Endpoint {
+interface Endpoint {
   place: Place;
   /** The boarding points that count as being at the place. */
   stopIndexes: number[];

@@ -18,7 +18,7 @@ interface PathLabel {
   cost: number;
 }
 
-export interface BoardingLabel<Access> extends PathLabel {
+interface BoardingLabel<Access> extends PathLabel {
   access: Access;
   /** Null before the first ride. */
   arrival: ArrivalLabel<Access> | null;

@@ -56,7 +56,7 @@ export function getStopLineIndexes(dataset: Dataset, stopIndex: number): Int32Ar
   return lineIndexes.subarray(lineOffsets[stopIndex], lineOffsets[stopIndex + 1]);
 }
 
-export function getStopServiceTypes(dataset: Dataset, stopIndex: number): ServiceType[] {
+function getStopServiceTypes(dataset: Dataset, stopIndex: number): ServiceType[] {
   const mask = dataset.getSection(stopsSection).serviceTypeMasks[stopIndex];
   return SERVICE_TYPES.filter((_serviceType, bitIndex) => (mask & (1 << bitIndex)) !== 0);
 }
