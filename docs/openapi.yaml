@@ -2687,6 +2687,9 @@ components:
               depart:
                 type: string
                 format: date-time
+              arrive:
+                type: string
+                format: date-time
               tripId:
                 type: string
                 minLength: 1
@@ -2704,6 +2707,7 @@ components:
               - fromPlaceId
               - toPlaceId
               - depart
+              - arrive
       required:
         - rides
     RefreshRidesResponse:
@@ -2794,6 +2798,9 @@ components:
               depart:
                 type: string
                 format: date-time
+              arrive:
+                type: string
+                format: date-time
               tripId:
                 type: string
                 minLength: 1
@@ -2811,6 +2818,7 @@ components:
               - fromPlaceId
               - toPlaceId
               - depart
+              - arrive
       required:
         - from
         - to

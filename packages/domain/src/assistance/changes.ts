@@ -13,7 +13,6 @@ const TIGHT_CHANGE_MINUTES = 5;
 
 /** A move from one vehicle to another. */
 export interface Change {
-  arriving: TransitLeg;
   departing: TransitLeg;
   /** The index of `departing` in `Itinerary.legs`. */
   legIndex: number;
@@ -22,18 +21,12 @@ export interface Change {
 }
 
 export function listChanges(legs: readonly Leg[]): Change[] {
-  const changes: Change[] = [];
-  let arriving: TransitLeg | undefined;
-  for (const [legIndex, leg] of legs.entries()) {
-    if (!isTransitLeg(leg)) continue;
-    if (arriving && !leg.staysOnBoard) {
-      const spareMs =
-        toEpochMs(getLegDeparture(leg)) - toEpochMs(getLegArrival(legs[legIndex - 1]));
-      changes.push({ arriving, departing: leg, legIndex, spareMs });
-    }
-    arriving = leg;
-  }
-  return changes;
+  const firstRideIndex = legs.findIndex(isTransitLeg);
+  return legs.flatMap((leg, legIndex) => {
+    if (!isTransitLeg(leg) || legIndex === firstRideIndex || leg.staysOnBoard) return [];
+    const spareMs = toEpochMs(getLegDeparture(leg)) - toEpochMs(getLegArrival(legs[legIndex - 1]));
+    return { departing: leg, legIndex, spareMs };
+  });
 }
 
 export function isMissedChange({ spareMs }: Change): boolean {

@@ -1,5 +1,6 @@
 import type { Itinerary } from "../planning/itinerary";
 import { MINUTE_MS, toEpochMs } from "../time/instant";
+import { omitLiveData } from "./applyRideUpdates";
 
 export type ItineraryTag = "fastest" | "fewestChanges" | "leastWalking";
 
@@ -10,13 +11,14 @@ interface Criterion {
   minAdvantage: number;
 }
 
+/** Counts from the timetable start, so that a late first ride does not make a journey look faster. */
+function getTravelMinutes(itinerary: Itinerary): number {
+  const startMs = toEpochMs(omitLiveData(itinerary).departAt);
+  return Math.round((toEpochMs(itinerary.arriveAt) - startMs) / MINUTE_MS);
+}
+
 const CRITERIA: readonly Criterion[] = [
-  {
-    tag: "fastest",
-    getCost: ({ departAt, arriveAt }) =>
-      Math.round((toEpochMs(arriveAt) - toEpochMs(departAt)) / MINUTE_MS),
-    minAdvantage: 2,
-  },
+  { tag: "fastest", getCost: getTravelMinutes, minAdvantage: 2 },
   { tag: "fewestChanges", getCost: ({ changes }) => changes, minAdvantage: 1 },
   { tag: "leastWalking", getCost: ({ walkMinutes }) => walkMinutes, minAdvantage: 2 },
 ];

@@ -13,8 +13,9 @@ const rideReferenceSchema = z.object({
   lineId: idSchema,
   fromPlaceId: idSchema,
   toPlaceId: idSchema,
-  /** The timetable departure. */
+  /** Timetable times. `arrive` tells apart two calls of a loop at one stop. */
   depart: instantSchema,
+  arrive: instantSchema,
   /** Breaks a tie between trips with equal times. */
   tripId: idSchema.optional(),
   /** Each name finds a stop whose id is no longer in the dataset. */
@@ -34,8 +35,8 @@ export const rideUpdateSchema = z.object({
 export type RideUpdate = z.infer<typeof rideUpdateSchema>;
 
 export function toRideReference(leg: TransitLeg): RideReference {
-  const { lineId, fromPlaceId, toPlaceId, depart, tripId, fromName, toName } = leg;
-  return { lineId, fromPlaceId, toPlaceId, depart, tripId, fromName, toName };
+  const { lineId, fromPlaceId, toPlaceId, depart, arrive, tripId, fromName, toName } = leg;
+  return { lineId, fromPlaceId, toPlaceId, depart, arrive, tripId, fromName, toName };
 }
 
 export function toRideUpdate(

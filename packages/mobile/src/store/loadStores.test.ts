@@ -9,7 +9,15 @@ vi.mock("expo-crypto", () => import("node:crypto"));
 
 it("opens the version 1 fixture of each store", async () => {
   const expectedStates = {};
-  for (const name of ["clock", "favourites", "recents", "settings", "updates"]) {
+  for (const name of [
+    "clock",
+    "favourites",
+    "recents",
+    "savedJourneys",
+    "savedPlaces",
+    "settings",
+    "updates",
+  ]) {
     const text = readFileSync(new URL(`fixtures/${name}.v1.json`, import.meta.url), "utf8");
     storedItems.set(`thonder:${name}`, text);
     expectedStates[name] = JSON.parse(text).data;
@@ -19,6 +27,8 @@ it("opens the version 1 fixture of each store", async () => {
     clock: (await import("./clockStore")).useClockStore.getState(),
     favourites: (await import("./favouritesStore")).useFavouritesStore.getState(),
     recents: (await import("./recentsStore")).useRecentsStore.getState(),
+    savedJourneys: (await import("./savedJourneysStore")).useSavedJourneysStore.getState(),
+    savedPlaces: (await import("./savedPlacesStore")).useSavedPlacesStore.getState(),
     settings: (await import("./settingsStore")).useSettingsStore.getState(),
     updates: (await import("./updatesStore")).useUpdatesStore.getState(),
   }).toMatchObject(expectedStates);

@@ -8,6 +8,7 @@ import {
   findContinuationTripIndex,
   findLineIndex,
   findStopIndex,
+  getArrivalSeconds,
   getDepartureSeconds,
   getFirstRunningServiceDay,
   getServiceDay,
@@ -50,21 +51,24 @@ function listTripSpans(dataset: Dataset, reference: RideReference): TripSpan[] {
   const isDestination = createStopMatcher(dataset, reference.toPlaceId, reference.toName);
 
   function listPatternSpans(firstTripIndex: number): RideSpan[] {
-    const stopIndexes = [...getTripStopIndexes(dataset, firstTripIndex)];
+    const stopIndexes = getTripStopIndexes(dataset, firstTripIndex);
     const hasFlag = (index: number, flag: number): boolean =>
       (getStopTimeFlags(dataset, firstTripIndex, index) & flag) !== 0;
-    return stopIndexes.flatMap((fromStopIndex, fromIndex) => {
-      if (!isOrigin(fromStopIndex)) return [];
-      // The first and last calls of a through service may allow only staying on board.
-      if (fromIndex > 0 && !hasFlag(fromIndex, StopTimeFlag.canBoard)) return [];
-      const toIndex = stopIndexes.findIndex(
-        (stopIndex, index) =>
-          index > fromIndex &&
-          isDestination(stopIndex) &&
-          (index === stopIndexes.length - 1 || hasFlag(index, StopTimeFlag.canAlight)),
+    // The first and last calls of a through service may allow only staying on board.
+    const listCalls = (
+      isMatch: (stopIndex: number) => boolean,
+      flag: number,
+      endIndex: number,
+    ): number[] =>
+      [...stopIndexes.keys()].filter(
+        (index) => isMatch(stopIndexes[index]) && (index === endIndex || hasFlag(index, flag)),
       );
-      return toIndex === -1 ? [] : { fromPatternStopIndex: fromIndex, toPatternStopIndex: toIndex };
-    });
+    const alightings = listCalls(isDestination, StopTimeFlag.canAlight, stopIndexes.length - 1);
+    return listCalls(isOrigin, StopTimeFlag.canBoard, 0).flatMap((fromPatternStopIndex) =>
+      alightings
+        .filter((index) => index > fromPatternStopIndex)
+        .map((toPatternStopIndex) => ({ fromPatternStopIndex, toPatternStopIndex })),
+    );
   }
 
   const tripSpans: TripSpan[] = [];
@@ -98,10 +102,21 @@ function findNearestMatch(
         matches.push({ ...span, serviceDay, shiftMs });
     }
   }
+  function getArrivalShiftMs({ tripIndex, serviceDay, toPatternStopIndex }: RideMatch): number {
+    const seconds = getArrivalSeconds(dataset, tripIndex, toPatternStopIndex);
+    return Math.abs(
+      getServiceDayStartMs(dataset, serviceDay) + seconds * SECOND_MS - toEpochMs(reference.arrive),
+    );
+  }
   const getIdRank = ({ tripIndex }: RideMatch): number =>
     Number(getTripId(dataset, tripIndex) !== reference.tripId);
   return matches
-    .sort((first, second) => first.shiftMs - second.shiftMs || getIdRank(first) - getIdRank(second))
+    .sort(
+      (first, second) =>
+        first.shiftMs - second.shiftMs ||
+        getArrivalShiftMs(first) - getArrivalShiftMs(second) ||
+        getIdRank(first) - getIdRank(second),
+    )
     .at(0);
 }
 

@@ -13,7 +13,7 @@ import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui";
 import { useNow } from "@/hooks/useNow";
-import { countMinutesBetween } from "@/lib/format";
+import { joinDetails } from "@/lib/format";
 
 import { useFallbacks } from "../hooks/useFallbacks";
 import { strings } from "../strings";
@@ -27,19 +27,17 @@ interface ChangeBannerProps {
 function ChangeBanner({ request, itinerary, change }: ChangeBannerProps): ReactNode {
   const { isLoading, findFallback } = useFallbacks(request, itinerary, [itinerary]);
   const fallback = findFallback(change);
-  const departureMs = toEpochMs(getLegDeparture(change.departing));
-  const spareMinutes = countMinutesBetween(departureMs - change.spareMs, departureMs);
   return (
     <Banner
       tone={fallback?.isCostly ? "warning" : "neutral"}
       icon={Timer}
-      message={strings.tightChangeAt(change.departing.fromName, spareMinutes)}
-      detail={isLoading ? strings.checking : fallback?.explanation}
+      message={joinDetails([strings.tightChange, fallback?.cost], ": ")}
+      detail={isLoading ? strings.checking : (fallback?.nextOption ?? undefined)}
     />
   );
 }
 
-/** Appears on the leg from which the traveller makes a tight change, until that change is past. */
+/** Appears on the last leg before a tight connection, until that connection has left. */
 export function TightChangeNotice({
   request,
   itinerary,
@@ -47,7 +45,7 @@ export function TightChangeNotice({
 }: Omit<ChangeBannerProps, "change"> & { leg: Leg }): ReactNode {
   const nowMs = useNow(MINUTE_MS);
   const change = listTightChanges(itinerary.legs, request.extraChangeMinutes).find(
-    ({ arriving }) => arriving === leg,
+    ({ legIndex }) => itinerary.legs[legIndex - 1] === leg,
   );
   if (!change || toEpochMs(getLegDeparture(change.departing)) < nowMs) return null;
   return <ChangeBanner request={request} itinerary={itinerary} change={change} />;

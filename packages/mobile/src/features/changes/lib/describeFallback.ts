@@ -1,6 +1,6 @@
 import { type Fallback, getServiceDate, isLastOfDay } from "@thonder/domain";
 
-import { countMinutesBetween, formatTimeWithDay, joinDetails } from "@/lib/format";
+import { countMinutesBetween, formatTimeWithDay } from "@/lib/format";
 import { formatRide } from "@/lib/rides";
 
 import { strings } from "../strings";
@@ -11,8 +11,8 @@ const COSTLY_DELAY_MINUTES = 15;
 export interface FallbackDescription {
   /** A phrase such as "next one 55 min later". */
   cost: string;
-  /** Whole sentences, which also name the next option. */
-  explanation: string;
+  /** Null with no option in 24 hours. */
+  nextOption: string | null;
   /** The delay at the destination; infinite for the last departure of the day. */
   delayMinutes: number;
   isCostly: boolean;
@@ -42,14 +42,12 @@ export function describeFallback(
   if (journey === null || isLastOfDay(fallback, plannedArrival)) {
     const cost =
       getServiceDate(departAt) === getServiceDate(nowMs) ? strings.lastToday : strings.lastThatDay;
-    const explanation = joinDetails([strings.lastOne(cost), nextOption], " ");
-    return { cost, explanation, delayMinutes: Infinity, isCostly: true };
+    return { cost, nextOption, delayMinutes: Infinity, isCostly: true };
   }
   const delayMinutes = countMinutesBetween(plannedArrival, journey.arriveAt);
   const cost = describeCost(
     countMinutesBetween(departAt, journey.firstRide.departAt),
     delayMinutes,
   );
-  const explanation = `${strings.ifMissed(cost)} ${nextOption}`;
-  return { cost, explanation, delayMinutes, isCostly: delayMinutes >= COSTLY_DELAY_MINUTES };
+  return { cost, nextOption, delayMinutes, isCostly: delayMinutes >= COSTLY_DELAY_MINUTES };
 }

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { PlacePicker, SAVED_PLACE_ICONS } from "@/components/places";
-import { Card, Column, IconTile, Row, Text } from "@/components/ui";
+import { Card, IconTile, Row, Text } from "@/components/ui";
 import { useStartPlan } from "@/hooks/useStartPlan";
 import { strings as sharedStrings } from "@/lib/strings";
 import { isLocationUsable, useLocationStore } from "@/store/locationStore";
@@ -33,16 +33,9 @@ function Shortcut({ placeKey, place, onPress }: ShortcutProps): ReactNode {
       style={styles.shortcut}
     >
       <IconTile icon={SAVED_PLACE_ICONS[placeKey]} tone={place ? "primary" : "neutral"} />
-      <Column fill>
-        <Text variant={place ? "bodyStrong" : "label"} color={place ? "text" : "textSecondary"}>
-          {place ? label : strings.add[placeKey]}
-        </Text>
-        {place && place.name !== label && (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {place.name}
-          </Text>
-        )}
-      </Column>
+      <Text variant={place ? "bodyStrong" : "label"} color={place ? "text" : "textSecondary"}>
+        {place ? label : strings.add[placeKey]}
+      </Text>
     </Card>
   );
 }

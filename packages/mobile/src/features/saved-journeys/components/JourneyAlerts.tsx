@@ -8,7 +8,7 @@ import { getResultsHref } from "@/lib/planLink";
 import type { SavedJourney } from "@/store/savedJourneysStore";
 
 import { describeProblem, listTimetableChanges } from "../lib/describeProblem";
-import { getReplanSearch } from "../lib/getReplanSearch";
+import { listReplanSearches } from "../lib/listReplanSearches";
 import { problemStrings as strings } from "../strings";
 
 interface JourneyAlertsProps {
@@ -20,7 +20,7 @@ interface JourneyAlertsProps {
 export function JourneyAlerts({ journey, problem, nowMs }: JourneyAlertsProps): ReactNode {
   const router = useRouter();
   const timetableChanges = listTimetableChanges(journey);
-  const search = problem && getReplanSearch(journey, problem, nowMs);
+  const searches = problem ? listReplanSearches(journey, problem, nowMs) : [];
   return (
     <>
       {timetableChanges.length > 0 && (
@@ -32,13 +32,15 @@ export function JourneyAlerts({ journey, problem, nowMs }: JourneyAlertsProps): 
         />
       )}
       {problem && <Banner tone="danger" message={describeProblem(problem)} />}
-      {search && (
+      {searches.map((search, index) => (
         <Button
+          key={index}
           label={strings.replan(search.from.name)}
+          variant={index === 0 ? "primary" : "secondary"}
           size="small"
           onPress={() => router.push(getResultsHref(search))}
         />
-      )}
+      ))}
     </>
   );
 }

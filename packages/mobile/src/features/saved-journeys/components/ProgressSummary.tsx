@@ -1,13 +1,21 @@
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
-import { Column, Text } from "@/components/ui";
+import { Column, Row, Text } from "@/components/ui";
 
 import type { ProgressDescription } from "../lib/describeProgress";
 
-export function ProgressSummary({ headline, detail }: ProgressDescription): ReactNode {
+export function ProgressSummary({
+  headline,
+  detail,
+  arrival,
+}: ProgressDescription & { arrival?: string }): ReactNode {
   return (
     <Column>
-      <Text variant="numeral">{headline}</Text>
+      <Row wrap align="baseline" justify="space-between" style={styles.headline}>
+        <Text variant="numeral">{headline}</Text>
+        {arrival ? <Text variant="label">{arrival}</Text> : null}
+      </Row>
       {detail !== "" && (
         <Text variant="caption" color="textSecondary">
           {detail}
@@ -16,3 +24,5 @@ export function ProgressSummary({ headline, detail }: ProgressDescription): Reac
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ headline: { rowGap: 0 } });

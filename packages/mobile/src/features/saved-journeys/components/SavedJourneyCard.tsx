@@ -4,7 +4,7 @@ import BellRing from "lucide-react-native/icons/bell-ring";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Pin from "lucide-react-native/icons/pin";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { LastUpdated } from "@/components/feedback";
 import { describeLiveStatus, LegStrip, LiveStatus, type LiveTimes } from "@/components/transit";
@@ -42,7 +42,7 @@ export function SavedJourneyCard({
   const { request, remindAtMs, updatedAtMs } = journey;
   const description = progress && describeProgress(itinerary, progress, nowMs);
   const liveTimes = progress && findNextEventTimes(itinerary, progress);
-  const arrival = !problem && strings.arrival(formatRegionalTime(itinerary.arriveAt));
+  const arrival = problem ? undefined : strings.arrival(formatRegionalTime(itinerary.arriveAt));
   const reminder =
     remindAtMs !== null &&
     remindAtMs > nowMs &&
@@ -77,18 +77,15 @@ export function SavedJourneyCard({
         {description && isCompact && <Text variant="bodyStrong">{description.headline}</Text>}
         {description && !isCompact && (
           <>
-            <ProgressSummary {...description} />
+            <ProgressSummary {...description} arrival={arrival} />
             {progress.phase !== "arrived" && (
-              <LegStrip legs={itinerary.legs.slice(progress.legIndex, problem?.legIndex)} />
+              <Row wrap justify="space-between">
+                <View style={styles.legs}>
+                  <LegStrip legs={itinerary.legs.slice(progress.legIndex, problem?.legIndex)} />
+                </View>
+                {liveTimes && <LiveStatus {...liveTimes} />}
+              </Row>
             )}
-            <Row wrap justify="space-between">
-              {arrival && (
-                <Text variant="label" tabular>
-                  {arrival}
-                </Text>
-              )}
-              {liveTimes && <LiveStatus {...liveTimes} />}
-            </Row>
           </>
         )}
       </Touchable>
@@ -102,4 +99,5 @@ const styles = StyleSheet.create({
   // The target extends over the card's padding.
   summary: { gap: spacing.sm, margin: -spacing.lg, padding: spacing.lg, borderRadius: radius.card },
   title: { flexGrow: 1 },
+  legs: { flexShrink: 1 },
 });

@@ -24,11 +24,12 @@ const payloadSchema = z.tuple([
 
 /** Returns base64url text, which neither a messaging app nor the router's decoding can alter. */
 export function encodeShareToken({ search, walkSpeedKph, rides }: SharedJourney): string {
-  const rideFields = rides.map(({ lineId, fromPlaceId, toPlaceId, depart }) => [
+  const rideFields = rides.map(({ lineId, fromPlaceId, toPlaceId, depart, arrive }) => [
     lineId,
     fromPlaceId,
     toPlaceId,
     depart,
+    arrive,
   ]);
   const payload = JSON.stringify([
     FORMAT_VERSION,
@@ -51,11 +52,12 @@ export function decodeShareToken(token: unknown): SharedJourney | null {
   const [, searchParams, walkSpeedKph, rideFields] = payload;
   const search = decodePlanSearch(searchParams);
   const rides = rideReferencesSchema.safeParse(
-    rideFields.map(([lineId, fromPlaceId, toPlaceId, depart]) => ({
+    rideFields.map(([lineId, fromPlaceId, toPlaceId, depart, arrive]) => ({
       lineId,
       fromPlaceId,
       toPlaceId,
       depart,
+      arrive,
     })),
   ).data;
   return search && rides ? { search, walkSpeedKph, rides } : null;

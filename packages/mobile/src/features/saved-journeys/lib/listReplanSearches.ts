@@ -40,26 +40,37 @@ function getChangePoint({ cause, ride, previousRide }: JourneyProblem, nowMs: nu
   };
 }
 
-/** Returns the search from the last point that the traveller can still reach as planned. */
-export function getReplanSearch(
+/** Returns the search from the last stop that the traveller can still reach as planned. */
+function getChangePointSearch(
   { request, itinerary }: SavedJourney,
   problem: JourneyProblem,
   nowMs: number,
 ): PlanSearch {
-  const search = { ...request, timeMode: "depart" } as const;
-  if (!problem.previousRide && nowMs < toEpochMs(itinerary.departAt)) {
-    // The original search also offers the journeys that leave earlier.
-    return toEpochMs(request.time) > nowMs ? request : { ...search, time: null };
-  }
-
   const { place, readyAtMs } = getChangePoint(problem, nowMs);
   // From here on, a car or bike that was left at the first stop is out of reach.
   const hasBikeAhead = getTransitEnd(itinerary, "to").streetModes.includes("bike");
   const modes = request.modes.filter((mode) => mode !== "bike" || hasBikeAhead);
   return {
-    ...search,
+    ...request,
+    timeMode: "depart",
     from: place,
     time: readyAtMs > nowMs ? formatInstant(readyAtMs) : null,
     modes: request.parkedAt ? modes : omitParkAndRide(modes),
   };
+}
+
+/** Lists the search from the change point, and before setting off also the one from the start. */
+export function listReplanSearches(
+  journey: SavedJourney,
+  problem: JourneyProblem,
+  nowMs: number,
+): PlanSearch[] {
+  const { request, itinerary } = journey;
+  const changePointSearch = getChangePointSearch(journey, problem, nowMs);
+  if (nowMs >= toEpochMs(itinerary.departAt)) return [changePointSearch];
+
+  // The original search also offers the journeys that leave earlier.
+  const startSearch: PlanSearch =
+    toEpochMs(request.time) > nowMs ? request : { ...request, time: null, timeMode: "depart" };
+  return problem.previousRide ? [changePointSearch, startSearch] : [startSearch];
 }
