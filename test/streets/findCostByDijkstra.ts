@@ -10,7 +10,8 @@ function listLinks(graph: StreetGraph, mode: StreetMode, from: StreetSnap, to: S
   const links = new Map<number, [node: number, cost: number][]>();
 
   function addLink(start: number, end: number, arcIndex: number, metres: number): void {
-    if (metres > 0 && !(graph.arcPermissions[arcIndex] & Permission[mode])) return;
+    const isSnapAtNode = metres === 0 && Math.min(start, end) < 0;
+    if (!isSnapAtNode && !(graph.arcPermissions[arcIndex] & Permission[mode])) return;
     links.set(start, [
       ...(links.get(start) ?? []),
       [end, metres * getCostPerMetre(graph, mode, arcIndex)],

@@ -20,6 +20,7 @@ const way = fc
     fc.constantFrom("no", "no", "yes", "-1"),
   )
   .map(([points, highway, oneway]) => `${points.join(" ")} highway=${highway} oneway=${oneway}`);
+const bollard = gridPoint.map((point) => `${point} barrier=bollard`);
 const snapChoice = fc.tuple(
   fc.nat(),
   fc.integer({ min: -50, max: 560 }),
@@ -38,12 +39,22 @@ it("agrees with a plain Dijkstra on random graphs, and traces a route of that co
   fc.assert(
     fc.property(
       fc.array(way, { minLength: 6, maxLength: 16 }),
+      fc.array(bollard, { maxLength: 3 }),
       fc.array(query, { minLength: 8 }),
-      (ways, queries) => {
-        const graph = buildStreetDataset(ways.join("\n")).getSection(streetGraphSection);
+      (ways, bollards, queries) => {
+        const graph = buildStreetDataset([...ways, ...bollards].join("\n")).getSection(
+          streetGraphSection,
+        );
         const search = new StreetSearch(graph);
+        const edgeIndexes = [...graph.edgeLengthsMetres.keys()].filter(
+          (index) => graph.edgeLengthsMetres[index] > 0,
+        );
         const createSnap = ([edgeChoice, east, north]: number[]) =>
-          projectOntoEdge(graph, edgeChoice % graph.edgeFlags.length, getTestPosition(east, north));
+          projectOntoEdge(
+            graph,
+            edgeIndexes[edgeChoice % edgeIndexes.length],
+            getTestPosition(east, north),
+          );
 
         for (const { mode, direction, isAimed, maxCost, ...ends } of queries) {
           const origins = ends.origins.map(createSnap);
