@@ -3,7 +3,7 @@ import { resolveProjectPath } from "./resolveProjectPath";
 import type { Supervisor } from "./Supervisor";
 
 /** Expo then needs no account or network, downloads no DevTools and sends no telemetry. */
-export const EXPO_ENVIRONMENT = {
+const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: "1",
   EXPO_UNSTABLE_HEADLESS: "1",
   EXPO_NO_TELEMETRY: "1",
