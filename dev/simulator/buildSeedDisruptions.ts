@@ -40,7 +40,7 @@ const TEMPLATES: SeedTemplate[] = [
   {
     id: "seed-signal-fault",
     serviceType: "nationalRail",
-    lineRank: 1,
+    lineRank: 2,
     severity: "severe",
     offsetsMs: [-40 * MINUTE_MS, 6 * HOUR_MS],
     describe: (line, stop) => [

@@ -16,6 +16,7 @@ import {
 
 import { resolveProjectPath } from "../../dev/launcher/resolveProjectPath";
 import { readRealtimeFiles } from "../../packages/cli/src/query/readRealtimeFiles";
+import { checkAgencyAlerts } from "./checkAgencyAlerts";
 import { importSources } from "./importSources";
 
 const SAMPLE_GTFS_PATH = resolveProjectPath("data/sample/gtfs");
@@ -60,7 +61,8 @@ export async function checkRealtimeMessage(path: string): Promise<string> {
   const matchedCount = overlay.predictions.length + overlay.vehicles.length;
   if (zipName) for (const entity of entities) checkEntity(dataset, overlay, timestampMs, entity);
   else assert.equal(matchedCount, 0);
-  return `${entities.length} entities, ${matchedCount} matched`;
+  const alertCount = checkAgencyAlerts(readFileSync(path));
+  return `${entities.length} entities, ${matchedCount + alertCount} matched`;
 }
 
 /** Checks a GBFS 1 or 2 `station_status.json` against the `station_information.json` beside it. */

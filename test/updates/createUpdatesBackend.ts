@@ -2,7 +2,7 @@ import { vi } from "vitest";
 
 import { encodeFeedMessage } from "../../dev/simulator/encodeFeedMessage";
 import { drainOutbox } from "../../packages/backend/src/alerts/deliveryService";
-import { enqueueAlert } from "../../packages/backend/src/alerts/fanOutService";
+import { fanOutAlert } from "../../packages/backend/src/alerts/fanOutService";
 import { createSubscriptionHandlers } from "../../packages/backend/src/alerts/subscriptionHandlers";
 import { createDisruptionHandlers } from "../../packages/backend/src/disruptions/disruptionHandlers";
 import { invokeHandler } from "../../packages/backend/src/http/invokeHandler";
@@ -59,7 +59,7 @@ export function createUpdatesBackend(now = "2027-01-13T08:00:00Z", dataset = upd
     /** Fires the trigger of every current disruption, then the scheduled delivery. */
     async runTriggers() {
       for (const { id, alertId } of await listDisruptions())
-        await enqueueAlert(context, { disruptionId: id, alertId });
+        await fanOutAlert(context, { disruptionId: id, alertId });
       await drainOutbox(context);
     },
     listSends: () =>

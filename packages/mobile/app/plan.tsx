@@ -22,7 +22,7 @@ export default function ResultsRoute(): ReactNode {
       getItineraryTags={listTagLabels}
       renderItineraryNotes={({ request, itinerary, itineraries }) => (
         <>
-          <LegNotices legs={itinerary.legs} />
+          <LegNotices legs={itinerary.legs} collapsedCount={1} />
           <TightChangeNote request={request} itinerary={itinerary} itineraries={itineraries} />
           <NoWayBackNote request={request} itinerary={itinerary} />
           <ItineraryFares itinerary={itinerary} />

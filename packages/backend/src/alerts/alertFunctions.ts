@@ -9,7 +9,7 @@ import { BASE_FUNCTION_OPTIONS, type FunctionContext } from "../firebase/functio
 import type { AlertContext } from "./alertContext";
 import { createAlertRepository } from "./alertRepository";
 import { drainOutbox } from "./deliveryService";
-import { enqueueAlert } from "./fanOutService";
+import { fanOutAlert } from "./fanOutService";
 import type { PushSender } from "./pushSender";
 import { createSubscriptionHandlers } from "./subscriptionHandlers";
 
@@ -43,8 +43,7 @@ export function createAlertFunctions(
       async ({ data, params: { disruptionId } }) => {
         const alertId: unknown = data?.after.get(ALERT_ID_FIELD);
         if (typeof alertId !== "string" || alertId === data?.before.get(ALERT_ID_FIELD)) return;
-        await enqueueAlert(context, { disruptionId, alertId });
-        await drainOutbox(context);
+        await fanOutAlert(context, { disruptionId, alertId });
       },
     ),
     sendDueAlerts: onSchedule({ ...options, schedule: "every 1 minutes", maxInstances: 1 }, () =>

@@ -79,14 +79,20 @@ async function processEntry(
   }
 }
 
-/** Sends, holds or drops every outbox entry that is due, one page at a time. */
+/** Sends, holds or drops those of `entryIds` that are due. */
+export async function deliverEntries(context: AlertContext, entryIds: string[]): Promise<void> {
+  if (entryIds.length === 0) return;
+  const nowMs = await context.clock.getNowMs();
+  // Read for each page, so that it is never older than an entry of the page.
+  const snapshot = await context.disruptions.readSnapshot(nowMs);
+  await Promise.all(entryIds.map((entryId) => processEntry(context, snapshot, entryId, nowMs)));
+}
+
+/** Delivers every outbox entry that is due, one page at a time. */
 export async function drainOutbox(context: AlertContext): Promise<void> {
   for (;;) {
-    const nowMs = await context.clock.getNowMs();
-    const entryIds = await context.outbox.listDueIds(nowMs);
+    const entryIds = await context.outbox.listDueIds(await context.clock.getNowMs());
     if (entryIds.length === 0) return;
-    // Read after the page, so that it is never older than an entry of the page.
-    const snapshot = await context.disruptions.readSnapshot(nowMs);
-    await Promise.all(entryIds.map((entryId) => processEntry(context, snapshot, entryId, nowMs)));
+    await deliverEntries(context, entryIds);
   }
 }

@@ -3,33 +3,42 @@ import { decideAlert } from "@thonder/domain";
 import { hashDocumentId } from "../storage/hashDocumentId";
 import type { AlertContext, Subscription } from "./alertContext";
 import type { AlertReference } from "./alertRecords";
+import { deliverEntries } from "./deliveryService";
 import { findAlertDisruption } from "./findAlertDisruption";
 
-/** Writes one outbox entry for each follower. A repeated call adds only the missing entries. */
-export async function enqueueAlert(
-  { disruptions, subscriptions, outbox, clock }: AlertContext,
-  alert: AlertReference,
-): Promise<void> {
+/**
+ * Writes one outbox entry for each follower, and delivers those that are not held. A repeated call
+ * does only the work that an earlier one left.
+ */
+export async function fanOutAlert(context: AlertContext, alert: AlertReference): Promise<void> {
+  const { disruptions, subscriptions, outbox, clock } = context;
   const nowMs = await clock.getNowMs();
   const disruption = findAlertDisruption(await disruptions.readSnapshot(nowMs), alert, nowMs);
   if (disruption === null) return;
 
-  const enqueueEntry = async ({ uid, preference }: Subscription): Promise<void> => {
+  /** Returns the id of the entry if it is due now. */
+  const enqueueEntry = async ({ uid, preference }: Subscription): Promise<string | null> => {
     const decision = decideAlert(disruption, preference, nowMs);
-    if (decision.action === "skip") return;
-    await outbox.create(hashDocumentId(alert.alertId, uid), {
+    if (decision.action === "skip") return null;
+    const entryId = hashDocumentId(alert.alertId, uid);
+    const isHeld = decision.action === "hold";
+    await outbox.create(entryId, {
       formatVersion: 1,
       uid,
       ...alert,
-      ...(decision.action === "hold"
-        ? { status: "held", dueAtMs: decision.untilMs }
-        : { status: "pending", dueAtMs: nowMs }),
+      status: isHeld ? "held" : "pending",
+      dueAtMs: isHeld ? decision.untilMs : nowMs,
       attemptCount: 0,
       createdAtMs: nowMs,
     });
+    return isHeld ? null : entryId;
   };
 
   const affectsWholeOperator = disruption.selectors.some(({ operatorCode }) => operatorCode);
-  for await (const page of subscriptions.listPages(affectsWholeOperator ? null : disruption.lines))
-    await Promise.all(page.map(enqueueEntry));
+  const lineIds = affectsWholeOperator ? null : disruption.lines;
+  for await (const page of subscriptions.listPages(lineIds)) {
+    const entryIds = await Promise.all(page.map(enqueueEntry));
+    const dueIds = entryIds.filter((entryId) => entryId !== null);
+    await deliverEntries(context, dueIds);
+  }
 }

@@ -7,7 +7,7 @@ const VARIANTS = ["GLE:261", "ULB:261a", "GLE:X261"];
 
 it.each([
   ["261", [VARIANTS, ["GLE:2610"]]],
-  ["x 261", [VARIANTS]],
+  ["x 261", [["GLE:X261", "GLE:261", "ULB:261a"]]],
   ["Ennisk", [VARIANTS]],
   ["1a", [["MET:1A"], ["FY:1A"]]],
   ["foyle 1a", [["FY:1A"]]],

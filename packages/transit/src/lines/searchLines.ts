@@ -19,7 +19,7 @@ interface LineEntry {
 }
 
 function getRouteNumber(nameKey: string): string | undefined {
-  return /^[a-z]?(\d+)[a-z]?$/.exec(nameKey)?.[1];
+  return /^x?(\d+)[a-z]?$/.exec(nameKey)?.[1];
 }
 
 function createEntry(line: DescribedLine): LineEntry {
@@ -65,12 +65,13 @@ export function searchLines(dataset: Dataset, text: string): DescribedLine[][] {
   const queryWords = specificWords.length > 0 ? specificWords : words;
   if (queryWords.length === 0) return [];
   return listLineGroups(dataset)
-    .map((entries) => ({
-      entries,
-      score: Math.max(...entries.map((entry) => scoreEntry(entry, queryWords))),
-    }))
-    .filter(({ score }) => score > 0)
-    .sort((first, second) => second.score - first.score)
+    .map((entries) =>
+      entries
+        .map((entry) => ({ line: entry.line, score: scoreEntry(entry, queryWords) }))
+        .sort((first, second) => second.score - first.score),
+    )
+    .filter(([best]) => best.score > 0)
+    .sort(([first], [second]) => second.score - first.score)
     .slice(0, MAX_GROUP_COUNT)
-    .map(({ entries }) => entries.map(({ line }) => line));
+    .map((matches) => matches.map(({ line }) => line));
 }

@@ -7,6 +7,8 @@ const QUERY_KEY = ["notificationPermission"];
 
 interface NotificationPermissionState {
   permission: NotificationPermission;
+  /** True once the permission is known not to be granted, as after its withdrawal on Android. */
+  isMissing: boolean;
   /** Resolves to whether notifications may be shown. */
   requestPermission: () => Promise<boolean>;
 }
@@ -23,5 +25,9 @@ export function useNotificationPermission(): NotificationPermissionState {
     return permission === "granted";
   }
 
-  return { permission: data ?? "undetermined", requestPermission };
+  return {
+    permission: data ?? "undetermined",
+    isMissing: data !== undefined && data !== "granted",
+    requestPermission,
+  };
 }

@@ -11,7 +11,8 @@ import { QuietHoursFields } from "./QuietHoursFields";
 
 export function AlertSettings(): ReactNode {
   const { pushEnabled, pushToken } = useUpdatesStore();
-  const { permission, requestPermission } = useNotificationPermission();
+  const { permission, isMissing, requestPermission } = useNotificationPermission();
+  const isBlocked = permission === "denied" || (pushEnabled && isMissing);
   const isSyncFailing = useIsSubscriptionSyncFailing();
 
   async function setPushEnabled(isRequested: boolean): Promise<void> {
@@ -29,8 +30,8 @@ export function AlertSettings(): ReactNode {
           value={pushEnabled}
           onChange={setPushEnabled}
         />
-        {permission === "denied" && <NotificationsBlockedBanner />}
-        {permission !== "denied" && pushEnabled && pushToken === null && (
+        {isBlocked && <NotificationsBlockedBanner />}
+        {!isBlocked && pushEnabled && pushToken === null && (
           <Banner message={strings.localOnlyTitle} detail={strings.localOnlyDetail} />
         )}
         {isSyncFailing && (

@@ -20,20 +20,21 @@ import { useDisruptions } from "../hooks/useDisruptions";
 import { STATUS_APPEARANCES } from "../lib/statusAppearance";
 import { strings } from "../strings";
 
-const COLLAPSED_NOTICE_COUNT = 2;
 const MAX_NOTICE_LENGTH = 100;
 
-function DisruptionNotices({
-  isRelevant,
-}: {
+interface DisruptionNoticesProps {
   isRelevant: (disruption: Disruption) => boolean;
-}): ReactNode {
+  /** The number of notices above the expander. */
+  collapsedCount?: number;
+}
+
+function DisruptionNotices({ isRelevant, collapsedCount = 2 }: DisruptionNoticesProps): ReactNode {
   const router = useRouter();
   const [isExpanded, setIsExpanded] = useState(false);
   const disruptions = useDisruptions().data?.disruptions.filter(isRelevant) ?? [];
   if (disruptions.length === 0) return null;
-  const hiddenCount = disruptions.length - COLLAPSED_NOTICE_COUNT;
-  const shownDisruptions = isExpanded ? disruptions : disruptions.slice(0, COLLAPSED_NOTICE_COUNT);
+  const hiddenCount = disruptions.length - collapsedCount;
+  const shownDisruptions = isExpanded ? disruptions : disruptions.slice(0, collapsedCount);
   return (
     <Column gap="sm" testID="disruption-notices">
       {shownDisruptions.map(({ id, title, severity }) => (
@@ -57,11 +58,16 @@ function DisruptionNotices({
   );
 }
 
-export function LegNotices({ legs }: { legs: readonly Leg[] }): ReactNode {
+interface LegNoticesProps extends Pick<DisruptionNoticesProps, "collapsedCount"> {
+  legs: readonly Leg[];
+}
+
+export function LegNotices({ legs, collapsedCount }: LegNoticesProps): ReactNode {
   const transitLegs = legs.filter(isTransitLeg);
   if (transitLegs.length === 0) return null;
   return (
     <DisruptionNotices
+      collapsedCount={collapsedCount}
       isRelevant={(disruption) => transitLegs.some((leg) => affectsLeg(disruption, leg))}
     />
   );

@@ -1,7 +1,7 @@
 import ListFilter from "lucide-react-native/icons/list-filter";
 import { type ReactNode, useState } from "react";
 
-import { BottomSheet, Chip, Row } from "@/components/ui";
+import { BottomSheet, Button, Chip, Row } from "@/components/ui";
 
 interface FilterChipProps {
   title: string;
@@ -22,14 +22,19 @@ export function FilterChip({
   const [isOpen, setIsOpen] = useState(false);
   const choices = [{ value: undefined, label: allLabel }, ...options];
   const label = choices.find((choice) => choice.value === value)?.label ?? title;
+  const buttonProps = {
+    label,
+    "aria-label": `${title}: ${label}`,
+    icon: ListFilter,
+    onPress: () => setIsOpen(true),
+  };
   return (
     <>
-      <Chip
-        label={label}
-        aria-label={`${title}: ${label}`}
-        icon={ListFilter}
-        onPress={() => setIsOpen(true)}
-      />
+      {value === undefined ? (
+        <Chip {...buttonProps} />
+      ) : (
+        <Button {...buttonProps} variant="outline" size="small" />
+      )}
       {isOpen && (
         <BottomSheet title={title} onClose={() => setIsOpen(false)}>
           <Row wrap role="radiogroup" aria-label={title}>

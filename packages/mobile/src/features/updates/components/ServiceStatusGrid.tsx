@@ -10,6 +10,7 @@ import { STATUS_APPEARANCES } from "../lib/statusAppearance";
 import { strings } from "../strings";
 
 const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+const MIN_LARGE_NAME_WINDOW_WIDTH = 360;
 
 interface ServiceStatusGridProps {
   report: DisruptionReport;
@@ -26,7 +27,9 @@ export function ServiceStatusGrid({
   onSelect,
 }: ServiceStatusGridProps): ReactNode {
   const styles = useStyles();
-  const width = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? "100%" : "50%";
+  const { fontScale, width: windowWidth } = useWindowDimensions();
+  const nameVariant = windowWidth < MIN_LARGE_NAME_WINDOW_WIDTH ? "label" : "bodyStrong";
+  const width = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? "100%" : "50%";
   return (
     <Card role="group" aria-label={strings.serviceStatus} style={styles.grid}>
       {SERVICE_TYPES.map((serviceType) => {
@@ -43,7 +46,7 @@ export function ServiceStatusGrid({
             onPress={() => onSelect(isSelected ? undefined : serviceType)}
             style={[styles.tile, { width }, isSelected && styles.selectedTile]}
           >
-            <Text variant="bodyStrong">{strings.serviceTypes[serviceType]}</Text>
+            <Text variant={nameVariant}>{strings.serviceTypes[serviceType]}</Text>
             <Row gap="xs">
               <Icon icon={icon} size={14} color={foreground} />
               <Text variant="small" color={foreground}>
