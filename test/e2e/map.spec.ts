@@ -1,7 +1,12 @@
+import { warmUpFunctions } from "../../dev/launcher/startBackend";
+import { buildPlace } from "../app/buildPlace";
 import { expect, test } from "../support/e2eTest";
 import { connectTestSimulator } from "../support/liveFeeds";
 import { getMarkers, getTrackingSheet, pressMarker } from "./pages/mapPage";
-import { getPlaceField } from "./pages/planning";
+import { getItineraryCards, getPlaceField, getPlanUrl } from "./pages/planning";
+
+// On a busy machine a cold start exceeds the request timeout.
+test.beforeAll(() => warmUpFunctions(["vehicles", "findNearbyPlaces", "reverseGeocode"]));
 
 test(
   "a tracked bus greys out at 120 s and tracking ends at 300 s",
@@ -79,6 +84,9 @@ test("a bike station shows its counts, and a stop opens the board for one side o
     .getByRole("button", { name: /towards City Centre/i })
     .click();
   await expect(page).toHaveURL(/\/stop\/sample(:|%3A)gasworks-northbound/);
+  await page.getByRole("button", { name: "Back" }).click();
+  await expect(getMarkers(page, "Gasworks stop")).toBeVisible();
+  await expect(page.getByRole("button", { name: "Back" })).toBeHidden();
 });
 
 test("offline, the map keeps its markers and recovers with the connection", async ({
@@ -99,4 +107,23 @@ test("offline, the map keeps its markers and recovers with the connection", asyn
 
   await context.setOffline(false);
   await expect(page.getByText("You're offline")).toBeHidden();
+});
+
+test("Track on a bus leg follows its vehicle, and Back returns to the journey", async ({
+  page,
+}) => {
+  await (await connectTestSimulator()).publishFeeds();
+  const from = buildPlace("Connswater", {
+    id: "sample:connswater-eastbound",
+    lat: 54.598,
+    lon: -5.8908,
+  });
+  const to = buildPlace("Stormont", { id: "sample:stormont-eastbound", lat: 54.595, lon: -5.8395 });
+  await page.goto(getPlanUrl({ from, to }));
+  await getItineraryCards(page).first().click();
+  await page.getByRole("button", { name: "Track G1" }).click();
+  await expect(getTrackingSheet(page)).toContainText("Dundonald Park & Ride");
+
+  await page.getByRole("button", { name: "Back", exact: true }).click();
+  await expect(page.getByRole("button", { name: "Track G1" })).toBeVisible();
 });

@@ -3,14 +3,19 @@ import { useLocalSearchParams, useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
 import { LiveMapView } from "@/features/map/components/LiveMapView";
+import { useIsPushed } from "@/features/map/hooks/useIsPushed";
+import { useGoHome } from "@/hooks/useGoHome";
 import { updatePlanDraft } from "@/store/planDraftStore";
 
 export default function MapRoute(): ReactNode {
   const router = useRouter();
   const params = useLocalSearchParams();
+  const goHome = useGoHome();
+  const isPushed = useIsPushed();
   return (
     <LiveMapView
       trackedVehicleId={idSchema.safeParse(params.vehicleId).data ?? null}
+      onBack={isPushed ? () => router.dismiss() : undefined}
       onTrackVehicle={(vehicleId) => router.setParams({ vehicleId: vehicleId ?? undefined })}
       onOpenStop={(stopId) => router.push({ pathname: "/stop/[stopId]", params: { stopId } })}
       onOpenTrip={({ tripId, serviceDate }) =>
@@ -18,7 +23,7 @@ export default function MapRoute(): ReactNode {
       }
       onChoosePlace={(end, place) => {
         updatePlanDraft({ [end]: place });
-        router.navigate("/");
+        goHome();
       }}
     />
   );

@@ -27,6 +27,7 @@ const CLUSTER_LIST_ZOOM = 15.5;
 
 export interface LiveMapProps {
   trackedVehicleId: string | null;
+  onBack?: () => void;
   onTrackVehicle: (vehicleId: string | null) => void;
   onOpenStop: (stopId: string) => void;
   onOpenTrip: (vehicle: VehiclePosition) => void;
@@ -41,6 +42,7 @@ interface Selection {
 export function LiveMap({
   size,
   trackedVehicleId,
+  onBack,
   onTrackVehicle,
   onOpenStop,
   onOpenTrip,
@@ -103,7 +105,7 @@ export function LiveMap({
         onMarkerPress={handleMarkerPress}
         onLongPress={(position) => changeSelection({ pinPosition: position })}
       />
-      <MapHeader data={data} layers={layers} onLayersChange={setLayers} />
+      <MapHeader data={data} layers={layers} onLayersChange={setLayers} onBack={onBack} />
       {hasSheet ? (
         <View
           style={styles.sheet}

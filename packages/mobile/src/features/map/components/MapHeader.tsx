@@ -1,8 +1,10 @@
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Chip, Row } from "@/components/ui";
+import { strings as layoutStrings } from "@/components/layout/strings";
+import { Chip, IconButton, Row } from "@/components/ui";
 import { spacing } from "@/theme";
 
 import type { MapData } from "../hooks/useMapData";
@@ -16,25 +18,29 @@ interface MapHeaderProps {
   data: MapData;
   layers: MapLayers;
   onLayersChange: (layers: MapLayers) => void;
+  onBack?: () => void;
 }
 
-export function MapHeader({ data, layers, onLayersChange }: MapHeaderProps): ReactNode {
+export function MapHeader({ data, layers, onLayersChange, onBack }: MapHeaderProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const isLive =
     data.realtimeStatus === "live" && !data.vehicles.some(({ estimated }) => estimated);
   return (
     <View style={[styles.header, { top: top + spacing.md }]}>
-      <Row wrap role="group" aria-label={strings.layers.group} style={styles.chips}>
-        {LAYER_NAMES.map((name) => (
-          <Chip
-            key={name}
-            label={
-              name === "vehicles" && isLive ? strings.layers.liveVehicles : strings.layers[name]
-            }
-            selected={layers[name]}
-            onPress={() => onLayersChange({ ...layers, [name]: !layers[name] })}
-          />
-        ))}
+      <Row align="flex-start" style={styles.row}>
+        {onBack && <IconButton icon={ChevronLeft} label={layoutStrings.back} onPress={onBack} />}
+        <Row wrap role="group" aria-label={strings.layers.group} style={styles.row}>
+          {LAYER_NAMES.map((name) => (
+            <Chip
+              key={name}
+              label={
+                name === "vehicles" && isLive ? strings.layers.liveVehicles : strings.layers[name]
+              }
+              selected={layers[name]}
+              onPress={() => onLayersChange({ ...layers, [name]: !layers[name] })}
+            />
+          ))}
+        </Row>
       </Row>
       <MapNotice data={data} showsVehicles={layers.vehicles} />
     </View>
@@ -49,5 +55,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: "box-none",
   },
-  chips: { pointerEvents: "box-none" },
+  row: { flexShrink: 1, minHeight: 48, alignContent: "center", pointerEvents: "box-none" },
 });
