@@ -1,4 +1,4 @@
-export function buildPlace(name, overrides = {}) {
+export function buildPlace(name: string, overrides = {}) {
   return {
     id: `test:${name}`,
     kind: "stop",

@@ -1,4 +1,5 @@
-import { expect } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
+import type { Ticket } from "@thonder/domain";
 import jsQR from "jsqr";
 import { PNG } from "pngjs";
 
@@ -9,20 +10,20 @@ export function warmUpTicketFunctions() {
   return warmUpFunctions(["fareStations", "fare", "registerInstall", "quote", "pay", "ticket"]);
 }
 
-export function getBarcode(page) {
+export function getBarcode(page: Page) {
   return page.getByRole("img", { name: "Ticket barcode" });
 }
 
-export function getTicketCards(page, name = /^(Adult|Child) .*£/) {
+export function getTicketCards(page: Page, name = /^(Adult|Child) .*£/) {
   return page.getByRole("button", { name });
 }
 
-export function getPayButton(page) {
+export function getPayButton(page: Page) {
   return page.getByRole("button", { name: /^Pay £/ });
 }
 
 /** Opens Buy ticket, by default for an adult day return from Belfast Grand Central to Bangor. */
-export async function openBuyForm(page, selection = {}) {
+export async function openBuyForm(page: Page, selection = {}) {
   const params = new URLSearchParams({
     originStationId: "sample:grand-central",
     destStationId: "sample:bangor",
@@ -32,26 +33,26 @@ export async function openBuyForm(page, selection = {}) {
   await page.goto(`/buy?${params}`);
 }
 
-export async function chooseStation(page, field, name) {
+export async function chooseStation(page: Page, field: string, name: string) {
   await openPlacePicker(page, field);
   await page.getByRole("textbox", { name: "Search stations" }).fill(name);
   await page.getByRole("button", { name, exact: true }).click();
 }
 
 /** Taps Pay, then `response` in the test payment sheet. */
-export async function payQuote(page, response = "Approve") {
+export async function payQuote(page: Page, response = "Approve") {
   await getPayButton(page).click();
   await page.getByRole("button", { name: response, exact: true }).click();
 }
 
-export async function buyTicket(page, selection) {
+export async function buyTicket(page: Page, selection = {}) {
   await openBuyForm(page, selection);
   await payQuote(page);
   await expect(getBarcode(page)).toBeVisible();
 }
 
 /** Stores `tickets` on the device before the app first opens. The server does not know them. */
-export async function seedWallet(page, tickets, updatedAtMs) {
+export async function seedWallet(page: Page, tickets: Ticket[], updatedAtMs: number) {
   const records = tickets.map((ticket) => [
     `thonder:ticket:${ticket.id}`,
     JSON.stringify({
@@ -66,7 +67,7 @@ export async function seedWallet(page, tickets, updatedAtMs) {
   }, records);
 }
 
-export function listWalletRecords(page) {
+export function listWalletRecords(page: Page) {
   return page.evaluate(() =>
     Object.entries(localStorage)
       .filter(([key]) => key.startsWith("thonder:ticket:"))
@@ -74,9 +75,9 @@ export function listWalletRecords(page) {
   );
 }
 
-export async function swipeLeft(page, locator) {
+export async function swipeLeft(page: Page, locator: Locator) {
   await locator.hover();
-  const { x, y, width, height } = await locator.boundingBox();
+  const { x, y, width, height } = (await locator.boundingBox())!;
   await page.mouse.move(x + width - 30, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(x + width - 230, y + height / 2, { steps: 8 });
@@ -84,14 +85,14 @@ export async function swipeLeft(page, locator) {
 }
 
 /** Reads the barcode from a screenshot, as a scanner would, and measures the white margin. */
-export async function scanBarcode(page) {
+export async function scanBarcode(page: Page) {
   const { data, width, height } = PNG.sync.read(await page.screenshot());
   const code = jsQR(new Uint8ClampedArray(data), width, height, {
     inversionAttempts: "dontInvert",
-  });
+  })!;
   const { topLeftCorner, topRightCorner } = code.location;
   const modulePx = (topRightCorner.x - topLeftCorner.x) / (17 + 4 * code.version);
-  const getRgb = (moduleOffset) => {
+  const getRgb = (moduleOffset: number) => {
     const offset =
       4 *
       (Math.floor(topLeftCorner.y + 3.5 * modulePx) * width +
