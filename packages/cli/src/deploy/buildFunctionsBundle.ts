@@ -4,12 +4,12 @@ import { join, resolve } from "node:path";
 import { DATASET_FILE_NAME, openDatasetFile } from "@thonder/backend/handlers";
 import { build } from "esbuild";
 
+import { PROJECT_DIRECTORY } from "../projectDirectory";
 import { EXTERNAL_PACKAGES, getFunctionsBuildOptions } from "./functionsBuildOptions";
 
 /** Lists the source files of the bundle, relative to the project root. */
 export const BUNDLE_INPUTS_FILE_NAME = "inputs.json";
 
-const PROJECT_DIRECTORY = resolve(import.meta.dirname, "../../../..");
 const PRODUCTION_ENTRY_PATH = join(PROJECT_DIRECTORY, "packages/backend/src/main.ts");
 
 /** Writes a `package.json` that pins the external packages at the versions of the lockfile. */

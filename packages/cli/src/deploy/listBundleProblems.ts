@@ -5,8 +5,7 @@ import { DATASET_FILE_NAME, openDatasetFile } from "@thonder/backend/handlers";
 import { countDaysUntil } from "@thonder/domain";
 
 import { BUNDLE_INPUTS_FILE_NAME } from "./buildFunctionsBundle";
-
-const NON_PRODUCTION_PATH = /^(dev|test|bench)\/|^packages\/.*\.test\.tsx?$/;
+import { listNonProductionProblems } from "./listNonProductionProblems";
 
 /** Returns each reason not to deploy the bundle in `bundleDirectory` at `nowMs`. */
 export async function listBundleProblems(
@@ -26,8 +25,6 @@ export async function listBundleProblems(
       .map(
         ({ sourceId, lastDate }) => `the timetable of source "${sourceId}" expired on ${lastDate}`,
       ),
-    ...inputPaths
-      .filter((path) => NON_PRODUCTION_PATH.test(path))
-      .map((path) => `the bundle contains ${path}, which is not production code`),
+    ...listNonProductionProblems(inputPaths),
   ];
 }

@@ -21,5 +21,4 @@ export const strings = {
   clearRecents: "Clear recents",
   recentsCleared: "Recent searches cleared",
   undo: "Undo",
-  dataSources: "Data sources",
 } as const;

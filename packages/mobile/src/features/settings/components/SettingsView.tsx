@@ -5,7 +5,6 @@ import { Card, Section, SegmentedControl } from "@/components/ui";
 import { THEME_MODES, updateSettings, useSettingsStore } from "@/store/settingsStore";
 
 import { strings } from "../strings";
-import { DataSourcesSection } from "./DataSourcesSection";
 import { PlanningSection } from "./PlanningSection";
 import { RecentsSection } from "./RecentsSection";
 
@@ -16,9 +15,11 @@ interface SettingsViewProps {
   planningSettings?: ReactNode;
   /** Further sections, after the planning card. */
   children?: ReactNode;
+  /** The last section. */
+  footer?: ReactNode;
 }
 
-export function SettingsView({ planningSettings, children }: SettingsViewProps): ReactNode {
+export function SettingsView({ planningSettings, children, footer }: SettingsViewProps): ReactNode {
   const settings = useSettingsStore();
   return (
     <Screen showBack title={strings.title} eyebrow={strings.eyebrow}>
@@ -35,7 +36,7 @@ export function SettingsView({ planningSettings, children }: SettingsViewProps):
         </Card>
       </Section>
       <RecentsSection />
-      <DataSourcesSection />
+      {footer}
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export { LicencesView as default } from "@/features/about/components/LicencesView";

@@ -1,0 +1,39 @@
+export const strings = {
+  title: "About",
+  linkTitle: "About Thonder",
+  linkSummary: "Privacy, data sources and licences",
+  appName: "Thonder",
+  version: (version: string): string => `Version ${version}`,
+  tagline:
+    "The Ulster word for “over there”. Bus, coach and rail journeys across Northern Ireland.",
+  privacy: "Privacy",
+  privacyTopics: {
+    device: {
+      title: "No account, no adverts",
+      text: "Favourites, saved places, searches and settings stay on this phone and in its own backup. Our server knows the phone only by random IDs.",
+    },
+    location: {
+      title: "Location and searches",
+      text: "Your location is used only while the app is open, and only if you allow it. Searches and positions are sent to our server to be answered, and are not kept there.",
+    },
+    tickets: {
+      title: "Tickets",
+      text: "We keep a record of each ticket you buy: its stations, date, price and payment reference. We never see your card details.",
+    },
+    alerts: {
+      title: "Alerts",
+      text: "While push alerts are on, we hold your followed lines, quiet hours and a notification address for this phone. Switching them off deletes these.",
+    },
+  },
+  dataSources: "Data sources",
+  maps: "Maps",
+  mapsNote:
+    "Maps on a phone are from Google, which receives device and usage data when one is shown.",
+  mapsTerms: "Google Maps terms",
+  mapsPrivacy: "Google privacy policy",
+  software: "Software",
+  licences: "Open-source licences",
+  packageCount: (count: number): string => (count === 1 ? "1 package" : `${count} packages`),
+  licenceName: (identifier: string): string => `${identifier} licence`,
+  linkFailed: "Couldn't open that page. Check that this phone has a web browser.",
+} as const;
