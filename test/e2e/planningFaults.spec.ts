@@ -2,6 +2,7 @@ import { DAY_MS, formatInstant, MINUTE_MS, REQUEST_TIMEOUT_MS } from "@thonder/d
 
 import { buildPlace } from "../app/buildPlace";
 import { expect, test } from "../support/e2eTest";
+import { serverClock } from "../support/serverClock";
 import {
   choosePlace,
   getItineraryCards,
@@ -90,19 +91,20 @@ test("failed sign-in, a 5xx, a Wi-Fi login page and a timeout each offer Retry",
 test("results stay on screen offline, and recover with the connection", async ({
   page,
   context,
-  clock,
 }) => {
   await page.goto(RESULTS_URL);
   await expect(getItineraryCards(page).first()).toBeVisible();
 
   await context.setOffline(true);
-  await clock.advanceBy(2 * MINUTE_MS);
+  // The server clock moves later: a response still in flight would report it as clock skew.
+  await context.clock.fastForward(2 * MINUTE_MS);
   await page.getByRole("button", { name: "Refresh" }).click();
   await expect(page.getByRole("status").filter({ hasText: "You're offline" })).toContainText(
     "Last updated 08:00",
   );
   await expect(getItineraryCards(page).first()).toBeVisible();
 
+  await serverClock.advanceBy(2 * MINUTE_MS);
   await context.setOffline(false);
   await expect(page.getByText("Today, departing 08:02")).toBeVisible();
   await expect(page.getByText("You're offline")).toBeHidden();
