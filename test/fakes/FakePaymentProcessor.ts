@@ -5,7 +5,7 @@ import type {
   DocumentRepository,
   PaymentProcessor,
 } from "@thonder/backend";
-import { z } from "zod";
+import * as z from "zod";
 
 import { PROCESSOR_OUTAGE_MS, TEST_PAYMENT_TOKENS } from "./testPaymentTokens";
 

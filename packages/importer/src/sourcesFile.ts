@@ -1,5 +1,5 @@
 import { formatSchemaError } from "@thonder/domain";
-import { z } from "zod";
+import * as z from "zod";
 
 import { faresSourceSchema } from "./fares";
 import { gtfsSourceSchema } from "./gtfs";

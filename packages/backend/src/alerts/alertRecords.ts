@@ -1,5 +1,5 @@
 import { updatePreferenceSchema } from "@thonder/domain";
-import { z } from "zod";
+import * as z from "zod";
 
 /** Stored under the owner's uid, and only while push is on. */
 export const subscriptionRecordSchema = updatePreferenceSchema.safeExtend({

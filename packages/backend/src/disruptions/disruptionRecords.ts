@@ -1,5 +1,5 @@
 import { disruptionSchema, serviceTypeSchema, severitySchema } from "@thonder/domain";
-import { z } from "zod";
+import * as z from "zod";
 
 /** The `endsAtMs` of a disruption that lasts until further notice. */
 export const OPEN_END_MS = Number.MAX_SAFE_INTEGER;

@@ -1,7 +1,7 @@
 import { INSTALL_ID_CLAIM } from "@thonder/domain";
 import type { Auth } from "firebase-admin/auth";
 import type { Firestore } from "firebase-admin/firestore";
-import { z } from "zod";
+import * as z from "zod";
 
 import { createFirestoreRepository } from "../storage/createFirestoreRepository";
 import type { DocumentRepository } from "../storage/documentRepository";

@@ -1,5 +1,5 @@
 import type { SnapshotFeedType } from "@thonder/domain";
-import { z } from "zod";
+import * as z from "zod";
 
 import type { DocumentRepository } from "../storage/documentRepository";
 

@@ -1,5 +1,5 @@
 import { type CollectionReference, GrpcStatus } from "firebase-admin/firestore";
-import type { z } from "zod";
+import type * as z from "zod";
 
 import type { DocumentRepository } from "./documentRepository";
 

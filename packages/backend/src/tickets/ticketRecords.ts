@@ -1,5 +1,5 @@
 import { fareQuoteSchema, ticketSchema } from "@thonder/domain";
-import { z } from "zod";
+import * as z from "zod";
 
 const recordSchema = z.object({ formatVersion: z.literal(1) });
 const ownedRecordSchema = recordSchema.extend({ installId: z.uuid() });

@@ -1,6 +1,6 @@
 import * as domain from "@thonder/domain";
 import { stringify } from "yaml";
-import { z } from "zod";
+import * as z from "zod";
 
 const INPUT_SCHEMA_OPTIONS = {
   io: "input",

@@ -2,7 +2,7 @@ import { writeFile } from "node:fs/promises";
 
 import { FUNCTIONS_REGION, type Role, ROLES } from "@thonder/domain";
 import type { Auth } from "firebase-admin/auth";
-import { z } from "zod";
+import * as z from "zod";
 
 import type { ClientCredentials } from "./clientCredentials";
 import { OperatorError } from "./OperatorError";

@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 
 import { MINUTE_MS, SECOND_MS } from "@thonder/domain";
 import { Option } from "commander";
-import { z } from "zod";
+import * as z from "zod";
 
 import { createFunctionsClient, type FunctionsClient } from "./createFunctionsClient";
 import { OperatorError } from "./OperatorError";

@@ -1,7 +1,7 @@
 import { readFile, stat } from "node:fs/promises";
 import { join } from "node:path";
 
-import { z } from "zod";
+import * as z from "zod";
 
 const PLATFORMS = ["ios", "android"] as const;
 const ENTRY_PATH = "packages/mobile/index.ts";

@@ -5,7 +5,7 @@ import {
   invokeHandler,
 } from "@thonder/backend/handlers";
 import { ApiError, type EndpointName, formatSchemaError, instantSchema } from "@thonder/domain";
-import { z } from "zod";
+import * as z from "zod";
 
 const querySchema = z.object({
   function: z.string(),

@@ -1,4 +1,4 @@
-import type { z } from "zod";
+import type * as z from "zod";
 
 /** Custom claims that only the Admin SDK sets: a token carries `{ [role]: true }`. */
 export const ROLES = ["operator", "ticketMachine"] as const;

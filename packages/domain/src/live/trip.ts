@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { geometrySchema, positionSchema } from "../geo/position";
 import { idSchema, lineSchema, transitModeSchema } from "../network/line";

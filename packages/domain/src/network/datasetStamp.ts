@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 /** Fields of every response that is computed from the dataset. */
 export const datasetStampSchema = z.object({

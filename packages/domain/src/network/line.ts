@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 /** The order is part of the dataset format, which stores indexes into this list. */
 export const SERVICE_TYPES = [

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { geometrySchema } from "../geo/position";
 import { idSchema, serviceTypeSchema, TRANSIT_MODES } from "../network/line";

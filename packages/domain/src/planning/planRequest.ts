@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { getDistanceMetres } from "../geo/position";
 import { TRANSIT_MODES } from "../network/line";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { MAX_DAYS_AHEAD } from "../planning/planRequest";
 import { calendarDateSchema } from "../time/calendarDate";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { addCalendarDays } from "../time/calendarDate";
 import { DAY_MS, formatInstant, instantSchema, toEpochMs } from "../time/instant";

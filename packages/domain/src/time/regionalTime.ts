@@ -1,5 +1,5 @@
 import { tzOffset } from "@date-fns/tz";
-import { z } from "zod";
+import * as z from "zod";
 
 import { formatEpochDay, toEpochDay } from "./calendarDate";
 import { DAY_MS, formatInstant, type InstantLike, MINUTE_MS, toEpochMs } from "./instant";

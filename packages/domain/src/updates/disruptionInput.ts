@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { idSchema } from "../network/line";
 import { instantSchema, toEpochMs } from "../time/instant";

@@ -1,5 +1,5 @@
 import { formatPrice } from "@thonder/domain";
-import { z } from "zod";
+import * as z from "zod";
 
 import { ImportError } from "../report";
 import { baseSourceSchema, readTextFile, type SourceFile } from "../sources";

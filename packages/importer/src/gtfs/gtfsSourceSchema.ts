@@ -1,5 +1,5 @@
 import { serviceTypeSchema } from "@thonder/domain";
-import { z } from "zod";
+import * as z from "zod";
 
 import { baseSourceSchema } from "../sources";
 

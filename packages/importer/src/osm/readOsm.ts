@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import type { Network } from "../network/network";
 import { type BuildReport, ImportError } from "../report";

@@ -1,5 +1,5 @@
 import type { FormerName } from "@thonder/domain";
-import { z } from "zod";
+import * as z from "zod";
 
 import { parseCapacity, parseName } from "../places/sources/placeCells";
 import type { BuildReport } from "../report";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 /** The fields of every source. Each source type extends it with `type` and its own fields. */
 export const baseSourceSchema = z.strictObject({

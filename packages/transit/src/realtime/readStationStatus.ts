@@ -6,7 +6,7 @@ import {
   SECOND_MS,
   toEpochMs,
 } from "@thonder/domain";
-import { z } from "zod";
+import * as z from "zod";
 
 import { type Dataset, memoizePerDataset } from "../dataset";
 import { listBikeStations } from "../places";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { type BuildReport, ImportError, toImportError } from "../../report";
 import type { TableColumns, TableRow } from "../../table";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { baseSourceSchema } from "../../sources";
 import type { TableColumns } from "../../table";
