@@ -1,6 +1,7 @@
 import type { Auth, FirebaseAuthError } from "firebase-admin/auth";
 
 import type { IdTokenVerifier } from "../http/authorizeCaller";
+import { ServerError } from "../http/logger";
 
 /** Any other error is an outage, which must not be reported as the caller's fault. */
 const INVALID_TOKEN_CODES = new Set([
@@ -12,13 +13,19 @@ const INVALID_TOKEN_CODES = new Set([
   "auth/user-not-found",
 ]);
 
+/** The Admin SDK gives a failed download of Google's public keys the code of a malformed token. */
+const KEY_DOWNLOAD_ERROR_PATTERN = /^Error (fetching public keys|while making request)/;
+
 export function createIdTokenVerifier(auth: Auth): IdTokenVerifier {
   return async (idToken, { checkRevoked }) => {
     try {
       const claims = await auth.verifyIdToken(idToken, checkRevoked);
       return { uid: claims.uid, claims };
     } catch (error) {
-      if (INVALID_TOKEN_CODES.has((error as FirebaseAuthError).code)) return null;
+      const { code, message } = error as FirebaseAuthError;
+      if (KEY_DOWNLOAD_ERROR_PATTERN.test(message))
+        throw new ServerError(`ID tokens cannot be verified: ${message}`);
+      if (INVALID_TOKEN_CODES.has(code)) return null;
       throw error;
     }
   };

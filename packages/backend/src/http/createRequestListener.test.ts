@@ -63,6 +63,7 @@ describe("createRequestListener", () => {
 
   it("refuses a wrong method and an oversized body", async () => {
     const { sendRequest } = await startEndpoint("plan");
+    expect((await sendRequest("")).headers.get("Allow")).toBe("POST");
     expect(await readRefusal(sendRequest(""))).toBe("405 method_not_allowed");
     expect(await readRefusal(sendRequest("", { method: "POST", body: "[".repeat(40_000) }))).toBe(
       "413 payload_too_large",
@@ -94,11 +95,12 @@ describe("createRequestListener", () => {
     expect(output).not.toMatch(/stranmillis|54\.58|alice/);
   });
 
-  it("maps an ApiError to its status", async () => {
-    const { sendRequest } = await startEndpoint("network", () =>
+  it("maps an ApiError to its status, and logs its code", async () => {
+    const { sendRequest, logEntries } = await startEndpoint("network", () =>
       Promise.reject(new ApiError("same_place", "")),
     );
     expect(await readRefusal(sendRequest(""))).toBe("400 same_place");
+    expect(logEntries).toMatchObject([["request completed", { status: 400, code: "same_place" }]]);
   });
 
   it.each([

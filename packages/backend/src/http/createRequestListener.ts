@@ -6,11 +6,11 @@ import {
   type EndpointDefinition,
   type EndpointName,
   endpoints,
+  type ErrorResponse,
   formatInstant,
   SECOND_MS,
   SERVER_TIME_HEADER,
 } from "@thonder/domain";
-import { DatasetError } from "@thonder/transit";
 import { RateLimiterMemory, type RateLimiterRes } from "rate-limiter-flexible";
 
 import type { Clock } from "../clock/clock";
@@ -60,10 +60,7 @@ export function createRequestListener<Name extends EndpointName>(
 
   function convertError(error: unknown): EndpointResult {
     if (error instanceof ApiError) return createErrorResult(error);
-    logger.error(error instanceof DatasetError ? error.message : "request failed", {
-      endpoint: name,
-      ...describeError(error),
-    });
+    logger.error("request failed", { endpoint: name, ...describeError(error) });
     return createErrorResult(new ApiError("internal", "internal server error"));
   }
 
@@ -74,8 +71,11 @@ export function createRequestListener<Name extends EndpointName>(
     logger.info("request completed", {
       endpoint: name,
       status: result.status,
+      code: (result.body as Partial<ErrorResponse>).code,
       elapsedMs: Math.round(performance.now() - startMs),
     });
+    if (result.status === 401) response.setHeader("WWW-Authenticate", "Bearer");
+    if (result.status === 405) response.setHeader("Allow", endpoint.method);
     sendJson(request, response, result);
   };
 }

@@ -2,6 +2,7 @@ import { type CollectionReference, GrpcStatus } from "firebase-admin/firestore";
 import type * as z from "zod";
 
 import type { DocumentRepository } from "./documentRepository";
+import { parseDocument } from "./parseDocument";
 
 /** Returns false when `write` fails with `conflictStatus`. */
 export async function attemptWrite(
@@ -32,7 +33,7 @@ export function createFirestoreRepository<Value extends object>(
       const snapshot = await collection.doc(id).get();
       if (!snapshot.exists) return null;
       return {
-        value: schema.parse(snapshot.data()),
+        value: parseDocument(snapshot, schema),
         replace: (value) =>
           attemptWrite(
             snapshot.ref.update(toDocumentData(value), { lastUpdateTime: snapshot.updateTime }),

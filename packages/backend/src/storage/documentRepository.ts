@@ -1,3 +1,5 @@
+import { ServerError } from "../http/logger";
+
 interface StoredDocument<Value> {
   value: Value;
   /** Writes `value` unless the document has changed since it was read. Returns whether it wrote. */
@@ -23,7 +25,7 @@ export async function updateDocument<Value>(
 ): Promise<Value> {
   for (;;) {
     const document = await repository.get(id);
-    if (document === null) throw new Error(`document "${id}" does not exist`);
+    if (document === null) throw new ServerError(`document "${id}" does not exist`);
     const nextValue = transition(document.value);
     if (nextValue === document.value || (await document.replace(nextValue))) return nextValue;
   }
