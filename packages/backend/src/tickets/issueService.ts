@@ -2,7 +2,7 @@ import { isIssueOverdue } from "@thonder/domain";
 
 import { updateDocument } from "../storage/documentRepository";
 import { cancelTicket, completeRefund } from "./refundService";
-import type { TicketContext } from "./ticketContext";
+import { applyPortTimeout, type TicketContext } from "./ticketContext";
 import type { TicketRecord } from "./ticketRecords";
 
 /** Issue and refund both start from `pending` in a conditional write, so only one can happen. */
@@ -28,7 +28,7 @@ export async function resolvePendingTicket(
     await completeRefund(context, cancelledTicket);
     return cancelledTicket;
   }
-  const barcodePayload = await context.ticketIssuer.issueBarcode(ticket);
+  const barcodePayload = await applyPortTimeout(context.ticketIssuer.issueBarcode(ticket));
   return updatePendingTicket(context, ticket.id, (current) => ({
     ...current,
     status: "active",

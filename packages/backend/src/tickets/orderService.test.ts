@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto";
 
 import { MINUTE_MS } from "@thonder/domain";
-import { beforeEach, expect, it, vi } from "vitest";
+import { beforeEach, expect, it, onTestFinished, vi } from "vitest";
 
 import { PROCESSOR_OUTAGE_MS } from "../../../../test/fakes/testPaymentTokens";
 import { createTicketBackend } from "../../../../test/tickets/createTicketBackend";
+import { PORT_TIMEOUT_MS } from "./ticketContext";
 
 let backend;
 let quote;
@@ -55,6 +56,42 @@ it("starts a new attempt after a decline", async () => {
   await expect(backend.getTicket(quote)).rejects.toMatchObject({ code: "payment_declined" });
   await backend.payQuote(quote);
   expect(backend.listTickets()).toMatchObject([{ chargeId: `${quote.quoteId}:2` }]);
+});
+
+it("does not report an earlier decline to a poll that overlaps a successful attempt", async () => {
+  const { paymentProcessor } = backend.ports;
+  vi.spyOn(paymentProcessor, "findCharge").mockRejectedValueOnce(new Error("lost response"));
+  await expect(backend.payQuote(quote, "test-declined")).rejects.toMatchObject({
+    code: "payment_pending",
+  });
+
+  paymentProcessor.findCharge.mockImplementationOnce(async () => {
+    await expect(backend.payQuote(quote)).rejects.toMatchObject({ code: "payment_declined" });
+    await backend.payQuote(quote);
+    return { status: "declined" };
+  });
+  expect(await backend.getTicket(quote)).toMatchObject({ status: "active" });
+});
+
+it("answers payment_pending when the processor does not respond", async () => {
+  vi.useFakeTimers();
+  onTestFinished(() => void vi.useRealTimers());
+  vi.spyOn(backend.ports.paymentProcessor, "createCharge").mockReturnValue(new Promise(() => {}));
+  const errorCode = backend.payQuote(quote).catch(({ code }) => code);
+  await vi.advanceTimersByTimeAsync(PORT_TIMEOUT_MS);
+  expect(await errorCode).toBe("payment_pending");
+});
+
+it("logs an error once an outcome is still unknown after the charge window", async () => {
+  const logError = vi.spyOn(backend.context.logger, "error");
+  vi.spyOn(backend.ports.paymentProcessor, "findCharge").mockRejectedValue(new Error("outage"));
+  await expect(backend.payQuote(quote)).rejects.toMatchObject({ code: "payment_pending" });
+  expect(logError).not.toHaveBeenCalled();
+  backend.clock.nowMs += 15 * MINUTE_MS;
+  await backend.settleOrders();
+  expect(logError.mock.calls).toMatchObject([
+    ["charge outcome is unknown", { quoteId: quote.quoteId }],
+  ]);
 });
 
 it("checks expiry again after a decline", async () => {

@@ -9,7 +9,7 @@ import { describeError } from "../http/logger";
 import { updateDocument } from "../storage/documentRepository";
 import { createPendingTicket } from "./createPendingTicket";
 import type { ChargeOutcome } from "./paymentProcessor";
-import { requireProcessor, type TicketContext } from "./ticketContext";
+import { applyPortTimeout, requireProcessor, type TicketContext } from "./ticketContext";
 import type { OrderRecord, QuoteRecord } from "./ticketRecords";
 
 type OrderStatus = OrderRecord["status"];
@@ -50,7 +50,10 @@ async function beginAttempt(
   });
 }
 
-/** Records the processor's response for the open attempt of `order`, and returns its status. */
+/**
+ * Records the processor's response for the open attempt of `order`. Returns the stored status, so
+ * that the decline of a superseded attempt is never reported as the absence of a charge.
+ */
 async function recordOutcome(
   context: TicketContext,
   order: OrderRecord,
@@ -58,24 +61,27 @@ async function recordOutcome(
   nowMs: number,
 ): Promise<OrderStatus> {
   const { quoteId } = order.quote;
+  const isWindowClosed = isChargeWindowClosed(order.quote, nowMs);
   let outcome: ChargeOutcome | null;
   try {
-    outcome = await response;
+    outcome = await applyPortTimeout(response);
   } catch (error) {
-    context.logger.warn("charge outcome is unknown", { quoteId, ...describeError(error) });
+    // By the end of the window, a traveller may have been charged and be waiting for a ticket.
+    const level = isWindowClosed ? "error" : "warn";
+    context.logger[level]("charge outcome is unknown", { quoteId, ...describeError(error) });
     return "charging";
   }
-  if (outcome === null && !isChargeWindowClosed(order.quote, nowMs)) return "charging";
+  if (outcome === null && !isWindowClosed) return "charging";
 
   // The ticket is written first: a crash between the writes leaves an order that is settled again.
   if (outcome?.status === "approved")
     await createPendingTicket(context, order, outcome.chargeId, nowMs);
-  const status = outcome?.status === "approved" ? "paid" : "unpaid";
-  await updateDocument(context.orders, quoteId, (current): OrderRecord =>
-    current.status === "charging" && current.attempt === order.attempt
-      ? { ...current, status }
-      : current,
-  );
+  const { status } = await updateDocument(context.orders, quoteId, (current): OrderRecord => {
+    if (outcome?.status === "approved")
+      return current.status === "paid" ? current : { ...current, status: "paid" };
+    const isOpenAttempt = current.status === "charging" && current.attempt === order.attempt;
+    return isOpenAttempt ? { ...current, status: "unpaid" } : current;
+  });
   return status;
 }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { DAY_MS } from "@thonder/domain";
-import { beforeEach, expect, it } from "vitest";
+import { beforeEach, expect, it, vi } from "vitest";
 
 import { createTicketBackend } from "../../../../test/tickets/createTicketBackend";
 
@@ -38,6 +38,17 @@ it("lets a machine repeat its own request after a lost response", async () => {
   expect(await redeemTicket({ ...request, collectionId: randomUUID() })).toBe(
     "ticket_already_used",
   );
+});
+
+it("succeeds when a retried write conflicts with its own first attempt", async () => {
+  const document = await backend.ports.tickets.get(ticket.id);
+  vi.spyOn(backend.ports.tickets, "get")
+    .mockResolvedValueOnce(document)
+    .mockResolvedValueOnce({
+      ...document,
+      replace: (value) => document.replace(value).then(() => document.replace(value)),
+    });
+  expect(await redeemTicket({ reference: ticket.orderRef })).toBe("used");
 });
 
 it("refuses an altered or empty barcode, and an unknown reference", async () => {

@@ -24,11 +24,11 @@ function assertCollectable(ticket: TicketRecord, nowMs: number): void {
 export function redeemTicket(
   { tickets }: TicketContext,
   ticketId: string,
-  collectionId: string | null,
+  collectionId: string,
   nowMs: number,
 ): Promise<TicketRecord> {
   return updateDocument(tickets, ticketId, (ticket): TicketRecord => {
-    if (collectionId !== null && ticket.collectionId === collectionId) return ticket;
+    if (ticket.collectionId === collectionId) return ticket;
     assertCollectable(ticket, nowMs);
     return { ...ticket, status: "used", usedAt: formatInstant(nowMs), collectionId };
   });

@@ -2,7 +2,7 @@ import { ApiError } from "@thonder/domain";
 
 import { describeError } from "../http/logger";
 import { updateDocument } from "../storage/documentRepository";
-import { requireProcessor, type TicketContext } from "./ticketContext";
+import { applyPortTimeout, requireProcessor, type TicketContext } from "./ticketContext";
 import type { TicketRecord } from "./ticketRecords";
 
 /** A ticket is cancelled before its money moves, so that it can no longer be issued or collected. */
@@ -14,7 +14,7 @@ export function cancelTicket(ticket: TicketRecord): TicketRecord {
 export async function completeRefund(context: TicketContext, ticket: TicketRecord): Promise<void> {
   if (!ticket.refundDue) return;
   try {
-    await requireProcessor(context).refundCharge(ticket.chargeId);
+    await applyPortTimeout(requireProcessor(context).refundCharge(ticket.chargeId));
     await updateDocument(context.tickets, ticket.id, (current) => ({
       ...current,
       refundDue: false,

@@ -1,9 +1,13 @@
-import { ApiError } from "@thonder/domain";
+import { ApiError, REQUEST_TIMEOUT_MS, SECOND_MS } from "@thonder/domain";
+import pTimeout from "p-timeout";
 
 import type { Logger } from "../http/logger";
 import type { PaymentProcessor } from "./paymentProcessor";
 import type { TicketIssuer } from "./ticketIssuer";
 import type { TicketRepository } from "./ticketRepository";
+
+/** Leaves a request the time to record the outcome and respond. */
+export const PORT_TIMEOUT_MS = REQUEST_TIMEOUT_MS - 2 * SECOND_MS;
 
 export interface TicketPorts {
   /** Null until a card processor is connected. */
@@ -20,4 +24,9 @@ export function requireProcessor({ paymentProcessor }: TicketPorts): PaymentProc
   if (paymentProcessor === null)
     throw new ApiError("payment_unavailable", "no PaymentProcessor is configured");
   return paymentProcessor;
+}
+
+/** Rejects when the processor or issuer takes over `PORT_TIMEOUT_MS` to settle `response`. */
+export function applyPortTimeout<Result>(response: Promise<Result>): Promise<Result> {
+  return pTimeout(response, { milliseconds: PORT_TIMEOUT_MS });
 }

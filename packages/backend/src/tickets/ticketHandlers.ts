@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { getTicketState, type Ticket, ticketSchema } from "@thonder/domain";
 import type { Dataset } from "@thonder/transit";
 
@@ -37,10 +39,9 @@ export function createTicketHandlers(
     },
     async redeemTicket(request, { nowMs }) {
       const { id } = await locateTicket(context, request);
-      return toTicketResponse(
-        await redeemTicket(context, id, request.collectionId ?? null, nowMs),
-        nowMs,
-      );
+      // Firestore retries a write whose response is lost, so a request must recognise its own.
+      const { collectionId = randomUUID() } = request;
+      return toTicketResponse(await redeemTicket(context, id, collectionId, nowMs), nowMs);
     },
     async refundTicket(request, { nowMs }) {
       const { id } = await locateTicket(context, request);
