@@ -19,19 +19,23 @@ export function generateSigningKeyPair(): { privateKey: string; publicKey: strin
   });
 }
 
-function assertEd25519(key: KeyObject): KeyObject {
-  if (key.asymmetricKeyType !== "ed25519")
-    throw new Error(`${key.type} key has type "${key.asymmetricKeyType}", expected "ed25519"`);
-  return key;
+function parseKey(pem: string, createKey: (pem: string) => KeyObject): KeyObject | null {
+  try {
+    const key = createKey(pem);
+    return key.asymmetricKeyType === "ed25519" ? key : null;
+  } catch {
+    return null;
+  }
 }
 
-export function parsePrivateKey(pem: string): KeyObject {
-  return assertEd25519(createPrivateKey(pem));
+/** Returns null unless `pem` holds an Ed25519 private key. */
+export function parsePrivateKey(pem: string): KeyObject | null {
+  return parseKey(pem, createPrivateKey);
 }
 
-/** Returns the public key of `pem`, which holds either half of a key pair. */
-export function parsePublicKey(pem: string): KeyObject {
-  return assertEd25519(createPublicKey(pem));
+/** Returns null unless `pem` holds either half of an Ed25519 key pair. */
+export function parsePublicKey(pem: string): KeyObject | null {
+  return parseKey(pem, createPublicKey);
 }
 
 /** Returns the first hexadecimal digits of the SHA-256 hash of the key's SPKI DER encoding. */

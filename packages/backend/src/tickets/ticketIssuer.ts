@@ -1,7 +1,8 @@
 import type { Ticket } from "@thonder/domain";
 
+import { ServerError } from "../http/logger";
 import { signBarcode } from "./barcode";
-import { parsePrivateKey } from "./signingKey";
+import { parsePrivateKey, SIGNING_KEY_SECRET_NAME } from "./signingKey";
 
 export interface TicketIssuer {
   /** Returns the barcode payload of `ticket`. It may be called more than once for a ticket. */
@@ -11,6 +12,13 @@ export interface TicketIssuer {
 /** `getPrivateKeyPem` is called on use, because a function secret has no value at deploy time. */
 export function createSigningIssuer(getPrivateKeyPem: () => string): TicketIssuer {
   return {
-    issueBarcode: async (ticket) => signBarcode(ticket, parsePrivateKey(getPrivateKeyPem())),
+    async issueBarcode(ticket) {
+      const privateKey = parsePrivateKey(getPrivateKeyPem());
+      if (privateKey === null)
+        throw new ServerError(
+          `${SIGNING_KEY_SECRET_NAME} is not an Ed25519 private key in PEM form`,
+        );
+      return signBarcode(ticket, privateKey);
+    },
   };
 }

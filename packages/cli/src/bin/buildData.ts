@@ -1,7 +1,8 @@
-import { DEFAULT_CACHE_DIRECTORY, ImportError } from "@thonder/importer";
+import { DEFAULT_CACHE_DIRECTORY } from "@thonder/importer";
 import { Command } from "commander";
 
-import { type DataBuildOptions, runDataBuild } from "../data-build/runDataBuild";
+import { runDataBuild } from "../data-build/runDataBuild";
+import { runProgram } from "../runProgram";
 
 const program = new Command("npm run data:build --")
   .description("Compile the sources that a sources file lists into one dataset file.")
@@ -10,11 +11,6 @@ const program = new Command("npm run data:build --")
   .option("--report <file>", "the full build report (default: <output>.report.txt)")
   .option("--cache-directory <directory>", "the download cache", DEFAULT_CACHE_DIRECTORY)
   .option("--offline", "use cached downloads without contacting their servers")
-  .parse();
+  .action(runDataBuild);
 
-try {
-  await runDataBuild(program.opts<DataBuildOptions>());
-} catch (error) {
-  if (!(error instanceof ImportError)) throw error;
-  program.error(`error: ${error.message}`);
-}
+await runProgram(program);

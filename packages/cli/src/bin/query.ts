@@ -23,10 +23,10 @@ async function* answerQueries(options: {
   }
 }
 
-await runProgram(
-  new Command("npm run query --")
-    .description("Answer JSON Lines queries from standard input with the functions' own handlers.")
-    .requiredOption("--dataset <file>", "a dataset from data:build")
-    .option("--realtime <file...>", "a GTFS-Realtime message, or a GBFS station_status.json")
-    .action((options) => pipeline(answerQueries(options), process.stdout)),
-);
+const program = new Command("npm run query --")
+  .description("Answer JSON Lines queries from standard input with the functions' own handlers.")
+  .requiredOption("--dataset <file>", "a dataset from data:build")
+  .option("--realtime <file...>", "a GTFS-Realtime message, or a GBFS station_status.json")
+  .action((options) => pipeline(answerQueries(options), process.stdout));
+
+await runProgram(program);

@@ -1,22 +1,17 @@
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
 
 import { encodeDataset } from "@thonder/transit";
-import { expect, it, onTestFinished } from "vitest";
+import { expect, it } from "vitest";
 
+import { createTemporaryDirectory } from "../../../../test/support/createTemporaryDirectory";
 import { buildFunctionsBundle } from "./buildFunctionsBundle";
 import { listBundleProblems } from "./listBundleProblems";
 
 async function checkBundle({ sample = false, lastDate = "2027-01-13", entryPath }) {
-  const directory = await mkdtemp(join(tmpdir(), "thonder-bundle-"));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  const datasetPath = join(directory, "input.dataset");
-  await writeFile(
-    datasetPath,
-    encodeDataset({ sample, feeds: [{ sourceId: "rail", lastDate }] }, []),
-  );
-  await buildFunctionsBundle(datasetPath, directory, entryPath);
+  const directory = createTemporaryDirectory({
+    "input.dataset": encodeDataset({ sample, feeds: [{ sourceId: "rail", lastDate }] }, []),
+  });
+  await buildFunctionsBundle(join(directory, "input.dataset"), directory, entryPath);
   return listBundleProblems(directory, Date.parse("2027-01-13T23:00:00Z"));
 }
 
@@ -35,4 +30,10 @@ it("refuses code from dev/ and test/", async () => {
   const problems = (await checkBundle({ entryPath: resolve("dev/functions/main.ts") })).join("\n");
   expect(problems).toContain("contains dev/functions/main.ts");
   expect(problems).toContain("contains test/");
+});
+
+it("names the build command for a directory without a bundle", async () => {
+  expect(await listBundleProblems(createTemporaryDirectory(), 0)).toEqual([
+    expect.stringContaining("functions:build"),
+  ]);
 });

@@ -1,3 +1,4 @@
+import { existsSync } from "node:fs";
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 
@@ -12,12 +13,13 @@ export async function listBundleProblems(
   bundleDirectory: string,
   nowMs: number,
 ): Promise<string[]> {
+  const inputsPath = join(bundleDirectory, BUNDLE_INPUTS_FILE_NAME);
+  if (!existsSync(inputsPath))
+    return ['it holds no bundle; run "npm run functions:build -- --dataset FILE"'];
   const dataset = openDatasetFile(join(bundleDirectory, DATASET_FILE_NAME));
   dataset.verifySections();
   const { sample, feeds } = dataset.metadata;
-  const inputPaths: string[] = JSON.parse(
-    await readFile(join(bundleDirectory, BUNDLE_INPUTS_FILE_NAME), "utf8"),
-  );
+  const inputPaths: string[] = JSON.parse(await readFile(inputsPath, "utf8"));
   return [
     ...(sample ? ['the dataset holds sample data: its sources file has "sample": true'] : []),
     ...feeds

@@ -7,7 +7,11 @@ const { privateKey, publicKey } = generateSigningKeyPair();
 
 it.each([
   ["a private key", privateKey, []],
-  ["no secret", null, [expect.stringContaining("is missing")]],
+  [
+    "no secret",
+    { cause: "not signed in" },
+    [expect.stringContaining("is missing or unreadable (not signed in)")],
+  ],
   ["a public key", publicKey, [expect.stringContaining("not an Ed25519 private key")]],
 ])("checks %s", async (_description, secret, expected) => {
   expect(await listSigningKeyProblems("example", async () => secret)).toEqual(expected);

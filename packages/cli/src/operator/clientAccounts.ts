@@ -1,12 +1,10 @@
-import { writeFile } from "node:fs/promises";
-
 import { FUNCTIONS_REGION, type Role, ROLES } from "@thonder/domain";
 import type { Auth } from "firebase-admin/auth";
 import * as z from "zod";
 
 import type { ClientCredentials } from "./clientCredentials";
-import { OperatorError } from "./OperatorError";
-import { sendRequest } from "./sendRequest";
+import { fetchJson } from "./sendRequest";
+import { writeSecretFile } from "./writeSecretFile";
 
 export interface CreateClientOptions {
   project: string;
@@ -27,8 +25,9 @@ async function issueCredentials(
   { project, apiKey, functionsUrl, identityToolkitUrl, secureTokenUrl }: CreateClientOptions,
 ): Promise<ClientCredentials> {
   const query = new URLSearchParams({ key: apiKey });
-  const response = await sendRequest(
+  const { refreshToken } = await fetchJson(
     `${identityToolkitUrl}/v1/accounts:signInWithCustomToken?${query}`,
+    signInResponseSchema,
     {
       method: "POST",
       headers: { "Content-Type": "application/json" },
@@ -36,10 +35,11 @@ async function issueCredentials(
     },
   );
   return {
+    formatVersion: 1,
     uid,
     functionsUrl: functionsUrl ?? `https://${FUNCTIONS_REGION}-${project}.cloudfunctions.net`,
     tokenUrl: `${secureTokenUrl}/v1/token?${query}`,
-    refreshToken: signInResponseSchema.parse(await response.json()).refreshToken,
+    refreshToken,
   };
 }
 
@@ -52,10 +52,7 @@ export async function createClientAccount(
   try {
     await auth.setCustomUserClaims(uid, { [options.role]: true });
     const credentials = await issueCredentials(auth, uid, options);
-    await writeFile(options.output, `${JSON.stringify(credentials, null, 2)}\n`, {
-      flag: "wx",
-      mode: 0o600,
-    });
+    await writeSecretFile(options.output, `${JSON.stringify(credentials, null, 2)}\n`);
     return uid;
   } catch (error) {
     await auth.deleteUser(uid);
@@ -67,7 +64,7 @@ export async function createClientAccount(
 export async function revokeClientAccount(auth: Auth, uid: string): Promise<void> {
   const { customClaims = {}, disabled } = await auth.getUser(uid);
   if (!disabled && !ROLES.some((role) => customClaims[role] === true))
-    throw new OperatorError(`uid "${uid}" has no role, so it is not a client`);
+    throw new Error(`uid "${uid}" has no role, so it is not a client`);
   await auth.updateUser(uid, { disabled: true });
   await auth.revokeRefreshTokens(uid);
   await auth.setCustomUserClaims(uid, null);

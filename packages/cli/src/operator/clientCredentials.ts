@@ -5,12 +5,12 @@ import { Option } from "commander";
 import * as z from "zod";
 
 import { createFunctionsClient, type FunctionsClient } from "./createFunctionsClient";
-import { OperatorError } from "./OperatorError";
-import { sendRequest } from "./sendRequest";
+import { fetchJson } from "./sendRequest";
 
 const TOKEN_RENEWAL_MARGIN_MS = 5 * MINUTE_MS;
 
 const clientCredentialsSchema = z.object({
+  formatVersion: z.literal(1),
   uid: z.string(),
   functionsUrl: z.url(),
   /** The Secure Token API endpoint, with the project's API key. */
@@ -34,7 +34,7 @@ async function readCredentials(path: string): Promise<ClientCredentials> {
     return clientCredentialsSchema.parse(JSON.parse(text));
   } catch {
     // A parser's message may quote the refresh token.
-    throw new OperatorError(`${path} is not a credentials file written by create-client`);
+    throw new Error(`${path} is not a credentials file written by create-client`);
   }
 }
 
@@ -45,11 +45,10 @@ export async function connectClient(path: string): Promise<FunctionsClient> {
   let renewAtMs = 0;
   return createFunctionsClient(functionsUrl, async () => {
     if (Date.now() < renewAtMs) return idToken;
-    const response = await sendRequest(tokenUrl, {
+    const token = await fetchJson(tokenUrl, tokenResponseSchema, {
       method: "POST",
       body: new URLSearchParams({ grant_type: "refresh_token", refresh_token: refreshToken }),
     });
-    const token = tokenResponseSchema.parse(await response.json());
     idToken = token.id_token;
     renewAtMs = Date.now() + token.expires_in * SECOND_MS - TOKEN_RENEWAL_MARGIN_MS;
     return idToken;

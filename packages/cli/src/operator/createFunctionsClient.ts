@@ -6,10 +6,10 @@ import {
   endpoints,
 } from "@thonder/domain";
 
-import { sendRequest } from "./sendRequest";
+import { fetchJson } from "./sendRequest";
 
 export interface FunctionsClient {
-  /** Throws an `OperatorError` when the function refuses or cannot be reached. */
+  /** Rejects when the function refuses or cannot be reached. */
   call<Name extends EndpointName>(
     name: Name,
     input: EndpointInput<Name>,
@@ -23,11 +23,11 @@ export function createFunctionsClient(
   return {
     async call(name, input) {
       const { path, headers, ...init } = buildEndpointRequest(name, input);
-      const response = await sendRequest(`${functionsUrl}/${path}`, {
+      const body = await fetchJson<unknown>(`${functionsUrl}/${path}`, endpoints[name].response, {
         ...init,
         headers: { ...headers, Authorization: `Bearer ${await getIdToken()}` },
       });
-      return endpoints[name].response.parse(await response.json()) as EndpointResponse<typeof name>;
+      return body as EndpointResponse<typeof name>;
     },
   };
 }

@@ -4,7 +4,6 @@ import { type Disruption, type EndpointInput, SEVERITIES } from "@thonder/domain
 import { Command, Option } from "commander";
 
 import { connectClient, createCredentialsOption } from "./clientCredentials";
-import { OperatorError } from "./OperatorError";
 
 type PublishRequest = EndpointInput<"publishDisruptions">;
 type DisruptionOptions = Omit<NonNullable<PublishRequest["disruptions"]>[number], "id">;
@@ -27,7 +26,7 @@ async function readRequestFile(path: string): Promise<PublishRequest> {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw new OperatorError(`${path} is not valid JSON (${String(error)})`);
+    throw new Error(`${path} is not valid JSON (${String(error)})`);
   }
 }
 

@@ -1,5 +1,5 @@
-import type { KeyObject } from "node:crypto";
-import { readFile, writeFile } from "node:fs/promises";
+import { createPublicKey, type KeyObject } from "node:crypto";
+import { readFile } from "node:fs/promises";
 
 import {
   generateSigningKeyPair,
@@ -12,7 +12,7 @@ import { formatPrice, getValidityState, type Ticket, typedReferenceSchema } from
 import { Command } from "commander";
 
 import { connectClient, createCredentialsOption } from "./clientCredentials";
-import { OperatorError } from "./OperatorError";
+import { writeSecretFile } from "./writeSecretFile";
 
 function describeTicket({
   orderRef,
@@ -31,12 +31,9 @@ function isReference(text: string): boolean {
 }
 
 async function readPublicKey(path: string): Promise<KeyObject> {
-  const pem = await readFile(path, "utf8");
-  try {
-    return parsePublicKey(pem);
-  } catch {
-    throw new OperatorError(`${path} is not an Ed25519 key in PEM form`);
-  }
+  const publicKey = parsePublicKey(await readFile(path, "utf8"));
+  if (publicKey === null) throw new Error(`${path} is not an Ed25519 key in PEM form`);
+  return publicKey;
 }
 
 export const createSigningKeyCommand = new Command("create-signing-key")
@@ -44,10 +41,10 @@ export const createSigningKeyCommand = new Command("create-signing-key")
   .requiredOption("--output <file>", "the private key file to create")
   .action(async ({ output }: { output: string }) => {
     const { privateKey, publicKey } = generateSigningKeyPair();
-    await writeFile(output, privateKey, { flag: "wx", mode: 0o600 });
+    await writeSecretFile(output, privateKey);
     process.stdout.write(publicKey);
     console.error(
-      `Created key ${getKeyId(parsePublicKey(publicKey))}. Store ${output} as the function secret ${SIGNING_KEY_SECRET_NAME}, then delete the file.`,
+      `Created key ${getKeyId(createPublicKey(publicKey))}. Store ${output} as the function secret ${SIGNING_KEY_SECRET_NAME}, then delete the file.`,
     );
   });
 
@@ -59,9 +56,7 @@ export const verifyTicketCommand = new Command("verify-ticket")
     const content = verifyBarcode(barcode.trim(), await Promise.all(keyPaths.map(readPublicKey)));
     console.log(JSON.stringify(content));
     if (getValidityState(content, Date.now()) !== "active")
-      throw new OperatorError(
-        `ticket is valid only from ${content.validFrom} to ${content.validTo}`,
-      );
+      throw new Error(`ticket is valid only from ${content.validFrom} to ${content.validTo}`);
   });
 
 export const redeemTicketCommand = new Command("redeem-ticket")
