@@ -735,7 +735,6 @@ components:
         - 413 `payload_too_large`
         - 429 `rate_limited`
         - 500 `internal`
-        - 503 `unavailable`
         - 400 `same_place`
         - 400 `date_too_far`
         - 404 `stop_not_found`

@@ -1,14 +1,18 @@
 import type { IncomingMessage } from "node:http";
 import { parse as parseQueryString, unescape as decodeSegment } from "node:querystring";
+import { toUSVString } from "node:util";
 
 import { ApiError, DEFAULT_MAX_BODY_BYTES, type EndpointDefinition } from "@thonder/domain";
 
 /** A request whose body the platform has already read. `url` is relative to the function. */
 export type BufferedRequest = IncomingMessage & { rawBody?: Buffer };
 
+/** A JSON escape can encode a lone surrogate, which UTF-8, and so Firestore, cannot hold. */
 function parseJsonBody(body: Buffer): unknown {
   try {
-    return JSON.parse(body.toString());
+    return JSON.parse(body.toString(), (_key, value) =>
+      typeof value === "string" ? toUSVString(value) : value,
+    );
   } catch {
     throw new ApiError("invalid_request", "request body is not valid JSON");
   }

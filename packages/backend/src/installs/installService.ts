@@ -20,7 +20,9 @@ export async function registerInstall(
     )
       throw new ApiError("install_secret_mismatch", "installId is bound to another installSecret");
   }
-  await setInstallClaim(uid, installId);
+  // An ID token stays valid for up to an hour after its user is deleted.
+  if (!(await setInstallClaim(uid, installId)))
+    throw new ApiError("unauthenticated", "the user of the ID token has been deleted");
 }
 
 export function assertInstallClaim({ claims }: Caller, installId: string): void {

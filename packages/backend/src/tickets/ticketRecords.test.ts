@@ -1,7 +1,7 @@
 import { expect, it } from "vitest";
 
 import fixture from "../../../../test/fixtures/firestore/ticketing.v1.json";
-import { installRecordSchema } from "../installs/installRepository";
+import { installRecordSchema } from "../installs/installRecords";
 import {
   orderRecordSchema,
   quoteRecordSchema,

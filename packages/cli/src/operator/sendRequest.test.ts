@@ -1,5 +1,5 @@
 import { expect, it, onTestFinished } from "vitest";
-import { z } from "zod";
+import * as z from "zod";
 
 import { serveListeners } from "../../../../test/support/serveListeners";
 import { fetchJson } from "./sendRequest";

@@ -1,5 +1,5 @@
 import { errorResponseSchema, formatSchemaError, truncateText } from "@thonder/domain";
-import { z } from "zod";
+import * as z from "zod";
 
 /** Allows for a function's cold start on top of its own timeout. */
 const TIMEOUT_MS = 30_000;

@@ -10,7 +10,6 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   payload_too_large: 413,
   rate_limited: 429,
   internal: 500,
-  unavailable: 503,
 
   same_place: 400,
   date_too_far: 400,

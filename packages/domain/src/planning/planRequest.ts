@@ -3,7 +3,7 @@ import * as z from "zod";
 import { getDistanceMetres } from "../geo/position";
 import { TRANSIT_MODES } from "../network/line";
 import { type Place, placeSchema } from "../places/place";
-import { instantSchema } from "../time/instant";
+import { instantSchema, toEpochMs } from "../time/instant";
 import { getRegionalEpochDay } from "../time/regionalTime";
 
 export const PLAN_MODES = [...TRANSIT_MODES, "parkAndRide", "bike"] as const;
@@ -19,7 +19,10 @@ export const DEFAULT_WALK_SPEED_KPH = 4.8;
 export const planRequestSchema = z.object({
   from: placeSchema,
   to: placeSchema,
-  time: instantSchema,
+  time: instantSchema.refine((time) => toEpochMs(time) >= 0, {
+    message: "expected a time after 1969",
+    when: ({ issues }) => issues.length === 0,
+  }),
   timeMode: z.enum(["depart", "arrive"]).default("depart"),
   modes: z
     .array(z.enum(PLAN_MODES))
