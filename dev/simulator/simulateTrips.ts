@@ -6,7 +6,7 @@ import {
   getSourceId,
   getStopSequence,
   getTripId,
-  getTripStopIndexes,
+  getTripStopCount,
   interpolateRun,
   listRunsInService,
   type TripRun,
@@ -42,7 +42,7 @@ function simulateRun(dataset: Dataset, run: TripRun, seed: number, nowMs: number
 
   const startDelaySeconds = Math.round(MAX_START_DELAY_SECONDS * startDelay ** DELAY_EXPONENT);
   const addedDelaySeconds = Math.round(MAX_ADDED_DELAY_SECONDS * addedDelay ** DELAY_EXPONENT);
-  const stopCount = getTripStopIndexes(dataset, tripIndex).length;
+  const stopCount = getTripStopCount(dataset, tripIndex);
   const delays = [
     [0, startDelaySeconds],
     [1 + Math.floor(delayLocation * (stopCount - 1)), startDelaySeconds + addedDelaySeconds],

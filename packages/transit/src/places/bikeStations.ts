@@ -22,17 +22,17 @@ const listBundledBikeStations = memoizePerDataset((dataset): BikeStation[] => {
   });
 });
 
-function applyLiveCounts(station: BikeStation, overlay: RealtimeOverlay): BikeStation {
+export function applyLiveCounts<Station extends Place>(
+  station: Station,
+  overlay: RealtimeOverlay,
+): Station {
   const bikeAvailability = overlay.findBikeAvailability(station.id);
   return bikeAvailability === undefined ? station : { ...station, bikeAvailability };
 }
 
-export function getBikeStationPlace(
-  dataset: Dataset,
-  rowIndex: number,
-  overlay: RealtimeOverlay,
-): BikeStation {
-  return applyLiveCounts(listBundledBikeStations(dataset)[rowIndex], overlay);
+/** Returns a bike station with the counts of the dataset. */
+export function getBikeStationPlace(dataset: Dataset, rowIndex: number): BikeStation {
+  return listBundledBikeStations(dataset)[rowIndex];
 }
 
 /** Returns every bike station, with the counts of `overlay` or else those of the dataset. */

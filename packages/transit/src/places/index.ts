@@ -1,4 +1,4 @@
-export { type BikeStation, listBikeStations } from "./bikeStations";
+export { applyLiveCounts, type BikeStation, listBikeStations } from "./bikeStations";
 export { type CarPark, listCarParks } from "./carParks";
 export { findNearbyPlaces, findNearestStops } from "./findNearbyPlaces";
 export * from "./placeSections";

@@ -1,7 +1,6 @@
 import type { Place } from "@thonder/domain";
 
 import type { Dataset } from "../dataset";
-import { EMPTY_OVERLAY, type RealtimeOverlay } from "../realtime/realtimeOverlay";
 import { getStopPlace } from "../timetable";
 import { getAddressPlace } from "./addresses";
 import { getBikeStationPlace } from "./bikeStations";
@@ -29,11 +28,7 @@ function resolveAddress(dataset: Dataset, place: Place): Place | null {
 }
 
 /** Returns the current record of a saved place, by id or else by name and position. */
-export function resolvePlace(
-  dataset: Dataset,
-  place: Place,
-  overlay: RealtimeOverlay = EMPTY_OVERLAY,
-): Place | null {
+export function resolvePlace(dataset: Dataset, place: Place): Place | null {
   if (place.kind === "address") return resolveAddress(dataset, place);
   if (place.kind === "bikeStation") {
     const rowIndex = findRowIndex(
@@ -41,7 +36,7 @@ export function resolvePlace(
       place,
       MATCH_RADIUS_METRES,
     );
-    return rowIndex === -1 ? null : getBikeStationPlace(dataset, rowIndex, overlay);
+    return rowIndex === -1 ? null : getBikeStationPlace(dataset, rowIndex);
   }
   const stopIndex = resolveStopIndex(dataset, place);
   return stopIndex === -1 ? null : getStopPlace(dataset, stopIndex);

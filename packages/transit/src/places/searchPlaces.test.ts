@@ -4,7 +4,6 @@ import { describe, expect, it } from "vitest";
 
 import { buildPlacesDataset } from "../../../../test/datasets/buildPlacesDataset";
 import { getTestPosition } from "../../../../test/datasets/buildTestNetwork";
-import { EMPTY_OVERLAY } from "../realtime/realtimeOverlay";
 import { searchPlaces } from "./searchPlaces";
 
 const dataset = await buildPlacesDataset();
@@ -130,14 +129,6 @@ describe("result details", () => {
 
   it("gives a point of interest its street", () => {
     expect(search("castlecourt")[0]).toMatchObject({ category: "poi", street: "Royal Avenue" });
-  });
-
-  it("gives a bike station its live counts", () => {
-    const bikeAvailability = { freeBikes: 1, emptyDocks: 15, updatedAt: "2027-01-13T08:00:00Z" };
-    const overlay = { ...EMPTY_OVERLAY, findBikeAvailability: () => bikeAvailability };
-    expect(searchPlaces(dataset, { text: "waterfront" }, overlay)).toMatchObject([
-      { kind: "bikeStation", bikeAvailability },
-    ]);
   });
 });
 

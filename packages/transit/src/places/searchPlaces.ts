@@ -8,7 +8,6 @@ import {
 } from "@thonder/domain";
 
 import type { Dataset } from "../dataset";
-import { EMPTY_OVERLAY, type RealtimeOverlay } from "../realtime/realtimeOverlay";
 import { getStopPlace } from "../timetable";
 import { getAddressPlace } from "./addresses";
 import { getBikeStationPlace } from "./bikeStations";
@@ -31,7 +30,7 @@ const DEFAULT_LIMIT = 12;
 const MAX_TEXT_LENGTH = 200;
 const MAX_WORD_COUNT = 12;
 
-function getEntryPlace(dataset: Dataset, entryIndex: number, overlay: RealtimeOverlay): Place {
+function getEntryPlace(dataset: Dataset, entryIndex: number): Place {
   const index = dataset.getSection(searchIndexSection);
   const rowIndex = index.entryRowIndexes[entryIndex];
   switch (index.entryTypes[entryIndex]) {
@@ -47,7 +46,7 @@ function getEntryPlace(dataset: Dataset, entryIndex: number, overlay: RealtimeOv
     case EntryType.carPark:
       return listCarParks(dataset)[rowIndex].place;
     case EntryType.bikeStation:
-      return getBikeStationPlace(dataset, rowIndex, overlay);
+      return getBikeStationPlace(dataset, rowIndex);
     default:
       return getAddressPlace(dataset, rowIndex);
   }
@@ -57,7 +56,6 @@ function getEntryPlace(dataset: Dataset, entryIndex: number, overlay: RealtimeOv
 export function searchPlaces(
   dataset: Dataset,
   { text, position = REGION_CENTRE, scope = "all", limit = DEFAULT_LIMIT }: PlaceQuery,
-  overlay: RealtimeOverlay = EMPTY_OVERLAY,
 ): Place[] {
   const words = text.length > MAX_TEXT_LENGTH ? [] : splitWords(text).slice(0, MAX_WORD_COUNT);
   if (words.length === 0) return [];
@@ -74,5 +72,5 @@ export function searchPlaces(
   );
   return topEntries.entries
     .slice(0, limit)
-    .map(({ entryIndex }) => getEntryPlace(dataset, entryIndex, overlay));
+    .map(({ entryIndex }) => getEntryPlace(dataset, entryIndex));
 }

@@ -10,7 +10,7 @@ import type { Dataset } from "../dataset";
 import { removePredictedTimes } from "./buildTripPrediction";
 import type { LocatedVehicle, RealtimeFeed } from "./realtimeFeed";
 import type { RealtimeOverlay } from "./realtimeOverlay";
-import { getRunKey, type TripRun } from "./tripRun";
+import type { TripRun } from "./tripRun";
 
 /** An overlay that also holds the vehicles. Its `status` describes the trip updates. */
 export interface LiveOverlay extends RealtimeOverlay {
@@ -58,8 +58,16 @@ function getStatus(feeds: readonly RealtimeFeed[], nowMs: number): RealtimeStatu
   return feeds.some((feed) => isFeedPresent(feed, nowMs)) ? "stale" : "none";
 }
 
-function indexByRun<Item extends TripRun>(items: readonly Item[]): Map<number, Item> {
-  return new Map(items.map((item) => [getRunKey(item.tripIndex, item.serviceDay), item]));
+/** Returns a lookup by run. Two maps of small integers are faster than one of combined keys. */
+function indexByRun<Item extends TripRun>(
+  items: readonly Item[],
+): (tripIndex: number, serviceDay: number) => Item | undefined {
+  const itemsByDay = new Map<number, Map<number, Item>>();
+  for (const item of items) {
+    const dayItems = itemsByDay.get(item.serviceDay) ?? new Map<number, Item>();
+    itemsByDay.set(item.serviceDay, dayItems.set(item.tripIndex, item));
+  }
+  return (tripIndex, serviceDay) => itemsByDay.get(serviceDay)?.get(tripIndex);
 }
 
 export function buildLiveOverlay(
@@ -83,8 +91,7 @@ export function buildLiveOverlay(
   const vehicles = vehicleFeeds
     .flatMap(({ items }) => items)
     .filter(({ updatedAtMs }) => !isLiveDataExpired(updatedAtMs, nowMs));
-  const predictionsByRun = indexByRun(predictions);
-  const vehiclesByRun = indexByRun(vehicles);
+  const findVehicle = indexByRun(vehicles);
   const availabilityByPlaceId = new Map(
     selectFeeds(presentFeeds, "stationStatus", nowMs)
       .flatMap(({ items }) => items)
@@ -97,10 +104,8 @@ export function buildLiveOverlay(
     predictions,
     vehicles,
     reportingSourceIds: vehicleFeeds.map(({ sourceId }) => sourceId),
-    findPrediction: (tripIndex, serviceDay) =>
-      predictionsByRun.get(getRunKey(tripIndex, serviceDay)),
-    findVehicleId: (tripIndex, serviceDay) =>
-      vehiclesByRun.get(getRunKey(tripIndex, serviceDay))?.vehicleId ?? null,
+    findPrediction: indexByRun(predictions),
+    findVehicleId: (tripIndex, serviceDay) => findVehicle(tripIndex, serviceDay)?.vehicleId ?? null,
     findBikeAvailability: (placeId) => availabilityByPlaceId.get(placeId),
   };
 }

@@ -1,5 +1,5 @@
 import type { Dataset } from "../dataset";
-import { getArrivalSeconds, getDepartureSeconds, getTripStopIndexes } from "../timetable";
+import { getArrivalSeconds, getDepartureSeconds, getTripStopCount } from "../timetable";
 import { StopTimeState, type TripPrediction } from "./realtimeOverlay";
 import type { TripRun } from "./tripRun";
 
@@ -17,7 +17,7 @@ export function createTimetablePrediction(
   { tripIndex, serviceDay }: TripRun,
   cancelled = false,
 ): TripPrediction {
-  const stopCount = getTripStopIndexes(dataset, tripIndex).length;
+  const stopCount = getTripStopCount(dataset, tripIndex);
   const arrivalSeconds = new Int32Array(stopCount);
   const departureSeconds = new Int32Array(stopCount);
   for (let index = 0; index < stopCount; index++) {

@@ -9,7 +9,7 @@ import {
   getDepartureSeconds,
   getServiceDay,
   getServiceDayStartMs,
-  getTripStopIndexes,
+  getTripStopCount,
   isTripActive,
   tripPatternsSection,
 } from "../timetable";
@@ -58,7 +58,7 @@ function parseStartDay(startDate: string): number {
 /** Returns the seconds between `epochMs` and the run's timetable span; 0 inside it. */
 function getSecondsFromRun(dataset: Dataset, run: TripRun, epochMs: number): number {
   const seconds = (epochMs - getServiceDayStartMs(dataset, run.serviceDay)) / SECOND_MS;
-  const lastStopIndex = getTripStopIndexes(dataset, run.tripIndex).length - 1;
+  const lastStopIndex = getTripStopCount(dataset, run.tripIndex) - 1;
   return Math.max(
     0,
     getDepartureSeconds(dataset, run.tripIndex, 0) - seconds,

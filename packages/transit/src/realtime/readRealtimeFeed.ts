@@ -7,7 +7,6 @@ import { matchTripUpdate } from "./matchTripUpdate";
 import { matchVehiclePosition } from "./matchVehiclePosition";
 import { getBikeStationIds, readStationStatus } from "./readStationStatus";
 import { getSourceId, type RealtimeFeed } from "./realtimeFeed";
-import { getRunKey } from "./tripRun";
 
 type EntityField = "tripUpdate" | "vehicle" | "alert";
 type EntityWith<Field extends EntityField> = FeedEntity & Required<Pick<FeedEntity, Field>>;
@@ -51,7 +50,7 @@ export function readRealtimeFeed(
     const predictions = matchEntities(
       selectEntities(entities, "tripUpdate"),
       ({ tripUpdate }) => matchTripUpdate(context, tripUpdate),
-      ({ prediction }) => getRunKey(prediction.tripIndex, prediction.serviceDay),
+      ({ prediction }) => `${prediction.serviceDay}:${prediction.tripIndex}`,
     );
     return { type, sourceId, timestampMs, ...predictions };
   }

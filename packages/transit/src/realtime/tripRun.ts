@@ -18,13 +18,6 @@ export type StopEvent = "arrival" | "departure";
 export const MAX_DELAY_SECONDS = 12 * 3600;
 export const MAX_ADVANCE_SECONDS = 3600;
 
-const TRIP_INDEX_RANGE = 2 ** 31;
-
-/** Returns a number that identifies the run in a `Map`. */
-export function getRunKey(tripIndex: number, serviceDay: number): number {
-  return serviceDay * TRIP_INDEX_RANGE + tripIndex;
-}
-
 /** Returns the seconds from the start of the service day, by `prediction` or else the timetable. */
 export function getEventSeconds(
   dataset: Dataset,

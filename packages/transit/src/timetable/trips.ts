@@ -45,6 +45,12 @@ export function getTripStopIndexes(dataset: Dataset, tripIndex: number): Int32Ar
   return stopIndexes.subarray(stopOffsets[patternIndex], stopOffsets[patternIndex + 1]);
 }
 
+export function getTripStopCount(dataset: Dataset, tripIndex: number): number {
+  const { stopOffsets } = dataset.getSection(tripPatternsSection);
+  const patternIndex = getTripPatternIndex(dataset, tripIndex);
+  return stopOffsets[patternIndex + 1] - stopOffsets[patternIndex];
+}
+
 /** Returns the `StopTimeFlag` bits of one stop time. */
 export function getStopTimeFlags(
   dataset: Dataset,

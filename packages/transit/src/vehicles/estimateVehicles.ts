@@ -1,16 +1,31 @@
-import { MAP_VEHICLE_SERVICE_TYPES } from "@thonder/domain";
+import { MAP_VEHICLE_SERVICE_TYPES, SECOND_MS } from "@thonder/domain";
 
 import type { Dataset } from "../dataset";
 import type { LiveOverlay } from "../realtime/buildLiveOverlay";
 import type { LocatedVehicle } from "../realtime/realtimeFeed";
 import type { TripRun } from "../realtime/tripRun";
-import { findTripIndex, isTripActive } from "../timetable";
+import { findTripIndex, getServiceDayStartMs, isTripActive } from "../timetable";
 import { interpolateRun } from "./interpolateRun";
 import { listRunsInService } from "./listRunsInService";
 import { getTripLabels } from "./vehicleLabels";
 
 /** An estimated vehicle is named by its service day and trip id. */
 const ESTIMATE_ID_PATTERN = /^estimate-(\d+)-(.+)$/;
+
+interface RunPeriod extends TripRun {
+  startMs: number;
+  endMs: number;
+}
+
+interface FleetCache {
+  /** The map's runs that have a prediction, with their predicted first and last times. */
+  predictedRuns: RunPeriod[];
+  /** All requests within one second share one estimate. */
+  epochSecond: number;
+  vehicles: readonly LocatedVehicle[];
+}
+
+const fleetCaches = new WeakMap<LiveOverlay, FleetCache>();
 
 export function isMapRun(dataset: Dataset, { tripIndex }: TripRun): boolean {
   return MAP_VEHICLE_SERVICE_TYPES.includes(getTripLabels(dataset, tripIndex).line.serviceType);
@@ -62,19 +77,35 @@ export function findEstimatedVehicle(
     : null;
 }
 
+function listPredictedRuns(dataset: Dataset, { predictions }: LiveOverlay): RunPeriod[] {
+  return predictions
+    .filter((prediction) => isMapRun(dataset, prediction))
+    .map(({ tripIndex, serviceDay, departureSeconds, arrivalSeconds }) => {
+      const dayStartMs = getServiceDayStartMs(dataset, serviceDay);
+      const startMs = dayStartMs + departureSeconds[0] * SECOND_MS;
+      const endMs = dayStartMs + arrivalSeconds[arrivalSeconds.length - 1] * SECOND_MS;
+      return { tripIndex, serviceDay, startMs, endMs };
+    });
+}
+
 /** Returns the map's vehicles for each source that has no vehicle feed. */
 export function estimateVehicles(
   dataset: Dataset,
   overlay: LiveOverlay,
   nowMs: number,
-): LocatedVehicle[] {
+): readonly LocatedVehicle[] {
   if (!dataset.metadata.feeds.some(({ sourceId }) => canEstimateSource(overlay, sourceId)))
     return [];
-  const timetableRuns = listRunsInService(dataset, MAP_VEHICLE_SERVICE_TYPES, nowMs, nowMs).filter(
-    ({ tripIndex, serviceDay }) => overlay.findPrediction(tripIndex, serviceDay) === undefined,
-  );
-  const predictedRuns = overlay.predictions.filter((run) => isMapRun(dataset, run));
-  return [...timetableRuns, ...predictedRuns]
+  const cache = fleetCaches.get(overlay);
+  const epochSecond = Math.floor(nowMs / SECOND_MS);
+  if (cache?.epochSecond === epochSecond) return cache.vehicles;
+
+  const predictedRuns = cache?.predictedRuns ?? listPredictedRuns(dataset, overlay);
+  const vehicles = listRunsInService(dataset, MAP_VEHICLE_SERVICE_TYPES, nowMs, nowMs)
+    .filter(({ tripIndex, serviceDay }) => !overlay.findPrediction(tripIndex, serviceDay))
+    .concat(predictedRuns.filter(({ startMs, endMs }) => startMs <= nowMs && nowMs < endMs))
     .map((run) => estimateVehicle(dataset, run, overlay, nowMs))
     .filter((vehicle) => vehicle !== null);
+  fleetCaches.set(overlay, { predictedRuns, epochSecond, vehicles });
+  return vehicles;
 }

@@ -13,7 +13,7 @@ import {
   getGeometryLengthMetres,
   getRideGeometry,
   getServiceDayStartMs,
-  getTripStopIndexes,
+  getTripStopCount,
 } from "../timetable";
 
 export interface RunLocation extends Position {
@@ -53,16 +53,21 @@ export function interpolateRun(
   nowMs: number,
 ): RunLocation | null {
   const seconds = (nowMs - getServiceDayStartMs(dataset, serviceDay)) / SECOND_MS;
-  const lastStopIndex = getTripStopIndexes(dataset, tripIndex).length - 1;
+  const lastStopIndex = getTripStopCount(dataset, tripIndex) - 1;
   if (
     seconds < getEventSeconds(dataset, tripIndex, prediction, 0, "departure") ||
     seconds >= getEventSeconds(dataset, tripIndex, prediction, lastStopIndex, "arrival")
   )
     return null;
 
+  // Binary search for the first arrival after `seconds`.
   let nextIndex = 1;
-  while (getEventSeconds(dataset, tripIndex, prediction, nextIndex, "arrival") <= seconds)
-    nextIndex++;
+  for (let highIndex = lastStopIndex; nextIndex < highIndex;) {
+    const middleIndex = (nextIndex + highIndex) >> 1;
+    if (getEventSeconds(dataset, tripIndex, prediction, middleIndex, "arrival") > seconds)
+      highIndex = middleIndex;
+    else nextIndex = middleIndex + 1;
+  }
   const fromSeconds = getEventSeconds(dataset, tripIndex, prediction, nextIndex - 1, "departure");
   const toSeconds = getEventSeconds(dataset, tripIndex, prediction, nextIndex, "arrival");
   const { lat, lon, bearing } = interpolateGeometry(

@@ -1,6 +1,6 @@
 import type { Dataset } from "../../dataset";
 import type { Ride, TripFilter } from "../../routing";
-import { getDepartureSeconds, getTripBikesAllowed, getTripStopIndexes } from "../../timetable";
+import { getDepartureSeconds, getTripBikesAllowed, getTripStopCount } from "../../timetable";
 
 /** Bikes are not carried on weekday trains before 09:30. */
 const WEEKDAY_BAN_END_SECONDS = 9.5 * 3600;
@@ -25,12 +25,7 @@ export function createBikeTripFilter(dataset: Dataset): TripFilter {
   return {
     key: "bike",
     acceptsTrip: (tripIndex, serviceDay) =>
-      canBoardWithBike(
-        dataset,
-        tripIndex,
-        serviceDay,
-        getTripStopIndexes(dataset, tripIndex).length - 2,
-      ),
+      canBoardWithBike(dataset, tripIndex, serviceDay, getTripStopCount(dataset, tripIndex) - 2),
   };
 }
 
