@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { join } from "node:path";
 
 import { EMULATOR_PORTS, getFunctionsUrl, LOOPBACK_HOST } from "../emulatorConfig";
@@ -19,9 +20,13 @@ export interface BackendOptions {
 
 /** The emulator starts a function's worker on its first request, which takes about a second. */
 export async function warmUpFunctions(names: readonly string[]): Promise<void> {
-  await Promise.all(
-    names.map(async (name) => (await fetch(`${getFunctionsUrl()}/${name}`)).text()),
-  );
+  const batchSize = availableParallelism();
+  for (let offset = 0; offset < names.length; offset += batchSize) {
+    const batch = names.slice(offset, offset + batchSize);
+    await Promise.all(
+      batch.map(async (name) => (await fetch(`${getFunctionsUrl()}/${name}`)).text()),
+    );
+  }
 }
 
 /** Builds the dataset and the dev functions, and starts the emulators on them. */

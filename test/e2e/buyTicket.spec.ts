@@ -10,10 +10,7 @@ import {
   listWalletRecords,
   openBuyForm,
   payQuote,
-  warmUpTicketFunctions,
 } from "./pages/tickets";
-
-test.beforeAll(warmUpTicketFunctions);
 
 test("buying a day return gives an active ticket until 23:59 @acceptance", async ({
   page,

@@ -1,6 +1,5 @@
 import { formatInstant, getRegionalDate, HOUR_MS, isTransitLeg, MINUTE_MS } from "@thonder/domain";
 
-import { warmUpFunctions } from "../../dev/launcher/startBackend";
 import { buildPlace } from "../app/buildPlace";
 import { expect, test } from "../support/e2eTest";
 import { OVERLAY_CACHE_TTL_MS, publishTripUpdates } from "../support/liveFeeds";
@@ -44,10 +43,6 @@ async function pickPlace(page, text, resultLabel = new RegExp(`^${text}`)) {
   await page.getByRole("dialog").getByRole("textbox").fill(text);
   await getButton(page.getByRole("dialog"), resultLabel).first().click();
 }
-
-test.beforeAll(() =>
-  warmUpFunctions(["findLastJourney", "findFallbacks", "refreshRides", "resolveItinerary"]),
-);
 
 test.describe("journey assistance", { tag: "@journey-assistance" }, () => {
   test("last way back: loads after the results, warns, and plans the return", async ({ page }) => {

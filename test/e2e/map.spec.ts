@@ -1,12 +1,8 @@
-import { warmUpFunctions } from "../../dev/launcher/startBackend";
 import { buildPlace } from "../app/buildPlace";
 import { expect, test } from "../support/e2eTest";
 import { connectTestSimulator } from "../support/liveFeeds";
 import { getMarkers, getTrackingSheet, pressMarker } from "./pages/mapPage";
 import { getItineraryCards, getPlaceField, getPlanUrl } from "./pages/planning";
-
-// On a busy machine a cold start exceeds the request timeout.
-test.beforeAll(() => warmUpFunctions(["vehicles", "findNearbyPlaces", "reverseGeocode"]));
 
 test(
   "a tracked bus greys out at 120 s and tracking ends at 300 s",

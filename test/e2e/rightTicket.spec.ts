@@ -1,7 +1,7 @@
 import { buildPlace } from "../app/buildPlace";
 import { expect, test } from "../support/e2eTest";
 import { getPlanUrl, SAMPLE_PLACES } from "./pages/planning";
-import { getBarcode, getPayButton, payQuote, warmUpTicketFunctions } from "./pages/tickets";
+import { getBarcode, getPayButton, payQuote } from "./pages/tickets";
 
 const { bangor } = SAMPLE_PLACES;
 const belfast = buildPlace("Belfast Grand Central", {
@@ -21,8 +21,6 @@ async function openRailResults(page, from, to) {
   await page.goto(getPlanUrl({ from, to, modes: "rail" }));
   return page.getByTestId("itinerary-card").first();
 }
-
-test.beforeAll(warmUpTicketFunctions);
 
 test("the right ticket: fare, cheapest type, Show ticket and Buy again @journey-assistance", async ({
   page,

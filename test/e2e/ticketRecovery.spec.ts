@@ -10,12 +10,9 @@ import {
   getTicketCards,
   openBuyForm,
   payQuote,
-  warmUpTicketFunctions,
 } from "./pages/tickets";
 
 const TICKET_ENDPOINT = /\/ticket\/.*installId=/;
-
-test.beforeAll(warmUpTicketFunctions);
 
 test("closing the app in the payment sheet ends in no charge", async ({ page, clock }) => {
   await openBuyForm(page);

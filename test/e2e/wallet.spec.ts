@@ -13,10 +13,7 @@ import {
   scanBarcode,
   seedWallet,
   swipeLeft,
-  warmUpTicketFunctions,
 } from "./pages/tickets";
-
-test.beforeAll(warmUpTicketFunctions);
 
 test("the wallet is empty on first launch @acceptance", async ({ page }) => {
   await page.goto("/");

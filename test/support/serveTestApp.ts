@@ -1,5 +1,6 @@
 import { resolve } from "node:path";
 
+import { endpoints } from "@thonder/domain";
 import { program } from "commander";
 
 import { runUntilInterrupted } from "../../dev/launcher/runUntilInterrupted";
@@ -18,7 +19,8 @@ const { sources } = program
 
 await runUntilInterrupted(async (supervisor) => {
   await startBackend(supervisor, { profile: "test", sourcesPath: resolve(sources) });
-  await warmUpFunctions(["network", "places", "plan"]);
+  // On a busy machine a cold start can exceed the app's request timeout.
+  await warmUpFunctions(Object.keys(endpoints));
   serveExportedApp(supervisor);
   console.log(`Test server ready at ${TEST_APP_URL}`);
 });

@@ -3,12 +3,7 @@ import type { Ticket } from "@thonder/domain";
 import jsQR from "jsqr";
 import { PNG } from "pngjs";
 
-import { warmUpFunctions } from "../../../dev/launcher/startBackend";
 import { openPlacePicker } from "./planning";
-
-export function warmUpTicketFunctions() {
-  return warmUpFunctions(["fareStations", "fare", "registerInstall", "quote", "pay", "ticket"]);
-}
 
 export function getBarcode(page: Page) {
   return page.getByRole("img", { name: "Ticket barcode" });
