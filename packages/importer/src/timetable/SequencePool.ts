@@ -10,14 +10,18 @@ export class SequencePool {
       hash = (Math.imul(hash, 16_777_619) + sequence[index] - base) | 0;
 
     const starts = this.startsByHash.get(hash) ?? [];
-    const existingStart = starts.find((start) =>
-      sequence.every((value, index) => this.values[start + index] === value - base),
-    );
+    const existingStart = starts.find((start) => this.hasSequenceAt(start, sequence, base));
     if (existingStart !== undefined) return existingStart;
 
     const start = this.values.length;
     for (let index = 0; index < sequence.length; index++) this.values.push(sequence[index] - base);
     this.startsByHash.set(hash, [...starts, start]);
     return start;
+  }
+
+  private hasSequenceAt(start: number, sequence: Int32Array, base: number): boolean {
+    for (let index = 0; index < sequence.length; index++)
+      if (this.values[start + index] !== sequence[index] - base) return false;
+    return true;
   }
 }

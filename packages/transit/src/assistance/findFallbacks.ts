@@ -1,9 +1,10 @@
 import { DAY_MS, type EndpointRequest, type Fallback, SECOND_MS, toEpochMs } from "@thonder/domain";
 
 import type { Dataset } from "../dataset";
-import { listSearchVariants } from "../planning/listSearchVariants";
+import { createPrimaryVariant } from "../planning/listSearchVariants";
 import { createPlanContext } from "../planning/planContext";
 import { EMPTY_OVERLAY, type RealtimeOverlay } from "../realtime/realtimeOverlay";
+import type { Journey } from "../routing";
 import { findStopIndex, getStopPlace } from "../timetable";
 import { findBestJourney, summarizeJourney } from "./findBestJourney";
 
@@ -18,17 +19,22 @@ export function findFallbacks(
   return [...stopIds].flatMap((stopId) => {
     const stopIndex = findStopIndex(dataset, stopId);
     if (stopIndex === -1) return [];
-    const departures = missedDepartures.filter((departure) => departure.stopId === stopId);
+    const departures = missedDepartures
+      .filter((departure) => departure.stopId === stopId)
+      .sort((first, second) => toEpochMs(first.departAt) - toEpochMs(second.departAt));
     const from = getStopPlace(dataset, stopIndex);
     const context = createPlanContext(
       dataset,
       { ...options, from, time: departures[0].departAt, timeMode: "depart" },
       overlay,
     );
-    const [variant] = listSearchVariants(context);
+    const variant = createPrimaryVariant(context);
+    let journey: Journey | null = null;
     return departures.map((departure) => {
       const timeMs = toEpochMs(departure.departAt) + SECOND_MS;
-      const journey = findBestJourney(context, variant, timeMs, timeMs + DAY_MS);
+      // The best journey after an earlier departure stays the best for as long as it can be caught.
+      if (journey === null || journey.departureMs < timeMs)
+        journey = findBestJourney(context, variant, timeMs, timeMs + DAY_MS);
       return { ...departure, journey: journey && summarizeJourney(dataset, journey) };
     });
   });

@@ -10,7 +10,7 @@ import {
 } from "@thonder/domain";
 
 import type { Dataset } from "../dataset";
-import { listSearchVariants } from "../planning/listSearchVariants";
+import { createPrimaryVariant } from "../planning/listSearchVariants";
 import { createPlanContext, type PlanContext } from "../planning/planContext";
 import type { SearchVariant } from "../planning/searchVariant";
 import { EMPTY_OVERLAY, type RealtimeOverlay } from "../realtime/realtimeOverlay";
@@ -45,7 +45,7 @@ export function findLastJourney(
     { ...options, time: formatInstant(endMs), timeMode: "arrive" },
     overlay,
   );
-  const [variant] = listSearchVariants(context);
+  const variant = createPrimaryVariant(context);
   const last = findBestJourney(context, variant, endMs, startMs);
   return {
     journey: last && summarizeJourney(dataset, last),

@@ -34,7 +34,9 @@ export class StringColumn {
 
 /** Returns the indexes of `values` in ascending UTF-16 code unit order. */
 export function buildSortOrder(values: readonly string[]): Int32Array {
-  return Int32Array.from(values.keys()).sort(
-    (a, b) => Number(values[a] > values[b]) - Number(values[a] < values[b]),
+  // An array's sort, unlike a typed array's, is linear on the sorted runs that ids come in.
+  const indexes = values.map((_value, index) => index);
+  return new Int32Array(
+    indexes.sort((a, b) => (values[a] < values[b] ? -1 : Number(values[a] !== values[b]))),
   );
 }
