@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { LiveMapView } from "@/features/map/components/LiveMapView";
 import { useIsPushed } from "@/features/map/hooks/useIsPushed";
 import { useGoHome } from "@/hooks/useGoHome";
+import { getStopHref, getTripHref } from "@/lib/departureLinks";
 import { updatePlanDraft } from "@/store/planDraftStore";
 
 export default function MapRoute(): ReactNode {
@@ -17,10 +18,8 @@ export default function MapRoute(): ReactNode {
       trackedVehicleId={idSchema.safeParse(params.vehicleId).data ?? null}
       onBack={isPushed ? () => router.dismiss() : undefined}
       onTrackVehicle={(vehicleId) => router.setParams({ vehicleId: vehicleId ?? undefined })}
-      onOpenStop={(stopId) => router.push({ pathname: "/stop/[stopId]", params: { stopId } })}
-      onOpenTrip={({ tripId, serviceDate }) =>
-        router.push({ pathname: "/trip/[tripId]", params: { tripId, serviceDate } })
-      }
+      onOpenStop={(stopId) => router.push(getStopHref(stopId))}
+      onOpenTrip={({ tripId, serviceDate }) => router.push(getTripHref({ tripId, serviceDate }))}
       onChoosePlace={(end, place) => {
         updatePlanDraft({ [end]: place });
         goHome();

@@ -24,9 +24,10 @@ export class RequestError extends Error {
   }
 }
 
-/** Returns whether the same request can succeed later. */
-export function isTransientError({ kind, code }: RequestError): boolean {
-  return kind !== "refused" || code === "rate_limited" || code === "unauthenticated";
+/** Returns whether the same request can succeed later: only a refusal can be final. */
+export function isTransientError(error: unknown): boolean {
+  if (!(error instanceof RequestError) || error.kind !== "refused") return true;
+  return error.code === "rate_limited" || error.code === "unauthenticated";
 }
 
 export function getErrorCode(error: unknown): string | undefined {

@@ -8,11 +8,11 @@ import {
 import { useIsFocused } from "expo-router";
 
 import { useApi } from "./ApiContext";
+import { getRefetchIntervalMs } from "./getRefetchIntervalMs";
 import { MAX_CACHE_AGE_MS } from "./queryCacheFormat";
-import { isTransientError, type RequestError } from "./RequestError";
+import type { RequestError } from "./RequestError";
 
 const DEFAULT_STALE_TIME_MS = 10 * SECOND_MS;
-export const RECOVERY_INTERVAL_MS = 15 * SECOND_MS;
 
 interface ApiQueryOptions {
   /** Applies only while the screen is focused and the app is in the foreground. */
@@ -43,10 +43,7 @@ export function useApiQuery<Name extends EndpointName>(
     enabled: isFocused,
     staleTime: options.staleTimeMs ?? DEFAULT_STALE_TIME_MS,
     placeholderData: options.keepPreviousData ? keepPreviousData : undefined,
-    refetchInterval: ({ state: { error } }) => {
-      if (!error) return options.pollIntervalMs;
-      return isTransientError(error) && (options.pollIntervalMs ?? RECOVERY_INTERVAL_MS);
-    },
+    refetchInterval: ({ state }) => getRefetchIntervalMs(state.error, options.pollIntervalMs),
     ...(options.persist && { gcTime: MAX_CACHE_AGE_MS, meta: { persist: true } }),
   });
 }

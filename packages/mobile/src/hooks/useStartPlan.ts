@@ -1,15 +1,16 @@
 import { findPlanRequestError, formatInstant, type Place } from "@thonder/domain";
-import { useRouter } from "expo-router";
+import { useNavigation, useRouter } from "expo-router";
 
 import { createCurrentLocationPlace, isCurrentLocation } from "@/lib/currentLocation";
+import { countMinutesBetween } from "@/lib/format";
 import { getResultsHref, type PlanSearch } from "@/lib/planLink";
 import { getNowMs } from "@/store/clockStore";
 import { isLocationUsable, requestLocation, useLocationStore } from "@/store/locationStore";
 import {
+  getPlanDraft,
   type PlanDraft,
   type PlanDraftError,
   updatePlanDraft,
-  usePlanDraftStore,
 } from "@/store/planDraftStore";
 import { addRecentSearch } from "@/store/recentsStore";
 import { useSettingsStore } from "@/store/settingsStore";
@@ -49,16 +50,26 @@ async function resolveDraft(draft: PlanDraft): Promise<PlanSearch | PlanDraftErr
   );
 }
 
+/** A quick plan keeps the form's options, except a parked car and a time that has passed. */
+function getQuickPlanDefaults({ time }: PlanDraft): Partial<PlanDraft> {
+  const isPast = time !== null && countMinutesBetween(getNowMs(), time) < 0;
+  return { parkedAt: undefined, ...(isPast && { time: null, timeMode: "depart" }) };
+}
+
 /**
  * Returns a function that applies `changes` to the plan draft, records the search and opens its
  * results. An incomplete or invalid draft opens on Home instead, with the reason.
  */
 export function useStartPlan(): (changes?: Partial<PlanDraft>) => Promise<void> {
   const router = useRouter();
+  const navigation = useNavigation();
   const goHome = useGoHome();
   return async (changes) => {
-    updatePlanDraft(changes ? { parkedAt: undefined, ...changes } : {});
-    const result = await resolveDraft(usePlanDraftStore.getState());
+    updatePlanDraft(changes ? { ...getQuickPlanDefaults(getPlanDraft()), ...changes } : {});
+    const draft = getPlanDraft();
+    const result = await resolveDraft(draft);
+    // During a slow fix the traveller may have edited the draft or opened another screen.
+    if (getPlanDraft() !== draft || !navigation.isFocused()) return;
     if (typeof result === "string") {
       updatePlanDraft({ error: result });
       goHome();

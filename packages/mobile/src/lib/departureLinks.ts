@@ -16,3 +16,7 @@ export function getTripHref({
   const departure = scheduled === undefined ? {} : { lineId, stopId, scheduled };
   return { pathname: "/trip/[tripId]", params: { tripId, serviceDate, ...departure } };
 }
+
+export function getVehicleHref(vehicleId: string): Href {
+  return { pathname: "/map", params: { vehicleId } };
+}

@@ -11,7 +11,7 @@ import {
 import { joinDetails } from "./format";
 import { omitParkAndRide } from "./getReturnSearch";
 
-type JourneyEnd = "from" | "to";
+export type JourneyEnd = "from" | "to";
 
 export function hasRide({ legs }: Itinerary): boolean {
   return legs.some(isTransitLeg);

@@ -39,7 +39,7 @@ function hasClockJumped(): boolean {
 
 function setOffset(offsetMs: number): void {
   clockOriginMs = getClockOriginMs();
-  void store.update(() => ({ offsetMs }));
+  void store.update(() => ({ offsetMs }), { silent: true });
 }
 
 /** Converts a reading of the device clock, such as a query's `dataUpdatedAt`, to server time. */

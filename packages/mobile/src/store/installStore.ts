@@ -27,15 +27,15 @@ export async function getInstall(): Promise<{ identity: InstallIdentity; isRegis
     identity: { installId: randomUUID(), installSecret: randomUUID() },
     isRegistered: false,
   };
-  await store.update(() => install);
+  await store.update(() => install, { silent: true });
   return install;
 }
 
 export async function markInstallRegistered(): Promise<void> {
-  await store.update(() => ({ isRegistered: true }));
+  await store.update(() => ({ isRegistered: true }), { silent: true });
 }
 
 /** Writes the identity again, and resolves to whether it is on the device's storage. */
 export function saveInstall(): Promise<boolean> {
-  return store.update(() => ({}));
+  return store.update(() => ({}), { silent: true });
 }

@@ -1,9 +1,11 @@
-import { isInsideRegion, type Position, SECOND_MS } from "@thonder/domain";
+import { getDistanceMetres, isInsideRegion, type Position, SECOND_MS } from "@thonder/domain";
 import * as Location from "expo-location";
 import pTimeout from "p-timeout";
 import { create } from "zustand";
 
 const FIX_TIMEOUT_MS = 10 * SECOND_MS;
+/** A smaller move is within the error of a fix, and would only repeat requests. */
+const MIN_MOVE_METRES = 15;
 const REUSABLE_FIX = { maxAge: 30 * SECOND_MS, requiredAccuracy: 100 };
 
 export interface DeviceLocation {
@@ -44,12 +46,24 @@ async function readLocation(mayPrompt: boolean): Promise<DeviceLocation> {
     : { status: "outsideRegion", position: null };
 }
 
+function isSameLocation(first: DeviceLocation, second: DeviceLocation): boolean {
+  return first.position && second.position
+    ? getDistanceMetres(first.position, second.position) < MIN_MOVE_METRES
+    : first.status === second.status;
+}
+
+let latestRequestId = 0;
+
 async function updateLocation(mayPrompt: boolean): Promise<DeviceLocation> {
+  const requestId = ++latestRequestId;
   const location = await readLocation(mayPrompt).catch((): DeviceLocation => ({
     status: "unavailable",
     position: null,
   }));
-  useLocationStore.setState(location);
+  // The timeout of an earlier request must not discard the fix of a later one.
+  const isSuperseded = location.status === "unavailable" && requestId !== latestRequestId;
+  if (!isSuperseded && !isSameLocation(location, useLocationStore.getState()))
+    useLocationStore.setState(location);
   return location;
 }
 

@@ -34,6 +34,8 @@ export const usePlanDraftStore = create<PlanDraft>(() => ({
   error: null,
 }));
 
+export const getPlanDraft = usePlanDraftStore.getState;
+
 export function updatePlanDraft(changes: Partial<PlanDraft>): void {
   usePlanDraftStore.setState({ error: null, ...changes });
 }

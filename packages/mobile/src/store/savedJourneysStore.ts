@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import { hasRide } from "@/lib/rides";
 
-import { createPersistedStore } from "./persistence/createPersistedStore";
+import { createPersistedStore, type UpdateOptions } from "./persistence/createPersistedStore";
 
 const savedJourneySchema = z.object({
   request: planRequestSchema,
@@ -46,12 +46,19 @@ export function removeSavedJourney(id: string): void {
 }
 
 /** Ignores an unknown `id`, so that a late response cannot restore a removed journey. */
-export function updateSavedJourney(id: string, changes: Partial<SavedJourney>): void {
-  void store.update(({ journeys }) => ({
-    journeys: journeys.map((journey) =>
-      journey.itinerary.id === id ? { ...journey, ...changes } : journey,
-    ),
-  }));
+export function updateSavedJourney(
+  id: string,
+  changes: Partial<SavedJourney>,
+  options?: UpdateOptions,
+): void {
+  void store.update(
+    ({ journeys }) => ({
+      journeys: journeys.map((journey) =>
+        journey.itinerary.id === id ? { ...journey, ...changes } : journey,
+      ),
+    }),
+    options,
+  );
 }
 
 export function markExactAlarmsRequested(): void {

@@ -1,23 +1,21 @@
 import { isSamePlace, type Place } from "@thonder/domain";
 import CircleDot from "lucide-react-native/icons/circle-dot";
 import MapPin from "lucide-react-native/icons/map-pin";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { useStartPlan } from "@/hooks/useStartPlan";
-import { isLocationUsable, useLocationStore } from "@/store/locationStore";
-import { updatePlanDraft, usePlanDraftStore } from "@/store/planDraftStore";
+import type { JourneyEnd } from "@/lib/rides";
+import { getPlanDraft } from "@/store/planDraftStore";
 import { spacing } from "@/theme";
 
-import { PlacePicker } from "../places";
+import { useQuickPlan } from "../places";
 import { Button, Row } from "../ui";
 import { strings } from "./strings";
 
 const JOURNEY_ENDS = [
-  { end: "from", otherEnd: "to", icon: CircleDot },
-  { end: "to", otherEnd: "from", icon: MapPin },
+  { end: "from", icon: CircleDot },
+  { end: "to", icon: MapPin },
 ] as const;
-type JourneyEnd = (typeof JOURNEY_ENDS)[number]["end"];
 
 interface PlanStopButtonsProps {
   place: Place;
@@ -26,23 +24,17 @@ interface PlanStopButtonsProps {
 
 /** Plans from or to `place` in one press, and asks for the other end only when the draft lacks it. */
 export function PlanStopButtons({ place, variant }: PlanStopButtonsProps): ReactNode {
-  const startPlan = useStartPlan();
-  const draft = usePlanDraftStore();
-  const hasLocation = useLocationStore(isLocationUsable);
-  const [missingEnd, setMissingEnd] = useState<JourneyEnd | null>(null);
+  const { planJourney, endPicker } = useQuickPlan();
 
-  function planJourney(end: JourneyEnd, otherEnd: JourneyEnd): void {
-    const draftPlace = draft[otherEnd];
+  function planWithStop(end: JourneyEnd): void {
+    const draftPlace = getPlanDraft()[end === "from" ? "to" : "from"];
     const otherPlace = draftPlace && !isSamePlace(draftPlace, place) ? draftPlace : null;
-    const changes = { [end]: place, [otherEnd]: otherPlace };
-    if (otherPlace || (otherEnd === "from" && hasLocation)) return void startPlan(changes);
-    updatePlanDraft(changes);
-    setMissingEnd(otherEnd);
+    planJourney(end === "from" ? { from: place, to: otherPlace } : { from: otherPlace, to: place });
   }
 
   return (
     <Row wrap style={styles.row}>
-      {JOURNEY_ENDS.map(({ end, otherEnd, icon }) => (
+      {JOURNEY_ENDS.map(({ end, icon }) => (
         <Button
           key={end}
           label={strings.planButton[end]}
@@ -51,20 +43,10 @@ export function PlanStopButtons({ place, variant }: PlanStopButtonsProps): React
           variant={variant}
           size="small"
           style={styles[variant]}
-          onPress={() => planJourney(end, otherEnd)}
+          onPress={() => planWithStop(end)}
         />
       ))}
-      {missingEnd && (
-        <PlacePicker
-          title={strings.pickerTitle[missingEnd]}
-          allowCurrentLocation
-          onSelect={(otherPlace) => {
-            setMissingEnd(null);
-            void startPlan({ [missingEnd]: otherPlace });
-          }}
-          onClose={() => setMissingEnd(null)}
-        />
-      )}
+      {endPicker}
     </Row>
   );
 }

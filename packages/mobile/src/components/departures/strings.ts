@@ -6,5 +6,4 @@ export const strings = {
   planButton: { from: "From here", to: "To here" },
   planLabel: (buttonText: string, stopName: string): string =>
     `${buttonText}: plan with ${stopName}`,
-  pickerTitle: { from: "Where from?", to: "Where to?" },
 } as const;

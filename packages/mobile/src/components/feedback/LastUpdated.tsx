@@ -1,22 +1,30 @@
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
 
-import { Icon, Row, Text } from "@/components/ui";
+import { Button, Icon, Row, Text } from "@/components/ui";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useNow } from "@/hooks/useNow";
 
 import { formatLastUpdated } from "./formatLastUpdated";
+import { strings } from "./strings";
 
-/** `updatedAtMs` is server-corrected time. */
-export function LastUpdated({ updatedAtMs }: { updatedAtMs: number }): ReactNode {
+interface LastUpdatedProps {
+  /** Server-corrected time. */
+  updatedAtMs: number;
+  /** Set after a failed refresh. */
+  onRetry?: () => void;
+}
+
+export function LastUpdated({ updatedAtMs, onRetry }: LastUpdatedProps): ReactNode {
   const nowMs = useNow();
   const isOnline = useIsOnline();
   return (
-    <Row justify="center">
+    <Row wrap justify="center">
       {!isOnline && <Icon icon={WifiOff} size={16} color="textSecondary" />}
       <Text variant="caption" color="textSecondary">
         {formatLastUpdated(updatedAtMs, nowMs)}
       </Text>
+      {onRetry && <Button label={strings.retry} variant="ghost" size="small" onPress={onRetry} />}
     </Row>
   );
 }

@@ -1,16 +1,15 @@
 import type { ReactNode } from "react";
 
-import { Banner } from "@/components/ui";
 import { useNow } from "@/hooks/useNow";
+import { useRequestError } from "@/hooks/useRequestError";
 import { correctDeviceTime } from "@/store/clockStore";
 
-import { describeError } from "./describeError";
+import { ErrorBanner } from "./ErrorBanner";
 import { formatLastUpdated } from "./formatLastUpdated";
-import { strings } from "./strings";
 
 interface StaleDataBannerProps {
-  /** Nothing is drawn while this is null. */
-  error: unknown;
+  /** Nothing is drawn while this is null and the device is online. */
+  error: Error | null;
   /** The query's `dataUpdatedAt`, which is device time. */
   updatedAtMs: number;
   onRetry: () => void;
@@ -19,15 +18,13 @@ interface StaleDataBannerProps {
 /** Explains a failed refresh above the response that is still on screen. */
 export function StaleDataBanner({ error, updatedAtMs, onRetry }: StaleDataBannerProps): ReactNode {
   const nowMs = useNow();
-  if (!error) return null;
-  const { icon, title } = describeError(error);
+  const requestError = useRequestError(error);
+  if (!requestError) return null;
   return (
-    <Banner
-      tone="warning"
-      icon={icon}
-      message={title}
+    <ErrorBanner
+      error={requestError}
       detail={formatLastUpdated(correctDeviceTime(updatedAtMs), nowMs)}
-      action={{ label: strings.retry, onPress: onRetry }}
+      onRetry={onRetry}
     />
   );
 }

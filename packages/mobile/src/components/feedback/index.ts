@@ -1,4 +1,5 @@
 export * from "./EmptyState";
+export * from "./ErrorBanner";
 export * from "./ErrorState";
 export * from "./LastUpdated";
 export * from "./SampleLabelFrame";

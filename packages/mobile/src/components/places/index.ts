@@ -9,3 +9,4 @@ export * from "./PlaceSection";
 export * from "./savedPlaceIcons";
 export * from "./StepFreeStatus";
 export * from "./usePlaceSearch";
+export * from "./useQuickPlan";

@@ -6,6 +6,7 @@ export const strings = {
   swap: "Swap From and To",
   fromPlaceholder: "Choose a start",
   toPlaceholder: "Choose a destination",
+  pickerTitle: { from: "Where from?", to: "Where to?" },
   searchLabel: { all: "Stop, station or address", stops: "Stop or station" },
   favourites: "Favourite stops",
   recents: "Recent places",

@@ -1,12 +1,10 @@
 import { MIN_QUERY_LENGTH, MINUTE_MS, REGION_CENTRE } from "@thonder/domain";
-import { useDebounce } from "use-debounce";
 
 import { roundUrlCoordinates } from "@/api/roundUrlCoordinates";
 import { type ApiQueryResult, useApiQuery } from "@/api/useApiQuery";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { useSearchText } from "@/hooks/useSearchText";
 import { useLocationStore } from "@/store/locationStore";
-
-const DEBOUNCE_MS = 300;
 
 export type PlaceScope = "all" | "stops";
 
@@ -22,9 +20,8 @@ export interface PlaceSearch {
 export function usePlaceSearch(text: string, scope: PlaceScope): PlaceSearch {
   const isOnline = useIsOnline();
   const position = useLocationStore((location) => location.position);
-  const trimmedText = text.trim();
-  const [queryText] = useDebounce(trimmedText, DEBOUNCE_MS);
-  const isActive = isOnline && trimmedText.length >= MIN_QUERY_LENGTH;
+  const queryText = useSearchText(text);
+  const isActive = isOnline && text.trim().length >= MIN_QUERY_LENGTH;
   const input =
     isActive && queryText.length >= MIN_QUERY_LENGTH
       ? { q: queryText, scope, ...roundUrlCoordinates(position ?? REGION_CENTRE) }

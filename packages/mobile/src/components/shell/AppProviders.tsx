@@ -6,10 +6,10 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ApiContext } from "@/api/ApiContext";
 import { createApiClient } from "@/api/createApiClient";
 import { QueryProvider } from "@/api/QueryProvider";
+import { useStoreLoading } from "@/hooks/useStoreLoading";
 import type { AppServices } from "@/services/AppServices";
 import { ServicesContext } from "@/services/ServicesContext";
 import { recordServerTime, setClockJumpDetection } from "@/store/clockStore";
-import { loadStores } from "@/store/loadStores";
 
 import { ThemeProvider } from "./ThemeProvider";
 
@@ -21,11 +21,8 @@ interface AppProvidersProps {
 /** Renders `children` once the device's records are read, so that no screen flashes empty. */
 export function AppProviders({ services, children }: AppProvidersProps): ReactNode {
   const [api] = useState(() => createApiClient(services.backend, recordServerTime));
-  const [areStoresLoaded, setAreStoresLoaded] = useState(false);
+  const areStoresLoaded = useStoreLoading();
 
-  useEffect(() => {
-    void loadStores().then(() => setAreStoresLoaded(true));
-  }, []);
   useEffect(() => {
     const subscription = AppState.addEventListener("change", (status) => {
       setClockJumpDetection(status === "active");

@@ -5,7 +5,6 @@ import type { TravelPlan } from "./lib/travelPlans";
 export const strings = {
   title: "Buy a ticket",
   eyebrow: "Rail ticket",
-  retry: "Retry",
   noFares: {
     title: "Tickets aren't on sale here yet",
     message: "You can buy your ticket at the station.",

@@ -21,7 +21,6 @@ export const strings = {
     SavedPlaceKey,
     string
   >,
-  fromPickerTitle: "Where from?",
   saved: (label: string): string => `${label} saved on this phone`,
   remove: (label: string): string => `Remove ${label}`,
   removed: (label: string): string => `${label} removed`,

@@ -43,6 +43,7 @@ export const strings = {
     title: "A ticket needs restoring",
     message: "It couldn't be read from this phone. We'll fetch it again when you're online.",
   },
+  unrecoverable: "A damaged ticket couldn't be restored. Ask at the station, with your receipt.",
   unpaid: {
     title: "Payment didn't go through",
     message: (route: string): string => `You haven't been charged for ${route}.`,

@@ -10,12 +10,24 @@ import { strings } from "./strings";
 /** Must be pure: one that runs before the store has loaded runs again on the loaded state. */
 type StateUpdater<State> = (state: State) => Partial<State>;
 
+export interface UpdateOptions {
+  /** Suppresses the toast about a failed write, for a change that the traveller did not make. */
+  silent?: boolean;
+}
+
 interface PersistedStore<State> {
   useStore: UseBoundStore<StoreApi<State>>;
   /** Resolves to whether the stored state has been read. A failed read is retried by the next call. */
   load: () => Promise<boolean>;
   /** Changes the state at once, and resolves to whether the change reached the device's storage. */
-  update: (updater: StateUpdater<State>) => Promise<boolean>;
+  update: (updater: StateUpdater<State>, options?: UpdateOptions) => Promise<boolean>;
+}
+
+const retryCallbacks: (() => Promise<unknown>)[] = [];
+
+/** Repeats each store's failed read or write. Makes no storage call when nothing has failed. */
+export async function retryPersistedStores(): Promise<void> {
+  await Promise.all(retryCallbacks.map((retryOperation) => retryOperation()));
 }
 
 /**
@@ -31,6 +43,7 @@ export function createPersistedStore<State extends object>({
   /** The updates to replay on the stored state; null once that has loaded. */
   let pendingUpdaters: StateUpdater<State>[] | null = [];
   let loadResult: Promise<boolean> | null = null;
+  let hasUnsavedChange = false;
 
   async function readState(): Promise<State> {
     const text = await AsyncStorage.getItem(key);
@@ -74,14 +87,21 @@ export function createPersistedStore<State extends object>({
     }
   }
 
-  async function update(updater: StateUpdater<State>): Promise<boolean> {
-    store.setState(updater);
-    pendingUpdaters?.push(updater);
+  async function saveState(): Promise<boolean> {
     const isSaved = (await load()) && (await writeState());
-    if (!isSaved) showToast({ message: strings.saveFailed });
+    hasUnsavedChange = !isSaved;
     return isSaved;
   }
 
+  async function update(updater: StateUpdater<State>, options?: UpdateOptions): Promise<boolean> {
+    store.setState(updater);
+    pendingUpdaters?.push(updater);
+    const isSaved = await saveState();
+    if (!isSaved && !options?.silent) showToast({ message: strings.saveFailed });
+    return isSaved;
+  }
+
+  retryCallbacks.push(() => (hasUnsavedChange ? saveState() : load()));
   void load();
   return { useStore: store, load, update };
 }

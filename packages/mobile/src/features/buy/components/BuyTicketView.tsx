@@ -8,8 +8,8 @@ import { Banner, Column, SkeletonList } from "@/components/ui";
 import { useServices } from "@/services/ServicesContext";
 import { getNowMs } from "@/store/clockStore";
 
-import { useIsPaying } from "../hooks/useCheckout";
 import { useFare, useFareStations } from "../hooks/useFares";
+import { useIsPaying } from "../hooks/useIsPaying";
 import { useSelectionForm } from "../hooks/useSelectionForm";
 import { parseBuyLink } from "../lib/parseBuyLink";
 import { strings } from "../strings";

@@ -2,9 +2,7 @@ import { type FareQuote, formatPrice, type TicketSelection } from "@thonder/doma
 import { useNavigation, useRouter } from "expo-router";
 import { type ReactNode, useEffect } from "react";
 
-import { RequestError } from "@/api/RequestError";
 import { Banner, Button, Text } from "@/components/ui";
-import { useIsOnline } from "@/hooks/useIsOnline";
 import { getTicketHref } from "@/lib/ticketLink";
 import type { PaymentGateway } from "@/services/paymentGateway";
 import { showToast } from "@/store/toastStore";
@@ -16,8 +14,6 @@ import { strings } from "../strings";
 import { PriceSummary } from "./PriceSummary";
 import { RepeatPurchaseDialog } from "./RepeatPurchaseDialog";
 import { RetryBanner } from "./RetryBanner";
-
-const OFFLINE_ERROR = new RequestError("offline", "The device has no network connection");
 
 interface CheckoutPanelProps {
   gateway: PaymentGateway;
@@ -51,8 +47,7 @@ export function CheckoutPanel({
   const router = useRouter();
   const navigation = useNavigation();
   const isFirstPurchase = useWalletTickets().length === 0;
-  const isOnline = useIsOnline();
-  const { quote, error: quoteError, renewQuote } = useQuote(selection);
+  const { quote, error, renewQuote } = useQuote(selection);
   const checkout = useCheckout({
     gateway,
     quote,
@@ -78,7 +73,6 @@ export function CheckoutPanel({
   }
 
   const { failedPurchase, earlierPurchase } = checkout;
-  const error = isOnline ? quoteError : OFFLINE_ERROR;
   return (
     <>
       {error && <RetryBanner error={error} onRetry={retryPricing} />}
@@ -98,7 +92,7 @@ export function CheckoutPanel({
       )}
       <Button
         label={quote ? strings.payPrice(formatPrice(quote.amountMinor)) : strings.pay}
-        disabled={!quote || !isOnline}
+        disabled={!quote || error !== null}
         loading={checkout.isPaying}
         onPress={checkout.requestPayment}
       />

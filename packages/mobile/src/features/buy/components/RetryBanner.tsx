@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { getErrorCode } from "@/api/RequestError";
-import { describeError } from "@/components/feedback";
+import { ErrorBanner } from "@/components/feedback";
 import { Banner } from "@/components/ui";
 
 import { strings } from "../strings";
@@ -16,13 +16,5 @@ const MESSAGE_BY_ERROR_CODE = new Map<string | undefined, string>([
 export function RetryBanner({ error, onRetry }: { error: Error; onRetry: () => void }): ReactNode {
   const refusalMessage = MESSAGE_BY_ERROR_CODE.get(getErrorCode(error));
   if (refusalMessage) return <Banner tone="warning" message={refusalMessage} />;
-  const { icon, title } = describeError(error);
-  return (
-    <Banner
-      tone="warning"
-      icon={icon}
-      message={title}
-      action={{ label: strings.retry, onPress: onRetry }}
-    />
-  );
+  return <ErrorBanner error={error} onRetry={onRetry} />;
 }

@@ -3,10 +3,11 @@ import { useState } from "react";
 
 import { useApi } from "@/api/ApiContext";
 import type { PaymentGateway } from "@/services/paymentGateway";
-import { useWalletStore } from "@/store/wallet";
+import { loadWallet, useWalletStore } from "@/store/wallet";
 
 import { type EarlierPurchase, findEarlierPurchase } from "../lib/findEarlierPurchase";
 import { type PurchaseFailure, purchaseTicket } from "../lib/purchaseTicket";
+import { useIsPaying } from "./useIsPaying";
 
 export interface FailedPurchase {
   failure: PurchaseFailure;
@@ -26,13 +27,9 @@ interface Checkout {
   failedPurchase: FailedPurchase | null;
   /** Set while the traveller is being asked whether to pay again. */
   earlierPurchase: EarlierPurchase | null;
-  requestPayment: () => void;
+  requestPayment: () => Promise<void>;
   confirmPayment: () => Promise<void>;
   dismissWarning: () => void;
-}
-
-export function useIsPaying(): boolean {
-  return useWalletStore(({ openPurchaseId }) => openPurchaseId !== null);
 }
 
 export function useCheckout({
@@ -60,7 +57,9 @@ export function useCheckout({
     }
   }
 
-  function requestPayment(): void {
+  async function requestPayment(): Promise<void> {
+    // After a failed read at launch, the stored entries could hide an earlier purchase.
+    await loadWallet();
     const warning =
       quote && findEarlierPurchase(useWalletStore.getState().entries, quote, isAdditional);
     if (warning) setEarlierPurchase(warning);

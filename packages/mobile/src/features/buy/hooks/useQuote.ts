@@ -5,8 +5,8 @@ import { useId, useState } from "react";
 
 import { useApi } from "@/api/ApiContext";
 import { callAsInstall } from "@/api/callAsInstall";
-import { isTransientError, RequestError } from "@/api/RequestError";
-import { RECOVERY_INTERVAL_MS } from "@/api/useApiQuery";
+import { getRefetchIntervalMs } from "@/api/getRefetchIntervalMs";
+import { useRequestError } from "@/hooks/useRequestError";
 
 interface QuoteState {
   quote: FareQuote | undefined;
@@ -26,8 +26,11 @@ export function useQuote(selection: TicketSelection | null): QuoteState {
     staleTime: Infinity,
     gcTime: 0,
     enabled: useIsFocused(),
-    refetchInterval: ({ state }) =>
-      state.error instanceof RequestError && isTransientError(state.error) && RECOVERY_INTERVAL_MS,
+    refetchInterval: ({ state }) => getRefetchIntervalMs(state.error),
   });
-  return { quote: data, error, renewQuote: () => setRenewalCount((count) => count + 1) };
+  return {
+    quote: data,
+    error: useRequestError(error),
+    renewQuote: () => setRenewalCount((count) => count + 1),
+  };
 }

@@ -17,6 +17,7 @@ import { ErrorState } from "@/components/feedback";
 import { Screen } from "@/components/layout";
 import { Banner, Button, SkeletonList } from "@/components/ui";
 import { useNow } from "@/hooks/useNow";
+import { getVehicleHref } from "@/lib/departureLinks";
 import { formatDay } from "@/lib/format";
 import { correctDeviceTime } from "@/store/clockStore";
 
@@ -79,7 +80,7 @@ export function TripView({ request, renderNotices }: TripViewProps): ReactNode {
           <Button
             label={strings.track}
             icon={Navigation}
-            onPress={() => router.push({ pathname: "/map", params: { vehicleId } })}
+            onPress={() => router.push(getVehicleHref(vehicleId))}
           />
         )
       }

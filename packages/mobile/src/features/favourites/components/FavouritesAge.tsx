@@ -1,3 +1,4 @@
+import { useQueryClient } from "@tanstack/react-query";
 import { toEpochMs } from "@thonder/domain";
 import type { ReactNode } from "react";
 
@@ -10,6 +11,7 @@ import type { Favourite } from "@/store/favouritesStore";
 
 /** Dates the list while it cannot be refreshed. Its rows refresh together, so one stands for all. */
 export function FavouritesAge({ favourite }: { favourite: Favourite }): ReactNode {
+  const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const { data, dataUpdatedAt, error } = useBoardQuery(
     { stopId: favourite.placeId },
@@ -19,6 +21,7 @@ export function FavouritesAge({ favourite }: { favourite: Favourite }): ReactNod
   return (
     <LastUpdated
       updatedAtMs={data ? correctDeviceTime(dataUpdatedAt) : toEpochMs(favourite.addedAt)}
+      onRetry={() => queryClient.refetchQueries({ queryKey: ["departures"], type: "active" })}
     />
   );
 }

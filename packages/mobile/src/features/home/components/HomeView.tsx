@@ -1,4 +1,4 @@
-import { getRegionalDate, type Place } from "@thonder/domain";
+import { getRegionalDate } from "@thonder/domain";
 import { useRouter } from "expo-router";
 import Settings from "lucide-react-native/icons/settings";
 import { type ReactNode, useEffect, useRef, useState } from "react";
@@ -6,13 +6,17 @@ import type { ScrollView } from "react-native";
 
 import { useNetwork } from "@/api/useNetwork";
 import { Screen } from "@/components/layout";
-import { PlacePicker, PlaceSection } from "@/components/places";
+import { PlacePicker, PlaceSection, useQuickPlan } from "@/components/places";
 import { IconButton } from "@/components/ui";
 import { useNow } from "@/hooks/useNow";
 import { useStartPlan } from "@/hooks/useStartPlan";
 import { formatLongDate } from "@/lib/format";
-import { isLocationUsable, useLocationStore } from "@/store/locationStore";
-import { type PlanDraft, updatePlanDraft, usePlanDraftStore } from "@/store/planDraftStore";
+import {
+  getPlanDraft,
+  type PlanDraft,
+  updatePlanDraft,
+  usePlanDraftStore,
+} from "@/store/planDraftStore";
 import { useRecentsStore } from "@/store/recentsStore";
 
 import { strings } from "../strings";
@@ -30,12 +34,10 @@ export function HomeView({ beforeForm, afterForm }: HomeViewProps): ReactNode {
   const nowMs = useNow();
   const network = useNetwork();
   const { recents } = useRecentsStore();
-  const { from, error } = usePlanDraftStore();
-  const hasLocation = useLocationStore(isLocationUsable);
+  const error = usePlanDraftStore((draft) => draft.error);
+  const { planJourney, endPicker } = useQuickPlan();
   const scrollRef = useRef<ScrollView>(null);
-  const [picker, setPicker] = useState<{ field: PlaceField; submitsOnSelect?: boolean } | null>(
-    null,
-  );
+  const [editedField, setEditedField] = useState<PlaceField | null>(null);
   const [isSubmitting, setIsSubmitting] = useState(false);
 
   useEffect(() => {
@@ -45,12 +47,6 @@ export function HomeView({ beforeForm, afterForm }: HomeViewProps): ReactNode {
   function submitDraft(changes?: Partial<PlanDraft>): void {
     setIsSubmitting(true);
     void startPlan(changes).finally(() => setIsSubmitting(false));
-  }
-
-  function planToStation(to: Place): void {
-    if (from || hasLocation) return submitDraft({ to });
-    updatePlanDraft({ to });
-    setPicker({ field: "from", submitsOnSelect: true });
   }
 
   return (
@@ -68,11 +64,7 @@ export function HomeView({ beforeForm, afterForm }: HomeViewProps): ReactNode {
         scrollRef={scrollRef}
       >
         {beforeForm}
-        <PlanForm
-          isSubmitting={isSubmitting}
-          onEditPlace={(field) => setPicker({ field })}
-          onSubmit={submitDraft}
-        />
+        <PlanForm isSubmitting={isSubmitting} onEditPlace={setEditedField} onSubmit={submitDraft} />
         {afterForm}
         {recents.length > 0 ? (
           <RecentSearches
@@ -83,22 +75,22 @@ export function HomeView({ beforeForm, afterForm }: HomeViewProps): ReactNode {
           <PlaceSection
             title={strings.mainStations}
             places={network.data?.mainStations ?? []}
-            onSelect={planToStation}
+            onSelect={(to) => planJourney({ from: getPlanDraft().from, to })}
           />
         )}
       </Screen>
-      {picker && (
+      {editedField && (
         <PlacePicker
-          title={strings.pickerTitle[picker.field]}
-          allowCurrentLocation={picker.field !== "parkedAt"}
+          title={strings.pickerTitle[editedField]}
+          allowCurrentLocation={editedField !== "parkedAt"}
           onSelect={(place) => {
-            setPicker(null);
-            if (picker.submitsOnSelect) submitDraft({ [picker.field]: place });
-            else updatePlanDraft({ [picker.field]: place });
+            setEditedField(null);
+            updatePlanDraft({ [editedField]: place });
           }}
-          onClose={() => setPicker(null)}
+          onClose={() => setEditedField(null)}
         />
       )}
+      {endPicker}
     </>
   );
 }

@@ -3,11 +3,12 @@ import type { ReactNode } from "react";
 
 import { Column, Row, Text } from "@/components/ui";
 import { useNow } from "@/hooks/useNow";
+import type { JourneyEnd } from "@/lib/rides";
 import { createStyleHook, radius, spacing } from "@/theme";
 
 import { formatAge } from "../lib/formatAge";
 import { strings } from "../strings";
-import { type JourneyEnd, JourneyEndButtons } from "./JourneyEndButtons";
+import { JourneyEndButtons } from "./JourneyEndButtons";
 import { MapSheet } from "./MapSheet";
 
 interface BikeStationSheetProps {

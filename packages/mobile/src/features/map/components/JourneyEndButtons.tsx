@@ -2,10 +2,9 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { Button, Row } from "@/components/ui";
+import type { JourneyEnd } from "@/lib/rides";
 
 import { strings } from "../strings";
-
-export type JourneyEnd = "from" | "to";
 
 export function JourneyEndButtons({ onPress }: { onPress: (end: JourneyEnd) => void }): ReactNode {
   return (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { MapSize } from "@/components/map/mapModel";
+import type { JourneyEnd } from "@/lib/rides";
 import { useServices } from "@/services/ServicesContext";
 import { MIN_TARGET_SIZE } from "@/theme";
 
@@ -14,7 +15,6 @@ import { listNearestItems } from "../lib/listNearestItems";
 import { isSingleStop, isVehicle, type MapItem } from "../lib/mapItem";
 import { strings } from "../strings";
 import { BikeStationSheet } from "./BikeStationSheet";
-import type { JourneyEnd } from "./JourneyEndButtons";
 import { MapControls } from "./MapControls";
 import { MapHeader } from "./MapHeader";
 import { MapItemList } from "./MapItemList";
@@ -114,6 +114,7 @@ export function LiveMap({
           {tracking && (
             <TrackingSheet
               tracking={tracking}
+              error={data.error}
               onOpenTrip={onOpenTrip}
               onOpenStop={onOpenStop}
               onClose={closeSheet}

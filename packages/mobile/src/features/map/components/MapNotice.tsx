@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { describeError, StaleDataBanner } from "@/components/feedback";
-import { strings as feedbackStrings } from "@/components/feedback/strings";
-import { Banner, Text } from "@/components/ui";
+import { ErrorBanner, StaleDataBanner } from "@/components/feedback";
+import { Text } from "@/components/ui";
 import { createStyleHook, radius, spacing } from "@/theme";
 
 import type { MapData } from "../hooks/useMapData";
@@ -32,17 +31,7 @@ export function MapNotice({
   const { error, updatedAtMs, retry } = data;
   if (error && updatedAtMs !== null)
     return <StaleDataBanner error={error} updatedAtMs={updatedAtMs} onRetry={retry} />;
-  if (error) {
-    const { icon, title } = describeError(error);
-    return (
-      <Banner
-        tone="warning"
-        icon={icon}
-        message={title}
-        action={{ label: feedbackStrings.retry, onPress: retry }}
-      />
-    );
-  }
+  if (error) return <ErrorBanner error={error} onRetry={retry} />;
   const notice = showsVehicles ? getVehicleNotice(data) : null;
   if (notice === null) return null;
   return (

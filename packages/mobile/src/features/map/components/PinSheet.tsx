@@ -3,9 +3,10 @@ import type { ReactNode } from "react";
 
 import { useApiQuery } from "@/api/useApiQuery";
 import { joinDetails } from "@/lib/format";
+import type { JourneyEnd } from "@/lib/rides";
 
 import { strings } from "../strings";
-import { type JourneyEnd, JourneyEndButtons } from "./JourneyEndButtons";
+import { JourneyEndButtons } from "./JourneyEndButtons";
 import { MapSheet } from "./MapSheet";
 
 interface PinSheetProps {

@@ -2,6 +2,7 @@ import { SECOND_MS, type VehiclePosition } from "@thonder/domain";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { describeError } from "@/components/feedback";
 import { LineBadge } from "@/components/transit";
 import { Button, Row, Skeleton, Text } from "@/components/ui";
 import { useNow } from "@/hooks/useNow";
@@ -15,6 +16,8 @@ import { VehicleStatus } from "./VehicleStatus";
 
 interface TrackingSheetProps {
   tracking: Tracking;
+  /** The failure of the latest request for vehicles. */
+  error: Error | null;
   onOpenTrip: (vehicle: VehiclePosition) => void;
   onOpenStop: (stopId: string) => void;
   onClose: () => void;
@@ -22,6 +25,7 @@ interface TrackingSheetProps {
 
 export function TrackingSheet({
   tracking,
+  error,
   onOpenTrip,
   onOpenStop,
   onClose,
@@ -36,8 +40,14 @@ export function TrackingSheet({
         title={strings.tracking.locating}
         closeLabel={strings.tracking.stop}
       >
-        <Skeleton height={80} />
-        <Skeleton width="55%" />
+        {error ? (
+          <Text color="textSecondary">{describeError(error).message}</Text>
+        ) : (
+          <>
+            <Skeleton height={80} />
+            <Skeleton width="55%" />
+          </>
+        )}
       </MapSheet>
     );
   }

@@ -6,11 +6,12 @@ import {
 } from "@thonder/domain";
 import { useDebounce } from "use-debounce";
 
+import { roundUrlCoordinates } from "@/api/roundUrlCoordinates";
 import { useApiQuery } from "@/api/useApiQuery";
+import { useRequestError } from "@/hooks/useRequestError";
 
 import { MIN_DETAIL_ZOOM } from "../lib/buildMarkers";
 import type { Viewport } from "../lib/clusterItems";
-import { getRequestBounds } from "../lib/getRequestBounds";
 import type { VehicleReport } from "../lib/tracking";
 import { useLastResponse } from "./useLastResponse";
 
@@ -32,7 +33,11 @@ export interface MapData extends VehicleReport {
 
 /** Loads what is inside `bounds`, and the vehicle `vehicleId` wherever it is. */
 export function useMapData({ bounds, zoom }: Viewport, vehicleId: string | null): MapData {
-  const [bbox] = useDebounce(getRequestBounds(bounds).join(","), BOUNDS_DEBOUNCE_MS);
+  // With rounded bounds in the query key, a small pan reuses the previous response.
+  const [bbox] = useDebounce(
+    roundUrlCoordinates({ bbox: bounds.join(",") }).bbox,
+    BOUNDS_DEBOUNCE_MS,
+  );
   const vehiclesQuery = useApiQuery(
     "vehicles",
     { bbox, ...(vehicleId !== null && { vehicleId }) },
@@ -45,18 +50,22 @@ export function useMapData({ bounds, zoom }: Viewport, vehicleId: string | null)
   );
   const lastVehicles = useLastResponse(vehiclesQuery, vehicleId);
   const lastPlaces = useLastResponse(placesQuery, bbox);
+  // A query result is a new object on each render, so the returned value depends only on its fields.
+  const { error: vehiclesError, refetch: refetchVehicles } = vehiclesQuery;
+  const { data: placesData, error: placesError, refetch: refetchPlaces } = placesQuery;
+  const error = useRequestError(vehiclesError ?? placesError);
 
   return {
     vehicles: lastVehicles?.data.vehicles ?? [],
     requestedVehicleId: lastVehicles?.input ?? null,
     bikeStations: lastVehicles?.data.bikeStations ?? [],
-    places: (placesQuery.data ?? lastPlaces?.data)?.places ?? [],
+    places: (placesData ?? lastPlaces?.data)?.places ?? [],
     realtimeStatus: lastVehicles?.data.realtimeStatus ?? null,
     updatedAtMs: lastVehicles?.updatedAtMs ?? null,
-    error: vehiclesQuery.error ?? placesQuery.error,
+    error,
     retry: () => {
-      void vehiclesQuery.refetch();
-      if (placesQuery.isError) void placesQuery.refetch();
+      void refetchVehicles();
+      if (placesError) void refetchPlaces();
     },
   };
 }

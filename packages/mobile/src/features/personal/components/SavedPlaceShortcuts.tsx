@@ -2,12 +2,11 @@ import { isSamePlace, type Place } from "@thonder/domain";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { PlacePicker, SAVED_PLACE_ICONS } from "@/components/places";
+import { SAVED_PLACE_ICONS, useQuickPlan } from "@/components/places";
 import { Card, IconTile, Row, Text } from "@/components/ui";
-import { useStartPlan } from "@/hooks/useStartPlan";
 import { strings as sharedStrings } from "@/lib/strings";
 import { isLocationUsable, useLocationStore } from "@/store/locationStore";
-import { usePlanDraftStore } from "@/store/planDraftStore";
+import { getPlanDraft } from "@/store/planDraftStore";
 import {
   SAVED_PLACE_KEYS,
   type SavedPlaceKey,
@@ -42,20 +41,17 @@ function Shortcut({ placeKey, place, onPress }: ShortcutProps): ReactNode {
 
 /** Plans to Home or Work from the form's From, and asks for a start only when there is none. */
 export function SavedPlaceShortcuts(): ReactNode {
-  const startPlan = useStartPlan();
+  const { planJourney, endPicker } = useQuickPlan();
   const savedPlaces = useSavedPlacesStore();
-  const draft = usePlanDraftStore();
   const hasLocation = useLocationStore(isLocationUsable);
   const [editedKey, setEditedKey] = useState<SavedPlaceKey | null>(null);
-  const [pendingDestination, setPendingDestination] = useState<Place | null>(null);
 
-  function planTo(to: Place): void {
+  function planToPlace(to: Place): void {
+    const draft = getPlanDraft();
     // A form that starts at the destination still holds the outward trip.
     const isReturn = draft.from !== null && isSamePlace(draft.from, to);
     const returnStart = hasLocation ? null : draft.to;
-    const from = isReturn ? returnStart : draft.from;
-    if (from || hasLocation) void startPlan({ from, to });
-    else setPendingDestination(to);
+    planJourney({ from: isReturn ? returnStart : draft.from, to });
   }
 
   return (
@@ -68,23 +64,13 @@ export function SavedPlaceShortcuts(): ReactNode {
               key={key}
               placeKey={key}
               place={place}
-              onPress={() => (place ? planTo(place) : setEditedKey(key))}
+              onPress={() => (place ? planToPlace(place) : setEditedKey(key))}
             />
           );
         })}
       </Row>
       {editedKey && <SavedPlacePicker placeKey={editedKey} onClose={() => setEditedKey(null)} />}
-      {pendingDestination && (
-        <PlacePicker
-          title={strings.fromPickerTitle}
-          allowCurrentLocation
-          onSelect={(from) => {
-            setPendingDestination(null);
-            void startPlan({ from, to: pendingDestination });
-          }}
-          onClose={() => setPendingDestination(null)}
-        />
-      )}
+      {endPicker}
     </>
   );
 }

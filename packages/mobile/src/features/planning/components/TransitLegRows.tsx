@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 
 import { LineBadge, LiveStatus, type RailStyle, TimelineRow } from "@/components/transit";
 import { Banner, Button, Column, Expander, Row, Text } from "@/components/ui";
+import { getVehicleHref } from "@/lib/departureLinks";
 import { formatDuration, joinDetails } from "@/lib/format";
 import { getLegMinutes } from "@/lib/legTimes";
 import { spacing } from "@/theme";
@@ -57,7 +58,7 @@ export function TransitLegRows({ leg, rail, children }: TransitLegRowsProps): Re
                 icon={Navigation}
                 variant="outline"
                 size="small"
-                onPress={() => router.push({ pathname: "/map", params: { vehicleId } })}
+                onPress={() => router.push(getVehicleHref(vehicleId))}
               />
             )}
           </Row>

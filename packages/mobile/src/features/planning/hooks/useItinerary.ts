@@ -1,7 +1,8 @@
-import { formatInstant, type Itinerary, type PlanRequest } from "@thonder/domain";
+import { formatInstant, type Itinerary, omitLiveData, type PlanRequest } from "@thonder/domain";
 import { useState } from "react";
 
 import type { ApiQueryResult } from "@/api/useApiQuery";
+import { useIsLiveDataExpired } from "@/hooks/useIsLiveDataExpired";
 import { usePlanRequest } from "@/hooks/usePlanRequest";
 import type { PlanSearch } from "@/lib/planLink";
 import { getNowMs } from "@/store/clockStore";
@@ -22,7 +23,12 @@ export function useItinerary(search: PlanSearch, itineraryId: string): Itinerary
   const request = usePlanRequest(search, formatInstant(openedAtMs));
   const query = usePlanQuery(request);
   const latest = query.data?.itineraries.find(({ id }) => id === itineraryId);
-  const [itinerary, setItinerary] = useState(latest);
-  if (latest && latest !== itinerary) setItinerary(latest);
+  const { dataUpdatedAt } = query;
+  const [lastSeen, setLastSeen] = useState({ itinerary: latest, dataUpdatedAt });
+  if (latest && (latest !== lastSeen.itinerary || dataUpdatedAt !== lastSeen.dataUpdatedAt))
+    setLastSeen({ itinerary: latest, dataUpdatedAt });
+  const isExpired = useIsLiveDataExpired(lastSeen.dataUpdatedAt);
+  const itinerary =
+    lastSeen.itinerary && isExpired ? omitLiveData(lastSeen.itinerary) : lastSeen.itinerary;
   return { request, query, itinerary, isMissing: query.data !== undefined && !latest };
 }

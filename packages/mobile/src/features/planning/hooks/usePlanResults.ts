@@ -1,7 +1,14 @@
-import { type EndpointResponse, formatInstant, type PlanRequest } from "@thonder/domain";
+import {
+  type EndpointResponse,
+  formatInstant,
+  MINUTE_MS,
+  omitLiveData,
+  type PlanRequest,
+} from "@thonder/domain";
 import { useEffect, useState } from "react";
 
 import type { RequestError } from "@/api/RequestError";
+import { useIsLiveDataExpired } from "@/hooks/useIsLiveDataExpired";
 import { usePlanRequest } from "@/hooks/usePlanRequest";
 import { countMinutesBetween } from "@/lib/format";
 import type { PlanSearch } from "@/lib/planLink";
@@ -27,6 +34,13 @@ interface PlanResultsState {
   refresh: () => Promise<void>;
 }
 
+function omitPredictions({ response, ...results }: PlanResults): PlanResults {
+  return {
+    ...results,
+    response: { ...response, itineraries: response.itineraries.map(omitLiveData) },
+  };
+}
+
 export function usePlanResults(search: PlanSearch): PlanResultsState {
   const [searchedAtMs, setSearchedAtMs] = useState(getNowMs);
   const [page, setPage] = useState<ResultsPage | null>(null);
@@ -37,8 +51,17 @@ export function usePlanResults(search: PlanSearch): PlanResultsState {
     setResults({ request, response: data, updatedAtMs: dataUpdatedAt });
   }
 
+  const isExpired = useIsLiveDataExpired(results?.updatedAtMs ?? 0);
+
   // On a first launch from a link, the response itself is what corrects a wrong device clock.
-  useEffect(() => useClockStore.subscribe(() => setSearchedAtMs(getNowMs())), []);
+  useEffect(
+    () =>
+      useClockStore.subscribe((clock, previousClock) => {
+        if (Math.abs(clock.offsetMs - previousClock.offsetMs) >= MINUTE_MS)
+          setSearchedAtMs(getNowMs());
+      }),
+    [],
+  );
 
   async function refresh(): Promise<void> {
     const nowMs = getNowMs();
@@ -47,5 +70,12 @@ export function usePlanResults(search: PlanSearch): PlanResultsState {
     else await refetch();
   }
 
-  return { request, results, error, isLoading, showPage: setPage, refresh };
+  return {
+    request,
+    results: results && isExpired ? omitPredictions(results) : results,
+    error,
+    isLoading,
+    showPage: setPage,
+    refresh,
+  };
 }

@@ -90,7 +90,9 @@ export function SavedJourneyCard({
         )}
       </Touchable>
       <JourneyAlerts journey={journey} problem={problem} nowMs={nowMs} />
-      {query.error && !isCompact && <LastUpdated updatedAtMs={updatedAtMs} />}
+      {query.error && !isCompact && (
+        <LastUpdated updatedAtMs={updatedAtMs} onRetry={query.refetch} />
+      )}
     </Card>
   );
 }

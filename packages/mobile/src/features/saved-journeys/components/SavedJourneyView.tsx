@@ -1,4 +1,3 @@
-import type { Itinerary, PlanRequest } from "@thonder/domain";
 import { useFocusEffect } from "expo-router";
 import PinOff from "lucide-react-native/icons/pin-off";
 import { type ReactNode, useState } from "react";
@@ -7,6 +6,7 @@ import { EmptyState, StaleDataBanner } from "@/components/feedback";
 import { Screen } from "@/components/layout";
 import { Card } from "@/components/ui";
 import { useGoHome } from "@/hooks/useGoHome";
+import type { DetailRenderer } from "@/lib/DetailRenderer";
 import { useClockStore } from "@/store/clockStore";
 import { type SavedJourney, useSavedJourney } from "@/store/savedJourneysStore";
 
@@ -15,12 +15,6 @@ import { describeProgress } from "../lib/describeProgress";
 import { strings } from "../strings";
 import { JourneyAlerts } from "./JourneyAlerts";
 import { ProgressSummary } from "./ProgressSummary";
-
-type DetailRenderer = (props: {
-  request: PlanRequest;
-  itinerary: Itinerary;
-  notices: ReactNode;
-}) => ReactNode;
 
 function LiveJourneyDetail({
   journey,

@@ -37,11 +37,9 @@ export function useLiveJourney(journey: SavedJourney): LiveJourney {
 
   const { data, dataUpdatedAt } = query;
   useEffect(() => {
-    if (data)
-      updateSavedJourney(id, {
-        updates: data.updates,
-        updatedAtMs: correctDeviceTime(dataUpdatedAt),
-      });
+    if (!data) return;
+    const updatedAtMs = correctDeviceTime(dataUpdatedAt);
+    updateSavedJourney(id, { updates: data.updates, updatedAtMs }, { silent: true });
   }, [id, data, dataUpdatedAt]);
 
   return { ...getJourneyState(journey, nowMs), nowMs, query };

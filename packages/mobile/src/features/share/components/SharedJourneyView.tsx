@@ -1,4 +1,4 @@
-import { BOARD_REFRESH_INTERVAL_MS, type Itinerary, type PlanRequest } from "@thonder/domain";
+import { BOARD_REFRESH_INTERVAL_MS, omitLiveData } from "@thonder/domain";
 import { Redirect } from "expo-router";
 import type { ReactNode } from "react";
 
@@ -6,19 +6,15 @@ import { useApiQuery } from "@/api/useApiQuery";
 import { ErrorState, InvalidLinkRedirect, StaleDataBanner } from "@/components/feedback";
 import { Screen } from "@/components/layout";
 import { Skeleton, SkeletonList } from "@/components/ui";
+import { useIsLiveDataExpired } from "@/hooks/useIsLiveDataExpired";
 import { useNow } from "@/hooks/useNow";
 import { usePlanRequest } from "@/hooks/usePlanRequest";
+import type { DetailRenderer } from "@/lib/DetailRenderer";
 import { formatJourneyEnds } from "@/lib/format";
 import { getReplacementHref } from "@/lib/planLink";
 
 import { decodeShareToken, type SharedJourney } from "../lib/shareToken";
 import { strings } from "../strings";
-
-type DetailRenderer = (props: {
-  request: PlanRequest;
-  itinerary: Itinerary;
-  notices: ReactNode;
-}) => ReactNode;
 
 function ResolvedJourney({
   journey,
@@ -37,10 +33,13 @@ function ResolvedJourney({
     { pollIntervalMs: BOARD_REFRESH_INTERVAL_MS },
   );
 
+  const isExpired = useIsLiveDataExpired(dataUpdatedAt);
+
   if (data?.itinerary === null) return <Redirect href={getReplacementHref(search, nowMs)} />;
   if (data?.itinerary) {
     const notices = <StaleDataBanner error={error} updatedAtMs={dataUpdatedAt} onRetry={refetch} />;
-    return renderDetail({ request, itinerary: data.itinerary, notices });
+    const itinerary = isExpired ? omitLiveData(data.itinerary) : data.itinerary;
+    return renderDetail({ request, itinerary, notices });
   }
   return (
     <Screen showBack title={formatJourneyEnds(search)} eyebrow={strings.eyebrow}>

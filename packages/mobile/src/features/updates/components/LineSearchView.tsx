@@ -2,20 +2,18 @@ import { type DescribedLine, HOUR_MS, MAX_QUERY_LENGTH } from "@thonder/domain";
 import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactNode, useState } from "react";
-import { useDebounce } from "use-debounce";
 
 import { useApiQuery } from "@/api/useApiQuery";
 import { EmptyState, ErrorState } from "@/components/feedback";
 import { Screen, useGoBack } from "@/components/layout";
 import { Button, ListCard, SkeletonList, TextField } from "@/components/ui";
+import { useSearchText } from "@/hooks/useSearchText";
 
 import { useFollowedLineIds } from "../hooks/useFollowedLineIds";
 import { followLines } from "../lib/followedLines";
 import { strings } from "../strings";
 import { LineRow } from "./LineRow";
 import { LineSuggestions } from "./LineSuggestions";
-
-const DEBOUNCE_MS = 300;
 
 function LineGroup({ lines }: { lines: DescribedLine[] }): ReactNode {
   const followedLineIds = useFollowedLineIds();
@@ -54,7 +52,7 @@ function LineSearchResults({ queryText }: { queryText: string }): ReactNode {
 export function LineSearchView(): ReactNode {
   const goBack = useGoBack();
   const [text, setText] = useState("");
-  const [queryText] = useDebounce(text.trim(), DEBOUNCE_MS);
+  const queryText = useSearchText(text);
   return (
     <Screen
       showBack

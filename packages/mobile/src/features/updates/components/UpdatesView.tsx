@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { ErrorState, StaleDataBanner } from "@/components/feedback";
 import { Screen } from "@/components/layout";
 import { IconButton, SkeletonList } from "@/components/ui";
+import { useRequestError } from "@/hooks/useRequestError";
 import { correctDeviceTime } from "@/store/clockStore";
 
 import { useDisruptions } from "../hooks/useDisruptions";
@@ -13,7 +14,8 @@ import { UpdateList } from "./UpdateList";
 
 export function UpdatesView(): ReactNode {
   const router = useRouter();
-  const { data, dataUpdatedAt, error, refetch } = useDisruptions();
+  const { data, dataUpdatedAt, error: queryError, refetch } = useDisruptions();
+  const error = useRequestError(queryError);
   return (
     <Screen
       title={strings.title}

@@ -5,7 +5,7 @@ import {
   type ServiceType,
 } from "@thonder/domain";
 
-/** An older stored list still shows its disruptions, but no longer vouches for a good service. */
+/** An older stored list still shows its disruptions, but never gives the status `good`. */
 const MAX_GOOD_SERVICE_AGE_MS = HOUR_MS;
 
 export type ServiceStatus = "severe" | "minor" | "good" | "unknown";

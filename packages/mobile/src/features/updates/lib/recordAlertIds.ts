@@ -13,9 +13,12 @@ export function recordAlertIds(
   const storedIds = new Set(useUpdatesStore.getState()[field]);
   if (disruptions.every(({ alertId }) => storedIds.has(alertId))) return;
   const alertIds = new Set(disruptions.map(({ alertId }) => alertId));
-  void changeUpdatesState((state) => ({
-    [field]: [...state[field].filter((id) => !alertIds.has(id)), ...alertIds].slice(
-      -MAX_ALERT_ID_COUNT,
-    ),
-  }));
+  void changeUpdatesState(
+    (state) => ({
+      [field]: [...state[field].filter((id) => !alertIds.has(id)), ...alertIds].slice(
+        -MAX_ALERT_ID_COUNT,
+      ),
+    }),
+    { silent: true },
+  );
 }

@@ -3,9 +3,8 @@ import { useRouter } from "expo-router";
 import TicketX from "lucide-react-native/icons/ticket-x";
 import type { ReactNode } from "react";
 
-import { describeError, EmptyState, LastUpdated } from "@/components/feedback";
+import { EmptyState, ErrorBanner, LastUpdated } from "@/components/feedback";
 import { Screen } from "@/components/layout";
-import { Banner } from "@/components/ui";
 import { useNow } from "@/hooks/useNow";
 import { getBuyHref } from "@/lib/ticketLink";
 import { ticketStrings } from "@/lib/ticketStrings";
@@ -52,7 +51,6 @@ function TicketDetail({ item, entry }: { item: WalletItem; entry: WalletEntry })
   const { state, details } = item;
   const { error, refetch } = useTicketRefresh(item.id, state === "active");
   const isUnconfirmed = state === "checking" || state === "pending";
-  const { icon, title } = describeError(error);
   return (
     <Screen
       showBack
@@ -61,18 +59,16 @@ function TicketDetail({ item, entry }: { item: WalletItem; entry: WalletEntry })
       action={state !== "checking" && <TicketStateBadge state={state} />}
     >
       <UnsavedWalletBanner />
-      {error && isUnconfirmed && (
-        <Banner
-          tone="warning"
-          icon={icon}
-          message={title}
-          action={{ label: strings.retry, onPress: refetch }}
-        />
-      )}
+      {error && isUnconfirmed && <ErrorBanner error={error} onRetry={refetch} />}
       <TicketFace item={item} />
       <TicketFacts item={item} />
       <TicketActions item={item} />
-      {entry.kind === "ticket" && <LastUpdated updatedAtMs={entry.updatedAtMs} />}
+      {entry.kind === "ticket" && (
+        <LastUpdated
+          updatedAtMs={entry.updatedAtMs}
+          onRetry={error && !isUnconfirmed ? refetch : undefined}
+        />
+      )}
     </Screen>
   );
 }

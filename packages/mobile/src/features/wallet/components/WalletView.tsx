@@ -45,7 +45,7 @@ export function WalletView(): ReactNode {
   const nowMs = useNow();
   const entries = useWalletStore((state) => state.entries);
   const isLoaded = useWalletStore((state) => state.isLoaded);
-  useWalletRefresh();
+  const { error, refetch } = useWalletRefresh();
 
   const rows = listWalletRows(entries, nowMs);
   const updatedAtMs = getLastUpdatedAtMs(entries);
@@ -82,7 +82,11 @@ export function WalletView(): ReactNode {
             />
           )
         }
-        ListFooterComponent={updatedAtMs > 0 ? <LastUpdated updatedAtMs={updatedAtMs} /> : null}
+        ListFooterComponent={
+          updatedAtMs > 0 ? (
+            <LastUpdated updatedAtMs={updatedAtMs} onRetry={error ? refetch : undefined} />
+          ) : null
+        }
         ListFooterComponentStyle={styles.footer}
       />
     </Screen>

@@ -9,6 +9,7 @@ import { useIsFocused } from "expo-router";
 
 import { useApi } from "@/api/ApiContext";
 import type { ApiClient } from "@/api/createApiClient";
+import { getRefetchIntervalMs } from "@/api/getRefetchIntervalMs";
 import { getNowMs } from "@/store/clockStore";
 import { useWalletStore } from "@/store/wallet";
 
@@ -24,7 +25,7 @@ function getEntryQueryOptions(api: ApiClient, id: string): UseQueryOptions<null>
   return { queryKey: ["walletEntry", id], queryFn: () => syncEntry(api, id).then(() => null) };
 }
 
-/** Polls every unconfirmed payment and pending ticket while the app is in the foreground. */
+/** Polls every unconfirmed payment and pending or unreadable ticket, in the foreground only. */
 export function useConfirmationPolling(): void {
   const api = useApi();
   const entries = useWalletStore((state) => state.entries);
@@ -57,6 +58,7 @@ export function useTicketRefresh(id: string, isCollectable: boolean): UseQueryRe
   return useQuery({
     ...getEntryQueryOptions(useApi(), id),
     enabled: useIsFocused(),
-    refetchInterval: isCollectable && COLLECTION_POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) =>
+      getRefetchIntervalMs(state.error, isCollectable ? COLLECTION_POLL_INTERVAL_MS : undefined),
   });
 }

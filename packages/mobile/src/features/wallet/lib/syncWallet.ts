@@ -2,8 +2,9 @@ import { isChargeWindowClosed, toEpochMs } from "@thonder/domain";
 
 import { callAsInstall } from "@/api/callAsInstall";
 import type { ApiClient } from "@/api/createApiClient";
-import { isTransientError, RequestError } from "@/api/RequestError";
+import { getErrorCode, isTransientError, RequestError } from "@/api/RequestError";
 import { getNowMs } from "@/store/clockStore";
+import { showToast } from "@/store/toastStore";
 import {
   deleteWalletEntry,
   getWalletEntry,
@@ -15,6 +16,8 @@ import {
   type WalletEntry,
 } from "@/store/wallet";
 
+import { strings } from "../strings";
+
 /** Keeps a large wallet within the rate limit. The entries left out come first next time. */
 const MAX_REFRESH_COUNT = 40;
 
@@ -23,7 +26,12 @@ async function applyRefusal(id: string, code: string | undefined, nowMs: number)
   const entry = getWalletEntry(id);
   const hasNoOrder = code === "ticket_not_found";
   const isDeclined = code === "payment_declined";
-  if (entry?.kind === "unreadable" && (hasNoOrder || isDeclined)) await deleteWalletEntry(id);
+  // `ticket_not_owned` means that the install identity was lost too, so no request can restore it.
+  const isUnrecoverable = code === "ticket_not_owned";
+  if (entry?.kind === "unreadable" && (hasNoOrder || isDeclined || isUnrecoverable)) {
+    if (isUnrecoverable) showToast({ message: strings.unrecoverable });
+    await deleteWalletEntry(id);
+  }
   if (
     entry?.kind === "purchase" &&
     (isDeclined || (hasNoOrder && isChargeWindowClosed(entry.quote, nowMs)))
@@ -37,9 +45,9 @@ export async function syncEntry(api: ApiClient, id: string): Promise<void> {
   try {
     await receiveTicket(await callAsInstall(api, "ticket", { id }));
   } catch (error) {
-    if (!(error instanceof RequestError) || isTransientError(error)) throw error;
+    if (isTransientError(error)) throw error;
     // The response has corrected a fast device clock; the earlier reading covers a suspended app.
-    await applyRefusal(id, error.code, Math.min(requestedAtMs, getNowMs()));
+    await applyRefusal(id, getErrorCode(error), Math.min(requestedAtMs, getNowMs()));
   }
 }
 
@@ -54,7 +62,7 @@ function getUpdatedAtMs(entry: WalletEntry): number {
   return entry.kind === "ticket" ? entry.updatedAtMs : 0;
 }
 
-/** Retries failed storage operations, then asks about each entry that can still change. */
+/** Retries failed storage operations, then requests each entry that can still change. */
 export async function syncWallet(api: ApiClient): Promise<void> {
   await loadWallet();
   await retryUnsavedEntries();
@@ -62,7 +70,17 @@ export async function syncWallet(api: ApiClient): Promise<void> {
     .getState()
     .entries.filter(isUnfinished)
     .sort((a, b) => getUpdatedAtMs(a) - getUpdatedAtMs(b));
-  for (const { id } of entries.slice(0, MAX_REFRESH_COUNT)) await syncEntry(api, id);
+  let serverError: RequestError | undefined;
+  for (const { id } of entries.slice(0, MAX_REFRESH_COUNT)) {
+    try {
+      await syncEntry(api, id);
+    } catch (error) {
+      // A 5xx can concern one ticket only, and must not block the others.
+      if (!(error instanceof RequestError) || error.kind !== "server") throw error;
+      serverError = error;
+    }
+  }
+  if (serverError) throw serverError;
 }
 
 /** Returns the time of the latest response about any of `entries`, or 0. */
