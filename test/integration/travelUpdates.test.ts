@@ -1,5 +1,4 @@
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
 
 import { HOUR_MS } from "@thonder/domain";
@@ -8,10 +7,13 @@ import { afterEach, beforeEach, expect, it, onTestFinished, vi } from "vitest";
 import { createTestLogin } from "../../dev/emulators/createTestLogin";
 import { writeTestCredentials } from "../../dev/emulators/writeTestCredentials";
 import { encodeFeedMessage } from "../../dev/simulator/encodeFeedMessage";
-import { ALERT_PAGE_SIZE } from "../../packages/backend/src/alerts/alertContext";
-import { createAlertRepository } from "../../packages/backend/src/alerts/alertRepository";
+import {
+  ALERT_PAGE_SIZE,
+  createAlertRepository,
+} from "../../packages/backend/src/alerts/alertRepository";
 import * as commands from "../../packages/cli/src/operator/disruptionCommands";
 import { callFunction } from "../support/callFunction";
+import { createTemporaryDirectory } from "../support/createTemporaryDirectory";
 import { advanceToNextTestDay, firestore, serverClock } from "../support/serverClock";
 import {
   deleteTravelUpdates,
@@ -116,13 +118,10 @@ it("pages through followers, skipping an invalid subscription", async () => {
 });
 
 it("publishes, lists and ends disruptions with the operator commands", async () => {
-  const directory = await mkdtemp(join(tmpdir(), "thonder-disruptions-"));
+  const directory = createTemporaryDirectory();
   const credentialsPath = await writeTestCredentials(directory, "operator");
   const logSpy = vi.spyOn(console, "log").mockReturnValue();
-  onTestFinished(async () => {
-    logSpy.mockRestore();
-    await rm(directory, { recursive: true });
-  });
+  onTestFinished(() => logSpy.mockRestore());
   async function runCommand(command, ...parameters) {
     logSpy.mockClear();
     await command.parseAsync([...parameters, "--credentials", credentialsPath], { from: "user" });

@@ -1,4 +1,4 @@
-import { ALERT_PAGE_SIZE } from "../../packages/backend/src/alerts/alertContext";
+import { ALERT_PAGE_SIZE } from "../../packages/backend/src/alerts/alertRepository";
 import {
   disruptionRecordSchema,
   INITIAL_PUBLICATION_STATE,

@@ -6,19 +6,43 @@ import {
   GrpcStatus,
 } from "firebase-admin/firestore";
 
-import { attemptWrite, createFirestoreRepository } from "../storage/createFirestoreRepository";
-import {
-  ALERT_PAGE_SIZE,
-  type AlertRepository,
-  type OutboxRepository,
-  type SubscriptionRepository,
-} from "./alertContext";
-import { outboxEntrySchema, subscriptionRecordSchema } from "./alertRecords";
+import { attemptWrite } from "../storage/attemptWrite";
+import { createFirestoreRepository } from "../storage/createFirestoreRepository";
+import type { DocumentRepository } from "../storage/documentRepository";
+import { type OutboxEntry, outboxEntrySchema, subscriptionRecordSchema } from "./alertRecords";
 
 /** Firestore's limit on the values of one `array-contains-any` filter. */
 const MAX_FILTER_VALUE_COUNT = 30;
 /** An entry deduplicates its alert, so it must outlast the retries of the trigger. */
 const OUTBOX_RETENTION_MS = 8 * DAY_MS;
+/** Bounds the documents in memory and the concurrent calls to the push vendor. */
+export const ALERT_PAGE_SIZE = 100;
+
+export interface Subscription {
+  uid: string;
+  preference: UpdatePreference;
+}
+
+export interface SubscriptionRepository {
+  get(uid: string): Promise<UpdatePreference | null>;
+  set(uid: string, preference: UpdatePreference): Promise<void>;
+  delete(uid: string): Promise<void>;
+  /** Leaves a subscription that has since got another token. */
+  deleteIfTokenMatches(uid: string, pushToken: string): Promise<void>;
+  /** Yields at least the followers of `lineIds`; null yields every subscription. */
+  listPages(lineIds: readonly string[] | null): AsyncIterable<Subscription[]>;
+}
+
+export interface OutboxRepository extends DocumentRepository<OutboxEntry> {
+  /** Returns one page of the entries that are due, the longest overdue first. */
+  listDueIds(nowMs: number): Promise<string[]>;
+  listHeldIds(uid: string): Promise<string[]>;
+}
+
+export interface AlertRepository {
+  subscriptions: SubscriptionRepository;
+  outbox: OutboxRepository;
+}
 
 /** Owners may write their document directly, and an invalid one must not stop others' alerts. */
 function readPreference(snapshot: DocumentSnapshot): UpdatePreference | null {

@@ -7,8 +7,8 @@ import {
 } from "@thonder/domain";
 import pTimeout from "p-timeout";
 
-import type { DisruptionSnapshot } from "../disruptions/disruptionRecords";
-import { describeError } from "../http/logger";
+import type { DisruptionSnapshot } from "../disruptions/disruptionRepository";
+import { describeError } from "../logging/describeError";
 import { updateDocument } from "../storage/documentRepository";
 import type { AlertContext } from "./alertContext";
 import type { OutboxEntry } from "./alertRecords";

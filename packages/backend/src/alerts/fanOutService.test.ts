@@ -4,7 +4,7 @@ import { expect, it, vi } from "vitest";
 import { buildTestDataset } from "../../../../test/datasets/buildTestDataset";
 import { buildFeedAlert } from "../../../../test/updates/buildFeedAlert";
 import { createUpdatesBackend } from "../../../../test/updates/createUpdatesBackend";
-import { ALERT_PAGE_SIZE } from "./alertContext";
+import { ALERT_PAGE_SIZE } from "./alertRepository";
 
 it("alerts only the followers of an affected line or operator", async () => {
   const backend = createUpdatesBackend();

@@ -1,8 +1,9 @@
 import { decideAlert } from "@thonder/domain";
 
 import { hashDocumentId } from "../storage/hashDocumentId";
-import type { AlertContext, Subscription } from "./alertContext";
+import type { AlertContext } from "./alertContext";
 import type { AlertReference } from "./alertRecords";
+import type { Subscription } from "./alertRepository";
 import { deliverEntries } from "./deliveryService";
 import { findAlertDisruption } from "./findAlertDisruption";
 

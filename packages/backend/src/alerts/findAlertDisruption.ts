@@ -1,6 +1,6 @@
 import type { Disruption } from "@thonder/domain";
 
-import type { DisruptionSnapshot } from "../disruptions/disruptionRecords";
+import type { DisruptionSnapshot } from "../disruptions/disruptionRepository";
 import type { AlertReference } from "./alertRecords";
 
 /** Returns null when the disruption has ended, or a later alert has superseded this one. */

@@ -1,6 +1,6 @@
 import type { EndpointHandlers } from "../http/endpointHandler";
 import { updateDocument } from "../storage/documentRepository";
-import type { AlertRepository, OutboxRepository } from "./alertContext";
+import type { AlertRepository, OutboxRepository } from "./alertRepository";
 
 /** Makes held alerts due, so that the next delivery run applies the new quiet hours to them. */
 async function rescheduleHeldAlerts(

@@ -6,7 +6,7 @@ import {
 } from "@thonder/domain";
 import { readAlertFeed } from "@thonder/transit";
 
-import { assertKnownSource, assertMessageOrder } from "../realtime/publishService";
+import { assertKnownSource, assertMessageOrder } from "../realtime/messageChecks";
 import { hashDocumentId } from "../storage/hashDocumentId";
 import { commitPublication, extendReports } from "./disruptionService";
 import { mergeDisruption } from "./mergeDisruption";

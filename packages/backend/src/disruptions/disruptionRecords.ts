@@ -34,15 +34,3 @@ export const INITIAL_PUBLICATION_STATE: PublicationState = {
   reportedUntilMs: {},
   feedTimestampsMs: {},
 };
-
-export interface DisruptionSnapshot {
-  state: PublicationState;
-  /** Includes recently ended disruptions. Shared between calls, so the caller must not change it. */
-  recordsById: ReadonlyMap<string, DisruptionRecord>;
-  /** Writes all or nothing, unless another publication came first. Returns whether it wrote. */
-  commit(state: PublicationState, changedRecords: readonly DisruptionRecord[]): Promise<boolean>;
-}
-
-export interface DisruptionRepository {
-  readSnapshot(nowMs: number): Promise<DisruptionSnapshot>;
-}

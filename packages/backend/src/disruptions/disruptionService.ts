@@ -9,12 +9,8 @@ import {
   toEpochMs,
 } from "@thonder/domain";
 
-import type {
-  DisruptionRecord,
-  DisruptionRepository,
-  DisruptionSnapshot,
-  PublicationState,
-} from "./disruptionRecords";
+import type { DisruptionRecord, PublicationState } from "./disruptionRecords";
+import type { DisruptionRepository, DisruptionSnapshot } from "./disruptionRepository";
 
 /** Keeps the list inside the app's offline cache, and each disruption inside a Firestore document. */
 const MAX_LIST_BYTES = 800_000;

@@ -1,7 +1,7 @@
 import { ApiError, DAY_MS, type EndpointRequest, toEpochMs } from "@thonder/domain";
 import { type Dataset, type DisruptionDraft, resolveDisruptionInput } from "@thonder/transit";
 
-import type { DisruptionRepository } from "./disruptionRecords";
+import type { DisruptionRepository } from "./disruptionRepository";
 import { commitPublication, extendReports } from "./disruptionService";
 import { mergeDisruption } from "./mergeDisruption";
 import { cleanDisruptionText } from "./plainText";

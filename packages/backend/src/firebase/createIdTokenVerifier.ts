@@ -1,7 +1,7 @@
 import type { Auth, FirebaseAuthError } from "firebase-admin/auth";
 
 import type { IdTokenVerifier } from "../http/authorizeCaller";
-import { ServerError } from "../http/logger";
+import { ServerError } from "../logging/ServerError";
 
 /** Any other error is an outage, which must not be reported as the caller's fault. */
 const INVALID_TOKEN_CODES = new Set([

@@ -14,7 +14,7 @@ import { logger } from "firebase-functions/logger";
 import type { Clock } from "../clock/clock";
 import { createRequestListener } from "../http/createRequestListener";
 import type { EndpointHandlers } from "../http/endpointHandler";
-import type { Logger } from "../http/logger";
+import type { Logger } from "../logging/logger";
 import { createIdTokenVerifier } from "./createIdTokenVerifier";
 
 /** Options of every function. `maxInstances` bounds the cost of abuse. */

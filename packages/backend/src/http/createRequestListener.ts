@@ -14,10 +14,11 @@ import {
 import { RateLimiterMemory, type RateLimiterRes } from "rate-limiter-flexible";
 
 import type { Clock } from "../clock/clock";
+import { describeError } from "../logging/describeError";
+import type { Logger } from "../logging/logger";
 import { authorizeCaller, type IdTokenVerifier } from "./authorizeCaller";
 import type { EndpointHandler } from "./endpointHandler";
 import { createErrorResult, type EndpointResult, invokeHandler } from "./invokeHandler";
-import { describeError, type Logger } from "./logger";
 import { type BufferedRequest, readRequestInput } from "./readRequestInput";
 import { sendJson } from "./sendJson";
 

@@ -1,6 +1,6 @@
 import { countDaysUntil, type FeedValidity } from "@thonder/domain";
 
-import type { Logger } from "../http/logger";
+import type { Logger } from "../logging/logger";
 
 const NOTICE_DAY_COUNT = 14;
 

@@ -8,7 +8,8 @@ import {
   type RealtimeFeed,
 } from "@thonder/transit";
 
-import { type FeedSnapshot, getSnapshotId, type SnapshotRepository } from "./feedSnapshot";
+import { type FeedSnapshot, getSnapshotId } from "./realtimeRecords";
+import type { SnapshotRepository } from "./realtimeRepository";
 
 export type FeedLoader = () => Promise<RealtimeFeed[]>;
 

@@ -2,7 +2,8 @@ import type { RealtimeStatus } from "@thonder/domain";
 import { type Dataset, type LiveOverlay, RealtimeState } from "@thonder/transit";
 import pTimeout from "p-timeout";
 
-import { describeError, type Logger } from "../http/logger";
+import { describeError } from "../logging/describeError";
+import type { Logger } from "../logging/logger";
 import type { FeedLoader } from "./createFeedLoader";
 
 export const OVERLAY_CACHE_TTL_MS = 5000;

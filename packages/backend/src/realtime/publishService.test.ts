@@ -6,13 +6,13 @@ import { afterEach, describe, expect, it, vi } from "vitest";
 import { encodeFeedMessage } from "../../../../dev/simulator/encodeFeedMessage";
 import { buildTestDataset } from "../../../../test/datasets/buildTestDataset";
 import { createMemoryRepository } from "../../../../test/fakes/createMemoryRepository";
-import fixture from "../../../../test/fixtures/firestore/realtime.v1.json";
+import fixture from "../../../../test/fixtures/firestore.v1.json";
 import { formatTestTime, parseTestTime } from "../../../../test/realtime/buildTestOverlay";
 import { createDepartureHandlers } from "../departures/departureHandlers";
 import { createFeedLoader } from "./createFeedLoader";
-import { type FeedSnapshot, feedSnapshotSchema } from "./feedSnapshot";
 import { createOverlayProvider, FEED_LOAD_TIMEOUT_MS } from "./overlayProvider";
 import { publishSnapshot } from "./publishService";
+import { type FeedSnapshot, feedSnapshotSchema } from "./realtimeRecords";
 
 const dataset = buildTestDataset("X A 08:30 B 09:00");
 const startMs = parseTestTime("08:00");
@@ -130,10 +130,10 @@ describe("reading", () => {
 });
 
 describe("a stored snapshot of format version 1", () => {
-  const { gzippedMessage, ...fields } = fixture["realtimeSnapshots/test:tripUpdates"];
+  const { gzippedMessage, ...fields } = fixture.realtimeSnapshots;
   const snapshot = feedSnapshotSchema.parse({
     ...fields,
-    gzippedMessage: Buffer.from(gzippedMessage.base64, "base64"),
+    gzippedMessage: Buffer.from(gzippedMessage, "base64"),
   });
 
   it.each([

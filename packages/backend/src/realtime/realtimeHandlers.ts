@@ -1,8 +1,8 @@
 import { publishAlertFeed } from "../disruptions/alertFeedService";
 import type { DisruptionDependencies } from "../disruptions/publishService";
 import type { EndpointHandlers } from "../http/endpointHandler";
-import type { SnapshotRepository } from "./feedSnapshot";
 import { publishSnapshot } from "./publishService";
+import type { SnapshotRepository } from "./realtimeRepository";
 
 export interface RealtimeDependencies extends DisruptionDependencies {
   snapshots: SnapshotRepository;

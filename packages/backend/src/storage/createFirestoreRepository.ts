@@ -1,22 +1,9 @@
 import { type CollectionReference, GrpcStatus } from "firebase-admin/firestore";
 import type * as z from "zod";
 
+import { attemptWrite } from "./attemptWrite";
 import type { DocumentRepository } from "./documentRepository";
 import { parseDocument } from "./parseDocument";
-
-/** Returns false when `write` fails with `conflictStatus`. */
-export async function attemptWrite(
-  write: Promise<unknown>,
-  conflictStatus: GrpcStatus,
-): Promise<boolean> {
-  try {
-    await write;
-    return true;
-  } catch (error) {
-    if ((error as { code?: GrpcStatus }).code === conflictStatus) return false;
-    throw error;
-  }
-}
 
 /** `getDeleteAt` fills the field of the collection's TTL policy; null keeps the document. */
 export function createFirestoreRepository<Value extends object>(

@@ -1,4 +1,4 @@
-import { ServerError } from "../http/logger";
+import { ServerError } from "../logging/ServerError";
 
 interface StoredDocument<Value> {
   value: Value;

@@ -1,6 +1,6 @@
 import { ApiError, type EndpointRequest } from "@thonder/domain";
 
-import { describeError } from "../http/logger";
+import { describeError } from "../logging/describeError";
 import { readBarcodeReference } from "./barcode";
 import { resolvePendingTicket } from "./issueService";
 import { settleOrder } from "./orderService";

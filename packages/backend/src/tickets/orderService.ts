@@ -5,7 +5,7 @@ import {
   isQuoteExpired,
 } from "@thonder/domain";
 
-import { describeError } from "../http/logger";
+import { describeError } from "../logging/describeError";
 import { updateDocument } from "../storage/documentRepository";
 import { createPendingTicket } from "./createPendingTicket";
 import type { ChargeOutcome } from "./paymentProcessor";

@@ -1,6 +1,6 @@
 import { ApiError } from "@thonder/domain";
 
-import { describeError } from "../http/logger";
+import { describeError } from "../logging/describeError";
 import { updateDocument } from "../storage/documentRepository";
 import { applyPortTimeout, requireProcessor, type TicketContext } from "./ticketContext";
 import type { TicketRecord } from "./ticketRecords";

@@ -1,4 +1,4 @@
-import { describeError } from "../http/logger";
+import { describeError } from "../logging/describeError";
 import type { DocumentRepository } from "../storage/documentRepository";
 import { resolvePendingTicket } from "./issueService";
 import { settleOrder } from "./orderService";

@@ -1,7 +1,7 @@
 import { ApiError, REQUEST_TIMEOUT_MS, SECOND_MS } from "@thonder/domain";
 import pTimeout from "p-timeout";
 
-import type { Logger } from "../http/logger";
+import type { Logger } from "../logging/logger";
 import type { PaymentProcessor } from "./paymentProcessor";
 import type { TicketIssuer } from "./ticketIssuer";
 import type { TicketRepository } from "./ticketRepository";

@@ -1,6 +1,6 @@
 import type { Ticket } from "@thonder/domain";
 
-import { ServerError } from "../http/logger";
+import { ServerError } from "../logging/ServerError";
 import { signBarcode } from "./barcode";
 import { parsePrivateKey, SIGNING_KEY_SECRET_NAME } from "./signingKey";
 

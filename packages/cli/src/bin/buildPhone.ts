@@ -34,9 +34,9 @@ async function buildPhone({ updateNotices }: { updateNotices?: boolean }): Promi
     console.log(`${platform}: ${sizeBytes} bytes, production code only`);
 }
 
-await runProgram(
-  new Command("npm run build:phone --")
-    .description("Export and check the production iOS and Android bundles.")
-    .option("--update-notices", "rewrite the app's list of open-source licences")
-    .action(buildPhone),
-);
+const program = new Command("npm run build:phone --")
+  .description("Export and check the production iOS and Android bundles.")
+  .option("--update-notices", "rewrite the app's list of open-source licences")
+  .action(buildPhone);
+
+await runProgram(program);

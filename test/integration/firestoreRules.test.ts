@@ -1,21 +1,29 @@
 import { describe, expect, it } from "vitest";
 
-import fixture from "../fixtures/firestore/updates.v1.json";
+import fixture from "../fixtures/firestore.v1.json";
 import { createRulesClients } from "../support/rulesEnvironment";
 
+const COLLECTIONS = [...Object.keys(fixture), "dev", "collectionWithoutRule"];
+const OWNER_OPERATIONS = {
+  tickets: ["get", "listOwn"],
+  alertSubscriptions: ["get", "update", "delete", "set"],
+};
+const { installId } = fixture.tickets;
 const { getClient, seedDocument } = await createRulesClients();
 
 async function listAllowedOperations(client, collectionName) {
-  const data = fixture[collectionName];
+  const data = fixture[collectionName] ?? { uid: "alice", installId };
   await seedDocument(`${collectionName}/alice`, data);
-  const document = client.collection(collectionName).doc("alice");
+  const collection = client.collection(collectionName);
+  const document = collection.doc("alice");
   const operations = {
     get: () => document.get(),
-    list: () => document.parent.get(),
-    update: () => document.set(data),
+    listOwn: () => collection.where("installId", "==", installId).get(),
+    listAll: () => collection.get(),
+    update: () => document.update(data),
     delete: () => document.delete(),
-    create: () => document.set(data),
-    createOther: () => document.parent.add(data),
+    set: () => document.set(data),
+    add: () => collection.add(data),
   };
   const allowedNames = [];
   for (const [name, runOperation] of Object.entries(operations)) {
@@ -26,21 +34,17 @@ async function listAllowedOperations(client, collectionName) {
 }
 
 describe.each([
-  ["its owner", "alice", {}, ["get", "update", "delete", "create"]],
-  ["another user", "bob", {}, []],
-  ["an operator", "staff", { operator: true }, []],
-  ["no user", null, {}, []],
-])("as %s", (_description, uid, claims, expected) => {
-  it(`a subscription allows [${expected}]`, async () => {
-    expect(await listAllowedOperations(getClient(uid, claims), "alertSubscriptions")).toEqual(
-      expected,
-    );
-  });
-
-  it.each(["disruptions", "disruptionPublications", "alertOutbox"])(
-    "%s allow nothing",
-    async (name) => {
-      expect(await listAllowedOperations(getClient(uid, claims), name)).toEqual([]);
+  ["the owner", "alice", { installId }, OWNER_OPERATIONS],
+  ["another user", "bob", { installId: "another-install" }, {}],
+  ["a user whose uid equals the install ID", installId, {}, {}],
+  ["a client with both roles", "machine", { operator: true, ticketMachine: true }, {}],
+  ["no user", null, {}, {}],
+])("as %s", (_description, uid, claims, operationsByCollection) => {
+  const client = getClient(uid, claims);
+  it.concurrent.each(COLLECTIONS.map((name) => [name, operationsByCollection[name] ?? []]))(
+    "%s allows %j",
+    async (name, expected) => {
+      expect(await listAllowedOperations(client, name)).toEqual(expected);
     },
   );
 });

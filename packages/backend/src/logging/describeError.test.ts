@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 
-import { describeError, ServerError } from "./logger";
+import { describeError } from "./describeError";
+import { ServerError } from "./ServerError";
 
 it.each([
   new ServerError("document orders/1 is invalid"),
@@ -19,7 +20,7 @@ it("omits any other message, also from a stack that was captured before the mess
   error.message = `vendor: ${error.message}`;
   const fields = describeError(error);
   expect(JSON.stringify(fields)).not.toContain("tok_123");
-  expect(fields.errorStack).toContain("logger.test.ts");
+  expect(fields.errorStack).toContain("describeError.test.ts");
 });
 
 it("reports the code of the cause", () => {

@@ -1,17 +1,7 @@
 import { DatasetError } from "@thonder/transit";
 
-/** Structured log fields. They never hold search text, positions or tokens. */
-type LogFields = Record<string, string | number | boolean | undefined>;
-
-export type Logger = Record<
-  "info" | "warn" | "error",
-  (message: string, fields: LogFields) => void
->;
-
-/** A failure whose message holds no search text, position or token, so that it can be logged. */
-export class ServerError extends Error {
-  override readonly name = "ServerError";
-}
+import type { LogFields } from "./logger";
+import { ServerError } from "./ServerError";
 
 /** Any other message may quote a request, as those of the runtime and of vendors' SDKs do. */
 function hasLoggableMessage(error: Error): boolean {

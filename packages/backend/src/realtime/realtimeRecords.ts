@@ -1,8 +1,6 @@
 import type { SnapshotFeedType } from "@thonder/domain";
 import * as z from "zod";
 
-import type { DocumentRepository } from "../storage/documentRepository";
-
 /** The latest message of one feed of one source, exactly as the operator posted it. */
 export const feedSnapshotSchema = z.object({
   formatVersion: z.literal(1),
@@ -13,8 +11,6 @@ export const feedSnapshotSchema = z.object({
   gzippedMessage: z.custom<Uint8Array>((value) => value instanceof Uint8Array),
 });
 export type FeedSnapshot = z.infer<typeof feedSnapshotSchema>;
-
-export type SnapshotRepository = DocumentRepository<FeedSnapshot>;
 
 export function getSnapshotId(sourceId: string, feedType: SnapshotFeedType): string {
   return `${encodeURIComponent(sourceId)}:${feedType}`;
