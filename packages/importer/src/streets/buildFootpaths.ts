@@ -73,9 +73,9 @@ export function buildFootpaths(
   );
 
   const transfers = listRequiredTransfers(network, isServed);
-  const patterns = groupTripsByStops(network.trips).map(([trip]) => trip);
-  const usefulWalks = selectUsefulWalks(walks, patterns, transfers);
-  const usefulStepFreeWalks = selectUsefulWalks(stepFreeWalks, patterns, transfers);
+  const tripGroups = groupTripsByStops(network.trips);
+  const usefulWalks = selectUsefulWalks(walks, tripGroups, transfers);
+  const usefulStepFreeWalks = selectUsefulWalks(stepFreeWalks, tripGroups, transfers);
 
   return transfers.flatMap((requiredTransfers, fromStopIndex) => {
     const targetIndexes = [

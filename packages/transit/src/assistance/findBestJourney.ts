@@ -33,7 +33,9 @@ export function findBestJourney(
   );
 }
 
-export function summarizeJourney(dataset: Dataset, journey: Journey): JourneySummary {
+export type JourneyOutline = Omit<Journey, "access" | "egress">;
+
+export function summarizeJourney(dataset: Dataset, journey: JourneyOutline): JourneySummary {
   const [{ tripIndex, fromStopIndex, departureMs }] = journey.rides;
   const lineIndex = getTripLineIndex(dataset, tripIndex);
   return {

@@ -11,12 +11,13 @@ import {
 
 import type { Dataset } from "../dataset";
 import { createPrimaryVariant } from "../planning/listSearchVariants";
+import { findCandidates } from "../planning/findCandidates";
 import { createPlanContext, type PlanContext } from "../planning/planContext";
 import type { SearchVariant } from "../planning/searchVariant";
 import { EMPTY_OVERLAY, type RealtimeOverlay } from "../realtime/realtimeOverlay";
 import type { Journey } from "../routing";
 import { listModesWithoutTimetable } from "../timetable";
-import { findBestJourney, summarizeJourney } from "./findBestJourney";
+import { findBestJourney, type JourneyOutline, summarizeJourney } from "./findBestJourney";
 
 /** Checks hourly, from just after `last` departs until `endMs`, that a comparable journey follows. */
 function continuesAllNight(
@@ -31,6 +32,26 @@ function continuesAllNight(
     if (findBestJourney(context, variant, timeMs, timeMs + maxSpanMs) === null) return false;
   }
   return true;
+}
+
+/**
+ * Returns a journey that a plan for its own arrival time lists. The selection may replace `last`
+ * with one that departs a few minutes earlier and has fewer changes.
+ */
+function findSelectedJourney(
+  context: PlanContext,
+  variant: SearchVariant,
+  last: JourneyOutline,
+): JourneyOutline {
+  if (last.changeCount === 0) return last;
+  const selection = findCandidates({ ...context, timeMs: last.arrivalMs }, variant);
+  const isListed = selection.some(
+    ({ departureMs, arrivalMs }) =>
+      departureMs === last.departureMs && arrivalMs === last.arrivalMs,
+  );
+  const leader = selection.at(0);
+  if (isListed || leader === undefined || leader.vehicleCount === 0) return last;
+  return findSelectedJourney(context, variant, { ...leader, changeCount: leader.vehicleCount - 1 });
 }
 
 /** Finds the latest departure of `serviceDate`, on foot and by transit, and to any parked car. */
@@ -48,7 +69,7 @@ export function findLastJourney(
   const variant = createPrimaryVariant(context);
   const last = findBestJourney(context, variant, endMs, startMs);
   return {
-    journey: last && summarizeJourney(dataset, last),
+    journey: last && summarizeJourney(dataset, findSelectedJourney(context, variant, last)),
     runsAllNight: last !== null && continuesAllNight(context, variant, last, endMs),
     walkable: variant.directRoutes.length > 0,
     modesWithoutTimetable: listModesWithoutTimetable(dataset, toEpochDay(serviceDate)).filter(

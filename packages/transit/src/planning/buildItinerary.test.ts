@@ -6,7 +6,11 @@ import { expect, it } from "vitest";
 import { buildTestDataset } from "../../../../test/datasets/buildTestDataset";
 import { getTestPosition } from "../../../../test/datasets/buildTestNetwork";
 import { buildTestOverlay } from "../../../../test/datasets/buildTestOverlay";
-import { planTestJourneys, TEST_DATE } from "../../../../test/datasets/planTestJourneys";
+import {
+  planBothDirections,
+  planTestJourneys,
+  TEST_DATE,
+} from "../../../../test/datasets/planTestJourneys";
 
 it("describes the legs and their totals", () => {
   const dataset = buildTestDataset(
@@ -93,4 +97,22 @@ it("fits six rides on a shape of 20,000 points into 30 KB", () => {
   expect(Math.max(...byteCounts)).toBeLessThan(5000);
   expect(itineraries[0].legs[0].geometry.length).toBeGreaterThan(100);
   expect(itineraries[0].distanceKm).toBeGreaterThan(115);
+});
+
+it("has no leg for a walk of a few metres", () => {
+  const dataset = buildTestDataset("first A 08:00 B 08:10\nsecond C 08:15 D 08:30", {
+    stops: { C: { at: [3000, 5] } },
+  });
+  expect(planBothDirections(dataset, [0, 4], "D", "08:00-09:00")).toEqual([
+    "A 08:00 first B 08:10, C 08:15 second D 08:30",
+  ]);
+});
+
+it("measures a walk from the requested stand, not from its station", () => {
+  const dataset = buildTestDataset("bus Stand 08:00 B 08:10\ntrain Central 08:00 C 08:30", {
+    stops: { Stand: { at: [0, 100], station: "Central" }, Central: { at: [0, 0] } },
+  });
+  expect(planBothDirections(dataset, "Stand", "C", "07:00-09:00")).toEqual([
+    "walk 130 m, Central 08:00 train C 08:30",
+  ]);
 });

@@ -11,7 +11,7 @@ import {
 import type { Dataset } from "../dataset";
 import type { Ride } from "../routing";
 import { compactGeometry, getStopStepFree, getTripWheelchairAccessible } from "../timetable";
-import { createWalkRoute, toKilometres } from "./buildStreetLeg";
+import { createWalkRoute, discardNegligibleWalk, toKilometres } from "./buildStreetLeg";
 import { buildTransitLeg } from "./buildTransitLeg";
 import type { Candidate } from "./candidate";
 import { getStopWaypoint, type PlanContext } from "./planContext";
@@ -33,7 +33,7 @@ function buildLegs(
     const onwardRoute =
       nextRide === undefined
         ? egress
-        : createWalkRoute(dataset, rules, nextRide.transferMetres, () => [
+        : createWalkRoute(dataset, rules, discardNegligibleWalk(nextRide.transferMetres), () => [
             getStopWaypoint(dataset, ride.toStopIndex),
             getStopWaypoint(dataset, nextRide.fromStopIndex),
           ]);

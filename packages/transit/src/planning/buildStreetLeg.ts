@@ -6,6 +6,9 @@ import { findStreetPath, type StreetMode, type StreetPath } from "../streets";
 import type { Waypoint } from "./planContext";
 import type { StreetRoute } from "./searchVariant";
 
+/** Positions are no more precise than this, so a shorter walk to or from a stop is not a leg. */
+const MIN_CONNECTING_WALK_METRES = 10;
+
 interface StreetLegInput {
   mode: StreetLeg["mode"];
   from: Waypoint;
@@ -17,6 +20,10 @@ interface StreetLegInput {
 
 export function toKilometres(distanceMetres: number): number {
   return Math.round(distanceMetres) / 1000;
+}
+
+export function discardNegligibleWalk(distanceMetres: number): number {
+  return distanceMetres < MIN_CONNECTING_WALK_METRES ? 0 : distanceMetres;
 }
 
 export function getWalkMode({ requiresStepFreeWalks }: TransferRules): StreetMode {

@@ -50,6 +50,9 @@ export function getPlaceWaypoint({ lat, lon, name }: Place): Waypoint {
 
 function createEndpoint(dataset: Dataset, place: Place, stopIndexes: number[]): Endpoint {
   if (stopIndexes.length === 0) return { place, stopIndexes, waypoints: [getPlaceWaypoint(place)] };
+  // One stand of a station is its own waypoint, so that walks are measured from it.
+  if (stopIndexes.length === 1)
+    return { place, stopIndexes, waypoints: [getStopWaypoint(dataset, stopIndexes[0])] };
   const { isStation } = dataset.getSection(stopsSection);
   const waypoints = [
     ...new Set(stopIndexes.map((stopIndex) => getStationIndex(dataset, stopIndex))),

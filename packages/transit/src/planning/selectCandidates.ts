@@ -4,6 +4,9 @@ import { type Candidate, getDurationSeconds } from "./candidate";
 
 /** A traveller gives up this much time to board one vehicle fewer. */
 const TOLERANCE_SECONDS_PER_VEHICLE = 5 * 60;
+/** A ride this short only bridges the walk limit, and a traveller gives up more to avoid it. */
+const MAX_SHORT_RIDE_SECONDS = 2 * 60;
+const TOLERANCE_SECONDS_PER_SHORT_RIDE = 10 * 60;
 const TOLERANCE_PER_WALK_SECOND = 0.3;
 /** The part of a duration beyond this multiple of another journey's is a detour. */
 export const DETOUR_RATIO = 1.5;
@@ -45,16 +48,30 @@ function getLossSeconds(alternative: Candidate, candidate: Candidate, timeMs: nu
   return Math.max(0, nearSideLoss) * NEAR_SIDE_LOSS_WEIGHT + Math.max(0, farSideLoss);
 }
 
+function countShortRides({ rides }: Candidate): number {
+  return rides.filter(
+    (ride, index) =>
+      getDurationSeconds(ride) <= MAX_SHORT_RIDE_SECONDS &&
+      !ride.staysOnBoard &&
+      !rides.at(index + 1)?.staysOnBoard,
+  ).length;
+}
+
 /** Tells whether anyone who considers `candidate` would rather take `alternative`. */
 export function supersedes(alternative: Candidate, candidate: Candidate, timeMs: number): boolean {
   const savedVehicleCount = candidate.vehicleCount - alternative.vehicleCount;
   const lossSeconds = getLossSeconds(alternative, candidate, timeMs);
   if (lossSeconds <= 0 && savedVehicleCount >= 0) return true;
+  const savedShortRideCount =
+    savedVehicleCount > 0 && alternative.vehicleCount > 0
+      ? Math.max(0, countShortRides(candidate) - countShortRides(alternative))
+      : 0;
   const detourSeconds =
     getDurationSeconds(candidate) - DETOUR_RATIO * getDurationSeconds(alternative);
   return (
     lossSeconds <=
     savedVehicleCount * TOLERANCE_SECONDS_PER_VEHICLE +
+      savedShortRideCount * TOLERANCE_SECONDS_PER_SHORT_RIDE +
       (candidate.walkSeconds - alternative.walkSeconds) * TOLERANCE_PER_WALK_SECOND +
       Math.max(0, detourSeconds) * TOLERANCE_PER_DETOUR_SECOND
   );

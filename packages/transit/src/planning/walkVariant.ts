@@ -1,7 +1,7 @@
 import { getDistanceMetres } from "@thonder/domain";
 
 import { findReachableStops, findStreetPath } from "../streets";
-import { createWalkRoute, getWalkMode } from "./buildStreetLeg";
+import { createWalkRoute, discardNegligibleWalk, getWalkMode } from "./buildStreetLeg";
 import {
   type EndpointField,
   getStopWaypoint,
@@ -32,7 +32,7 @@ export function listWalkConnections(context: PlanContext, field: EndpointField):
     const { durationSeconds, walkSeconds, buildLegs } = createWalkRoute(
       dataset,
       rules,
-      distanceMetres,
+      discardNegligibleWalk(distanceMetres),
       () => {
         const stop = getStopWaypoint(dataset, stopIndex);
         return field === "from" ? [waypoint, stop] : [stop, waypoint];
