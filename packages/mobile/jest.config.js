@@ -1,5 +1,3 @@
-const { transform, transformIgnorePatterns } = require("jest-expo/jest-preset");
-
 /** Dependencies that are published only as ES modules, which Jest must transform. */
 const ES_MODULE_PACKAGES = [
   "lucide-react-native",
@@ -7,16 +5,36 @@ const ES_MODULE_PACKAGES = [
   "@shopify/flash-list",
   "supercluster",
   "kdbush",
+  "@formatjs",
+  "firebase",
+  "@firebase",
 ];
 
+const ENTRY_POINT_TEST = "<rootDir>/index.test.tsx";
+
+function createProject(platform, testMatch) {
+  const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    resolver: "react-native-worklets/jest/resolver",
+    // Metro follows this directory's "react-native" field. The CommonJS build yields no worklets.
+    moduleNameMapper: {
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+    },
+    setupFilesAfterEnv: ["<rootDir>/../../test/app/setupJest.ts"],
+    transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace("(?!(", `(?!(${ES_MODULE_PACKAGES.join("|")}|`),
+    ),
+  };
+}
+
 module.exports = {
-  preset: "jest-expo",
-  testMatch: ["<rootDir>/**/*.test.tsx"],
   testTimeout: 60_000,
-  resolver: "react-native-worklets/jest/resolver",
-  setupFilesAfterEnv: ["<rootDir>/../../test/app/setupJest.ts"],
-  transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
-  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace("(?!(", `(?!(${ES_MODULE_PACKAGES.join("|")}|`),
-  ),
+  projects: [
+    createProject("ios", ["<rootDir>/**/*.test.tsx"]),
+    createProject("android", [ENTRY_POINT_TEST]),
+  ],
 };

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect } from "react";
 
 import { useNotificationTaps } from "@/components/notifications";
 import { AppFrame } from "@/components/shell/AppFrame";
+import { BackgroundTasks } from "@/components/shell/BackgroundTasks";
 import { ScreenErrorBoundary } from "@/components/shell/ScreenErrorBoundary";
 import { SavedJourneySync } from "@/features/saved-journeys/components/SavedJourneySync";
 import { AlertMonitor } from "@/features/updates/components/AlertMonitor";
@@ -25,9 +26,11 @@ export default function RootLayout(): ReactNode {
         unstable_screenErrorBoundary={ScreenErrorBoundary}
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
       />
-      <ConfirmationPoller />
-      <AlertMonitor />
-      <SavedJourneySync />
+      <BackgroundTasks>
+        <ConfirmationPoller />
+        <AlertMonitor />
+        <SavedJourneySync />
+      </BackgroundTasks>
     </AppFrame>
   );
 }

@@ -5,7 +5,7 @@ import type { ComponentType } from "react";
 import { AppProviders } from "@/components/shell/AppProviders";
 import type { AppServices } from "@/services/AppServices";
 
-const routeContext = require.context("../app", true, /\.tsx$/);
+import { routeContext } from "./routeContext";
 
 /** Returns the root component of the app, bound to `services`. */
 export function createApp(services: AppServices): ComponentType {

@@ -1,17 +1,13 @@
-import { tzOffset } from "@date-fns/tz";
 import * as z from "zod";
 
 import { formatEpochDay, toEpochDay } from "./calendarDate";
-import { DAY_MS, formatInstant, type InstantLike, MINUTE_MS, toEpochMs } from "./instant";
+import { getOffsetMs } from "./getOffsetMs";
+import { DAY_MS, formatInstant, type InstantLike, toEpochMs } from "./instant";
 
 export const REGION_TIME_ZONE = "Europe/London";
 
 /** A 24-hour `HH:mm` wall-clock time. */
 export const clockTimeSchema = z.iso.time({ precision: -1 });
-
-function getOffsetMs(epochMs: number, timeZone: string): number {
-  return tzOffset(timeZone, new Date(epochMs)) * MINUTE_MS;
-}
 
 /** Returns the epoch milliseconds whose UTC fields equal the wall clock of `timeZone` at `instant`. */
 function toWallClockMs(instant: InstantLike, timeZone: string): number {

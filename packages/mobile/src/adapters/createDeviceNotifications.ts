@@ -37,6 +37,8 @@ async function postNotification(
   delayMs: number,
 ): Promise<void> {
   await createChannels();
+  // On Android, an immediate notification leaves an alarm with the same id in place.
+  await Notifications.cancelScheduledNotificationAsync(id);
   const { DATE } = Notifications.SchedulableTriggerInputTypes;
   await Notifications.scheduleNotificationAsync({
     identifier: id,

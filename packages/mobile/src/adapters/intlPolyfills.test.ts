@@ -1,3 +1,4 @@
+import "../../../../test/app/restrictIntlToHermes";
 import "./intlPolyfills";
 import { formatRegionalTime } from "@thonder/domain";
 import { expect, it } from "vitest";

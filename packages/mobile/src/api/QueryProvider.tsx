@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { onlineManager, QueryClient } from "@tanstack/react-query";
+import { focusManager, onlineManager, QueryClient } from "@tanstack/react-query";
 import {
   PersistQueryClientProvider,
   type PersistQueryClientProviderProps,
@@ -45,6 +45,14 @@ export function QueryProvider({ children }: PropsWithChildren): ReactNode {
   useEffect(
     () =>
       NetInfo.addEventListener(({ isConnected }) => onlineManager.setOnline(isConnected !== false)),
+    [],
+  );
+  // iOS reports no network change that happened while the app was in the background.
+  useEffect(
+    () =>
+      focusManager.subscribe((isFocused) => {
+        if (isFocused) void NetInfo.refresh();
+      }),
     [],
   );
 

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from "react";
-import { ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SheetSurface } from "@/components/ui";
@@ -38,13 +38,13 @@ export function Screen({
   const bottomPadding = { paddingBottom: spacing.lg + (isAboveTabBar ? 0 : insets.bottom) };
   const refreshControl = useRefreshControl(onRefresh);
 
+  // An edge-to-edge Android window is not resized for the keyboard, so both platforms need padding.
   return (
-    <View style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <ScreenHeader {...headerProps} onBack={showBack ? goBack : undefined} />
       {scrollable ? (
         <ScrollView
           ref={scrollRef}
-          automaticallyAdjustKeyboardInsets
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[styles.content, !footer && bottomPadding]}
@@ -55,7 +55,7 @@ export function Screen({
         <View style={styles.screen}>{children}</View>
       )}
       {footer ? <SheetSurface style={bottomPadding}>{footer}</SheetSurface> : null}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -1,3 +1,4 @@
+import { DefaultTheme, ThemeProvider as NavigationThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { type PropsWithChildren, type ReactNode, useEffect } from "react";
@@ -11,6 +12,12 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const systemScheme = useColorScheme();
   const isDark = (themeMode === "system" ? systemScheme : themeMode) === "dark";
   const theme = isDark ? darkTheme : lightTheme;
+  // The navigators paint this colour behind a screen, where a transition shows it.
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background: theme.colors.background },
+  };
 
   useEffect(() => {
     void setBackgroundColorAsync(theme.colors.background);
@@ -19,7 +26,7 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <ThemeContext value={theme}>
       <StatusBar style={isDark ? "light" : "dark"} />
-      {children}
+      <NavigationThemeProvider value={navigationTheme}>{children}</NavigationThemeProvider>
     </ThemeContext>
   );
 }

@@ -10,7 +10,9 @@ export const strings = {
   screenError: {
     heading: "Sorry",
     title: "This screen hit a problem",
-    message: "Your tickets and favourites are safe, and the Wallet tab still works.",
+    message: "Your tickets and favourites are safe, and the wallet still works.",
     retryLabel: "Retry",
+    walletLabel: "Open wallet",
   },
+  layoutError: "The rest of Thonder hit a problem. Your tickets still work.",
 } as const;

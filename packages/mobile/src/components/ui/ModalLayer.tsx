@@ -1,9 +1,14 @@
-import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
+import { type ReactNode, useState } from "react";
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from "react-native";
+import Animated, { useReducedMotion } from "react-native-reanimated";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { createStyleHook, MAX_COLUMN_WIDTH } from "@/theme";
+
+import { WindowFocusContext } from "./WindowFocusContext";
+
+/** Replaces Modal's own animation, during whose dismissal iOS presents nothing, not even a payment sheet. */
+const FADE_IN = { animationName: { from: { opacity: 0 } }, animationDuration: 160 };
 
 interface ModalLayerProps {
   label: string;
@@ -24,6 +29,8 @@ export function ModalLayer({
 }: ModalLayerProps): ReactNode {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
+  // Android shows a modal's window before it is focusable.
+  const [isWindowFocused, setIsWindowFocused] = useState(Platform.OS !== "android");
   return (
     <Modal
       transparent
@@ -31,31 +38,33 @@ export function ModalLayer({
       navigationBarTranslucent
       aria-label={label}
       visible={visible}
-      animationType={isMotionReduced ? "none" : "fade"}
+      onShow={() => setIsWindowFocused(true)}
       onRequestClose={onClose}
     >
-      <SafeAreaProvider style={styles.scrim}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={() => onClose()}
-          style={StyleSheet.absoluteFill}
-        />
-        <KeyboardAvoidingView behavior="padding" style={styles.column}>
-          <View
-            onAccessibilityEscape={onClose}
-            style={[styles.column, { justifyContent: justify }]}
-          >
-            {children}
-          </View>
-        </KeyboardAvoidingView>
-      </SafeAreaProvider>
+      <Animated.View style={[styles.scrim, !isMotionReduced && FADE_IN]}>
+        <SafeAreaProvider>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={() => onClose()}
+            style={StyleSheet.absoluteFill}
+          />
+          <KeyboardAvoidingView behavior="padding" style={styles.column}>
+            <View
+              onAccessibilityEscape={onClose}
+              style={[styles.column, { justifyContent: justify }]}
+            >
+              <WindowFocusContext value={isWindowFocused}>{children}</WindowFocusContext>
+            </View>
+          </KeyboardAvoidingView>
+        </SafeAreaProvider>
+      </Animated.View>
     </Modal>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  scrim: { backgroundColor: colors.scrim },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
   column: {
     flex: 1,
     alignSelf: "center",

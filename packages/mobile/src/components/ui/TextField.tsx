@@ -1,6 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import X from "lucide-react-native/icons/x";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, use, useEffect, useRef, useState } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 
 import { createStyleHook, radius, spacing, typography, useTheme } from "@/theme";
@@ -9,6 +9,7 @@ import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Row } from "./Row";
 import { strings } from "./strings";
+import { WindowFocusContext } from "./WindowFocusContext";
 
 interface TextFieldProps extends Omit<TextInputProps, "style" | "onFocus" | "onBlur"> {
   label: string;
@@ -22,12 +23,19 @@ export function TextField({
   icon,
   value,
   onChangeText,
+  autoFocus = false,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const theme = useTheme();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
+  const shouldFocus = use(WindowFocusContext) && autoFocus;
+
+  // The native `autoFocus` applies only at mount, which may precede the window's focus.
+  useEffect(() => {
+    if (shouldFocus) inputRef.current?.focus();
+  }, [shouldFocus]);
 
   function clearText(): void {
     onChangeText("");
@@ -45,6 +53,7 @@ export function TextField({
         keyboardAppearance={theme.name}
         maxFontSizeMultiplier={2}
         {...inputProps}
+        autoFocus={shouldFocus}
         value={value}
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}

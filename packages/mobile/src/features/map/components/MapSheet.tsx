@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { Column, IconButton, Row, SheetSurface, Text } from "@/components/ui";
 import { spacing } from "@/theme";
 
+import { useAndroidBack } from "../hooks/useAndroidBack";
 import { strings } from "../strings";
 
 interface MapSheetProps {
@@ -28,6 +29,7 @@ export function MapSheet({
   onClose,
   children,
 }: MapSheetProps): ReactNode {
+  useAndroidBack(onClose);
   return (
     <SheetSurface role="region" aria-label={label ?? title} style={styles.sheet}>
       <Row gap="md">
