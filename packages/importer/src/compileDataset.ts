@@ -2,6 +2,7 @@ import { encodeDataset } from "@thonder/transit";
 
 import { createMetadata } from "./createMetadata";
 import { compileFares, type FareRecord } from "./fares";
+import { addStopAliases } from "./network/addStopAliases";
 import type { Network } from "./network/network";
 import type { PlaceRecord } from "./network/placeRecord";
 import type { StopOverride } from "./overrides";
@@ -41,6 +42,8 @@ export function compileDataset(
     inputs.overrides ?? [],
     report,
   );
+
+  addStopAliases(network, report);
 
   onProgress?.({ step: "Building the street graph" });
   const streetMap = buildStreetMap(network, inputs.streetWays);

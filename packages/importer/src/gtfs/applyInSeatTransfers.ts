@@ -11,6 +11,7 @@ export interface InSeatTransfer {
 }
 
 function joinBlocks({ fromTrip, toTrip, row }: InSeatTransfer, report: BuildReport): void {
+  (fromTrip.inSeatTripIds ??= []).push(toTrip.id);
   fromTrip.blockId ??= toTrip.blockId ?? `${fromTrip.id}#linked`;
   toTrip.blockId ??= fromTrip.blockId;
   if (fromTrip.blockId !== toTrip.blockId)
@@ -35,7 +36,7 @@ function splitBlocks(transfers: readonly InSeatTransfer[], trips: readonly Netwo
   }
 }
 
-/** Expresses in-seat transfers as block ids, the one form in which the router knows them. */
+/** Joins and splits blocks, since the router follows a vehicle only along its block. */
 export function applyInSeatTransfers(
   transfers: readonly InSeatTransfer[],
   trips: readonly NetworkTrip[],

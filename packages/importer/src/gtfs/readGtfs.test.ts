@@ -177,6 +177,16 @@ describe("calendars", () => {
     expect(listActiveDates(network.services[0])).toBe("01-02 01-23");
   });
 
+  it("limits the calendars to the dates of feed_info.txt", async () => {
+    const { network, skips } = await readTestFeed({
+      ...exceptions,
+      "feed_info.txt": joinLines("feed_lang,feed_start_date,feed_end_date", "en,20270106,20270111"),
+    });
+    expect(listActiveDates(network.services[0])).toBe("01-06 01-07 01-08 01-11");
+    expect(network.feeds).toMatchObject([{ firstDate: "2027-01-06", lastDate: "2027-01-11" }]);
+    expect(skips).toEqual([expect.stringContaining("feed_info.txt: excludes")]);
+  });
+
   it("bounds an open-ended calendar", async () => {
     const { network } = await readTestFeed(replaceText("calendar.txt", "20270117", "99991231"));
     expect(network.feeds[0].lastDate).toBe("2099-12-31");
@@ -224,7 +234,7 @@ describe("stations", () => {
 });
 
 describe("transfers", () => {
-  it("reads stop-level rules and reports route-specific ones", async () => {
+  it("reads rules for stops and for routes", async () => {
     const { network, skips } = await readTestFeed({
       "transfers.txt": joinLines(
         "from_stop_id,to_stop_id,transfer_type,min_transfer_time,from_route_id",
@@ -235,13 +245,15 @@ describe("transfers", () => {
         "B,C,3,,r1",
       ),
     });
-    expect(network.transferRules.map((rule) => Object.values(rule).join(" "))).toEqual([
+    expect(network.transferRules.map((rule) => Object.values(rule).slice(0, 4).join(" "))).toEqual([
       "0 1 recommended 0",
       "1 0 timed 0",
       "2 2 minimumTime 300",
       "0 2 forbidden 0",
+      "1 2 forbidden 0",
     ]);
-    expect(skips).toEqual([expect.stringContaining('transfers.txt line 6: from_route_id "r1"')]);
+    expect(network.transferRules[4].fromScope).toEqual({ routeId: "test:r1" });
+    expect(skips).toEqual([]);
   });
 
   it.each([

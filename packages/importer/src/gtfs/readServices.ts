@@ -5,6 +5,7 @@ import { assertCountLimit, LIMITS } from "../sources";
 import { createChoiceParser } from "../table";
 import { createEnumParser, parseGtfsDate } from "./gtfsCells";
 import type { GtfsFeed } from "./GtfsFeed";
+import { type FeedPeriod, readFeedPeriod } from "./readFeedPeriod";
 
 /** Indexed by epoch day modulo 7: 1970-01-01 was a Thursday. */
 const WEEKDAY_COLUMNS = [
@@ -77,6 +78,38 @@ function expandCalendar(calendar: Calendar): NetworkService {
   return { firstDay, activeDays };
 }
 
+function limitToPeriod(
+  { firstDay, activeDays }: NetworkService,
+  { startDay, endDay }: FeedPeriod,
+): NetworkService {
+  return {
+    firstDay: Math.max(firstDay, startDay),
+    activeDays: activeDays.subarray(
+      Math.max(0, startDay - firstDay),
+      Math.max(0, endDay + 1 - firstDay),
+    ),
+  };
+}
+
+async function applyFeedPeriod(
+  feed: GtfsFeed,
+  services: NetworkService[],
+): Promise<NetworkService[]> {
+  const period = await readFeedPeriod(feed);
+  const limitedServices = services.map((service) => limitToPeriod(service, period));
+  if (
+    limitedServices.some(
+      ({ activeDays }, index) => activeDays.length < services[index].activeDays.length,
+    )
+  ) {
+    feed.report.addSkip({
+      fileName: feed.getFileName("feed_info.txt"),
+      reason: "excludes the calendar dates before feed_start_date or after feed_end_date",
+    });
+  }
+  return limitedServices;
+}
+
 export async function readServices(feed: GtfsFeed): Promise<ServiceTable> {
   const calendars = new Map<string, Calendar>();
   await feed.readRows("calendar.txt", CALENDAR_COLUMNS, (row) => {
@@ -104,7 +137,7 @@ export async function readServices(feed: GtfsFeed): Promise<ServiceTable> {
   );
   assertCountLimit(feed.name, dayCount, LIMITS.serviceDayCount, "calendar days over all services");
   return {
-    services: Array.from(calendars.values(), expandCalendar),
+    services: await applyFeedPeriod(feed, Array.from(calendars.values(), expandCalendar)),
     indexesById: new Map(Array.from(calendars.keys(), (serviceId, index) => [serviceId, index])),
   };
 }

@@ -1,4 +1,4 @@
-import type { NetworkTrip, TransferRule } from "../network/network";
+import type { NetworkTrip, TransferRule, TripScope } from "../network/network";
 import { applyInSeatTransfers, type InSeatTransfer } from "./applyInSeatTransfers";
 import { createEnumParser, parseGtfsInteger } from "./gtfsCells";
 import type { GtfsFeed, RowOf } from "./GtfsFeed";
@@ -21,28 +21,36 @@ const parseTransferType = createEnumParser([
   "notInSeat",
 ]);
 
+/** Returns undefined when the rule holds for every trip at that end. */
+function parseScope(feed: GtfsFeed, row: TransferRow, end: "from" | "to"): TripScope | undefined {
+  const tripId = row.getText(`${end}_trip_id`);
+  if (tripId !== "") return { tripId: feed.qualifyId(tripId) };
+  const routeId = row.getText(`${end}_route_id`);
+  return routeId === "" ? undefined : { routeId: feed.qualifyId(routeId) };
+}
+
 function parseRule(
   feed: GtfsFeed,
   row: TransferRow,
   type: TransferRule["type"],
   { indexesById }: StopTable,
 ): TransferRule | undefined {
-  const scopeColumn = SCOPE_COLUMNS.find((column) => row.getText(column) !== "");
-  if (scopeColumn) {
-    feed.report.addSkip(
-      row.createIssue(scopeColumn, "limits the rule to a route or trip, which is not supported"),
-    );
-    return undefined;
-  }
   const minTransferSeconds = row.parseOptional("min_transfer_time", parseGtfsInteger) ?? 0;
   const fromStopIndex = feed.resolveReference(row, "from_stop_id", indexesById, "stops.txt");
   if (fromStopIndex === undefined) return undefined;
   const toStopIndex = feed.resolveReference(row, "to_stop_id", indexesById, "stops.txt");
   if (toStopIndex === undefined) return undefined;
-  return { fromStopIndex, toStopIndex, type, minTransferSeconds };
+  return {
+    fromStopIndex,
+    toStopIndex,
+    type,
+    minTransferSeconds,
+    fromScope: parseScope(feed, row, "from"),
+    toScope: parseScope(feed, row, "to"),
+  };
 }
 
-/** Returns the stop-level rules, and applies in-seat transfers to the blocks of `usableTrips`. */
+/** Returns the rules of types 0 to 3, and applies in-seat transfers to the blocks of `usableTrips`. */
 export async function readTransfers(
   feed: GtfsFeed,
   stops: StopTable,

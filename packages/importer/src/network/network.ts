@@ -1,5 +1,11 @@
 import type { FeedValidity, Geometry, Position, ServiceType } from "@thonder/domain";
 
+/** Selects one trip, or without `tripId` the trips of one route. Ids have their source prefix. */
+export interface TripScope {
+  routeId?: string;
+  tripId?: string;
+}
+
 /** A boarding point, or a station that groups boarding points. */
 export interface NetworkStop extends Position {
   /** `<source id>:<stop_id>`. */
@@ -16,6 +22,8 @@ export interface NetworkStop extends Position {
   locality: string | null;
   /** The main destination, set where it tells two stops of one name apart. */
   towards: string | null;
+  /** Set on a copy of `stopIndex` at which only the trips in the scope call. */
+  alias?: TripScope & { stopIndex: number };
 }
 
 export interface NetworkRoute {
@@ -49,6 +57,8 @@ export interface NetworkTrip {
   headsign: string;
   /** `<source id>:<block_id>`. */
   blockId: string | null;
+  /** The trips onto which `transfers.txt` says that travellers can stay on board. */
+  inSeatTripIds?: string[];
   wheelchairAccessible: boolean | null;
   bikesAllowed: boolean | null;
   stopIndexes: Int32Array;
@@ -61,12 +71,15 @@ export interface NetworkTrip {
   stopSequences?: Int32Array;
 }
 
-/** A stop-level row of `transfers.txt`. An index may name a station, meaning all of its stops. */
+/** A row of `transfers.txt`. An index may name a station, meaning all of its stops. */
 export interface TransferRule {
   fromStopIndex: number;
   toStopIndex: number;
   type: "recommended" | "timed" | "minimumTime" | "forbidden";
   minTransferSeconds: number;
+  /** Absent when the rule applies to every trip at that end. */
+  fromScope?: TripScope;
+  toScope?: TripScope;
 }
 
 /** All timetable feeds merged in memory: the model that the import stages read and refine. */

@@ -7,6 +7,7 @@ import {
 import { DETOUR_FACTOR, type StopDistance, type StreetMode, StreetRouter } from "@thonder/transit";
 
 import type { Footpath, Network, NetworkStop } from "../network/network";
+import { getInheritedStepFree } from "../network/stopHierarchy";
 import type { StreetMap } from "./buildStreetMap";
 import { groupTripsByStops } from "./groupTripsByStops";
 import { listRequiredTransfers } from "./listRequiredTransfers";
@@ -66,8 +67,8 @@ export function buildFootpaths(
         walk.distanceMetres <= DEFAULT_MAX_WALK_METRES || isInStation(stops[walk.stopIndex]),
     );
   });
-  const stepFreeWalks = stops.map(({ stepFree, parentIndex }, stopIndex) =>
-    isServed[stopIndex] === 0 || (stepFree ?? stops[parentIndex]?.stepFree) === false
+  const stepFreeWalks = stops.map((_stop, stopIndex) =>
+    isServed[stopIndex] === 0 || getInheritedStepFree(stops, stopIndex) === false
       ? []
       : findWalks(router, stopIndex, "stepFreeWalk", ACCESSIBLE_MAX_WALK_METRES),
   );

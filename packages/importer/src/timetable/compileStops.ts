@@ -8,6 +8,11 @@ import {
 } from "@thonder/transit";
 
 import type { NetworkRoute, NetworkStop } from "../network/network";
+import {
+  getInheritedStepFree,
+  listAncestorIndexes,
+  listDescendantIndexes,
+} from "../network/stopHierarchy";
 import type { TripPattern } from "./compileTripPatterns";
 import { flattenRows } from "./flattenRows";
 
@@ -18,6 +23,7 @@ function listStopLines(
 ): number[][] {
   const tripCounts = stops.map(() => new Map<number, number>());
 
+  const ancestorIndexes = stops.map(listAncestorIndexes);
   function addTrips(stopIndex: number, { lineIndex, trips }: TripPattern): void {
     const counts = tripCounts[stopIndex];
     counts.set(lineIndex, (counts.get(lineIndex) ?? 0) + trips.length);
@@ -26,20 +32,12 @@ function listStopLines(
   for (const pattern of patterns) {
     for (const stopIndex of pattern.stopIndexes) {
       addTrips(stopIndex, pattern);
-      if (stops[stopIndex].parentIndex !== -1) addTrips(stops[stopIndex].parentIndex, pattern);
+      for (const ancestorIndex of ancestorIndexes[stopIndex]) addTrips(ancestorIndex, pattern);
     }
   }
   return tripCounts.map((counts) =>
     [...counts].sort((first, second) => second[1] - first[1]).map(([lineIndex]) => lineIndex),
   );
-}
-
-function listChildren(stops: readonly NetworkStop[]): number[][] {
-  const children = stops.map((): number[] => []);
-  stops.forEach(({ parentIndex }, stopIndex) => {
-    if (parentIndex !== -1) children[parentIndex].push(stopIndex);
-  });
-  return children;
 }
 
 export function compileStops(
@@ -51,19 +49,20 @@ export function compileStops(
   const stopLines = listStopLines(stops, patterns);
   const lineMasks = lines.map(({ serviceType }) => 1 << SERVICE_TYPES.indexOf(serviceType));
   const lineRows = flattenRows(stopLines);
-  const childRows = flattenRows(listChildren(stops));
+  const childRows = flattenRows(listDescendantIndexes(stops));
   return encodeSection(stopsSection, {
     lats: stops.map(({ lat }) => lat),
     lons: stops.map(({ lon }) => lon),
     ids,
-    idSortOrder: buildSortOrder(ids),
+    // An alias has the id of its stop, and a lookup must find the stop itself.
+    idSortOrder: buildSortOrder(ids).filter((stopIndex) => stops[stopIndex].alias === undefined),
     names: stops.map(({ name }) => name),
     localities: stops.map(({ locality }) => locality ?? ""),
     towards: stops.map(({ towards }) => towards ?? ""),
     platforms: stops.map(({ platform }) => platform ?? ""),
     isStation: stops.map(({ isStation }) => Number(isStation)),
-    stepFree: stops.map(({ stepFree, parentIndex }) =>
-      encodeTristate(stepFree ?? (parentIndex === -1 ? null : stops[parentIndex].stepFree)),
+    stepFree: stops.map((_stop, stopIndex) =>
+      encodeTristate(getInheritedStepFree(stops, stopIndex)),
     ),
     serviceTypeMasks: stopLines.map((lineIndexes) =>
       lineIndexes.reduce((mask, lineIndex) => mask | lineMasks[lineIndex], 0),

@@ -6,7 +6,12 @@ import { buildLines, compileLines } from "./compileLines";
 import { compileSegments } from "./compileSegments";
 import { compileStops } from "./compileStops";
 import { buildTripPatterns, compileTripPatterns } from "./compileTripPatterns";
-import { compileServices, compileTripDetails, compileTrips } from "./compileTrips";
+import {
+  compileInSeatTransfers,
+  compileServices,
+  compileTripDetails,
+  compileTrips,
+} from "./compileTrips";
 
 /** Returns the timetable sections. Stops and services keep their indexes; trips are reordered. */
 export function compileTimetable(
@@ -21,6 +26,7 @@ export function compileTimetable(
     compileTripPatterns(patterns, network.stops.length),
     compileTrips(patterns),
     compileTripDetails(patterns),
+    ...compileInSeatTransfers(patterns),
     compileServices(network),
     compileSegments(network, patterns),
     ...compileFootpaths(footpaths, network.stops.length),

@@ -3,6 +3,7 @@ import {
   type EncodedSection,
   encodeSection,
   encodeTristate,
+  inSeatTransfersSection,
   servicesSection,
   tripDetailsSection,
   tripsSection,
@@ -71,6 +72,16 @@ export function compileTripDetails(patterns: readonly TripPattern[]): EncodedSec
     ),
     stopSequences: sequences.values,
   });
+}
+
+export function compileInSeatTransfers(patterns: readonly TripPattern[]): EncodedSection[] {
+  const trips = patterns.flatMap((pattern) => pattern.trips);
+  if (trips.every(({ inSeatTripIds }) => inSeatTripIds === undefined)) return [];
+  const tripIndexes = new Map(trips.map(({ id }, tripIndex) => [id, tripIndex]));
+  const { offsets, values } = flattenRows(
+    trips.map(({ inSeatTripIds = [] }) => inSeatTripIds.flatMap((id) => tripIndexes.get(id) ?? [])),
+  );
+  return [encodeSection(inSeatTransfersSection, { offsets, toTripIndexes: values })];
 }
 
 export function compileServices({ services, trips }: Network): EncodedSection {

@@ -110,6 +110,12 @@ export const tripDetailsSection = {
   },
 } as const satisfies SectionDefinition;
 
+/** Per trip: the trips that `transfer_type` 4 links it to. Absent from a dataset that has none. */
+export const inSeatTransfersSection = {
+  name: "inSeatTransfers",
+  columns: { offsets: "int32", toTripIndexes: "int32" },
+} as const satisfies SectionDefinition;
+
 export const servicesSection = {
   name: "services",
   columns: {
