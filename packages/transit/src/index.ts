@@ -1,4 +1,5 @@
 export * from "./assistance";
+export * from "./collections";
 export * from "./dataset";
 export * from "./departures";
 export * from "./disruptions";

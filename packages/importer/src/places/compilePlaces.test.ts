@@ -101,3 +101,11 @@ it("learns a street from the addresses of two points of interest", () => {
   ]);
   expect(searchRecords("main street", records.slice(1))).toEqual([]);
 });
+
+it("lists a landmark once, at the part that is nearest to a stop", () => {
+  const parts = [900, 100].map((north) => ({
+    ...createPlaceRecord("poi", "City Airport", [0, north]),
+    type: "aerodrome",
+  }));
+  expect(searchRecords("city airport", parts)).toMatchObject([getTestPosition(0, 100)]);
+});

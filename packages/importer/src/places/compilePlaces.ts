@@ -72,7 +72,7 @@ export function compilePlaces(
   const records = listStationCarParks(network, gazetteer).concat(
     removeStationDuplicates(gazetteer.records, rankedStops),
   );
-  const places = reconcilePlaces(mergePlaceRecords(records, localityIndex));
+  const places = reconcilePlaces(mergePlaceRecords(records, localityIndex), network.stops);
   const carParks = places.filter(({ kind }) => kind === "parkAndRide");
   const bikeStations = places.filter(({ kind }) => kind === "bikeStation");
   const addresses = places.filter(({ kind }) => kind !== "parkAndRide" && kind !== "bikeStation");

@@ -1,11 +1,14 @@
-import { getSourceId, tokenizeName } from "@thonder/transit";
+import { getDistanceMetres, type Position } from "@thonder/domain";
+import { findMinimum, getSourceId, tokenizeName } from "@thonder/transit";
 
 import { clusterByKey } from "../naming/clusterByKey";
 import type { MergedPlace } from "./mergePlaceRecords";
+import { isLandmark } from "./search/importance";
 
 /** Two sources may put their one point for a long street or a large site this far apart. */
 const STREET_RADIUS_METRES = 4000;
 const SITE_RADIUS_METRES = 500;
+const LANDMARK_RADIUS_METRES = 1000;
 /** A street that only one address names may be a typing error. */
 const MIN_ADDRESS_COUNT = 2;
 const INSIGNIFICANT_WORDS = new Set(["the", "ltd", "limited", "plc"]);
@@ -65,8 +68,29 @@ function mergeAcrossSources(clusters: MergedPlace[][]): MergedPlace[] {
   return places;
 }
 
+/** A campus or an airport is mapped in parts. The part nearest to a stop stands for them all. */
+function mergeLandmarkParts(
+  pois: readonly MergedPlace[],
+  stops: readonly Position[],
+): MergedPlace[] {
+  const getStopDistanceMetres = (part: Position): number =>
+    stops.reduce((minimum, stop) => Math.min(minimum, getDistanceMetres(part, stop)), Infinity);
+  const otherParts = new Set(
+    clusterByKey(pois.filter(isLandmark), getSiteKey, LANDMARK_RADIUS_METRES)
+      .filter((parts) => parts.length > 1)
+      .flatMap((parts) => {
+        const mainPart = findMinimum(parts, getStopDistanceMetres);
+        return parts.filter((part) => part !== mainPart);
+      }),
+  );
+  return pois.filter((poi) => !otherParts.has(poi));
+}
+
 /** Merges the streets and points of interest that sources place or name slightly differently. */
-export function reconcilePlaces(places: readonly MergedPlace[]): MergedPlace[] {
+export function reconcilePlaces(
+  places: readonly MergedPlace[],
+  stops: readonly Position[],
+): MergedPlace[] {
   const pois = mergeAcrossSources(
     clusterByKey(
       places.filter(({ kind }) => kind === "poi"),
@@ -76,7 +100,7 @@ export function reconcilePlaces(places: readonly MergedPlace[]): MergedPlace[] {
   );
   const streets = places.filter(({ kind }) => kind === "street").concat(listAddressStreets(pois));
   return mergeAcrossSources(clusterByKey(streets, getStreetKey, STREET_RADIUS_METRES)).concat(
-    pois,
+    mergeLandmarkParts(pois, stops),
     places.filter(({ kind }) => kind !== "street" && kind !== "poi"),
   );
 }

@@ -1,8 +1,8 @@
-import { getDistanceMetres, type Place, SECOND_MS, type StreetLeg } from "@thonder/domain";
+import { type Place, SECOND_MS, type StreetLeg } from "@thonder/domain";
 
 import type { Dataset } from "../dataset";
 import type { Ride } from "../routing";
-import { describeStreetRoute, findStreetRoutes } from "../streets";
+import { describeStreetRoute, findStreetRoutes, getOverlandDistanceMetres } from "../streets";
 import { getStopPosition } from "../timetable";
 import { buildStreetLeg } from "./buildStreetLeg";
 import {
@@ -113,25 +113,25 @@ export function listConnectionsVia(
 }
 
 export function getDirectDistanceMetres({ from, to }: PlanContext): number {
-  return getDistanceMetres(from.waypoints[0], to.waypoints[0]);
+  return getOverlandDistanceMetres(from.waypoints[0], to.waypoints[0]);
 }
 
-/** Returns the straight-line distance from the first boarding to the last alighting. */
+/** Returns the overland distance from the first boarding to the last alighting. */
 export function getTransitSpanMetres(dataset: Dataset, rides: readonly Ride[]): number {
-  return getDistanceMetres(
+  return getOverlandDistanceMetres(
     getStopPosition(dataset, rides[0].fromStopIndex),
     getStopPosition(dataset, rides[rides.length - 1].toStopIndex),
   );
 }
 
-/** Returns the straight-line distance between one end of a journey and its transit part. */
+/** Returns the overland distance between one end of a journey and its transit part. */
 export function getStreetSpanMetres(
   context: PlanContext,
   field: EndpointField,
   rides: readonly Ride[],
 ): number {
   const stopIndex = field === "from" ? rides[0].fromStopIndex : rides[rides.length - 1].toStopIndex;
-  return getDistanceMetres(
+  return getOverlandDistanceMetres(
     context[field].waypoints[0],
     getStopPosition(context.dataset, stopIndex),
   );

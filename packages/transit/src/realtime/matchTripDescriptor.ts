@@ -1,6 +1,7 @@
 import { SECOND_MS, toEpochDay } from "@thonder/domain";
 import bindings from "gtfs-realtime-bindings";
 
+import { findMinimum } from "../collections";
 import type { Dataset } from "../dataset";
 import {
   findRouteLineIndex,
@@ -14,7 +15,6 @@ import {
   tripPatternsSection,
 } from "../timetable";
 import type { FeedTripDescriptor } from "./decodeFeedMessage";
-import { findMinimum } from "./findMinimum";
 import { listFrequencyTripIndexes } from "./frequencyTrips";
 import type { FeedContext, SkipReason } from "./realtimeFeed";
 import type { TripRun } from "./tripRun";

@@ -8,6 +8,7 @@ import {
 } from "@thonder/domain";
 import bindings from "gtfs-realtime-bindings";
 
+import { findMinimum } from "../collections";
 import type { Dataset } from "../dataset";
 import {
   getArrivalSeconds,
@@ -16,7 +17,6 @@ import {
   getTripStopIndexes,
 } from "../timetable";
 import type { FeedVehiclePosition } from "./decodeFeedMessage";
-import { findMinimum } from "./findMinimum";
 import { findPatternStopIndex } from "./findPatternStopIndex";
 import { getMeasurementMs } from "./matchEntities";
 import { matchTripDescriptor } from "./matchTripDescriptor";

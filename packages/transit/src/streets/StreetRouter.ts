@@ -100,7 +100,7 @@ export class StreetRouter {
     options: ReachOptions,
   ): number {
     if (this.streets === null || needsEstimate(origin, target))
-      return Math.round(estimateRoute(origin, target).distanceMetres);
+      return Math.round(estimateRoute(origin, target, options.mode).distanceMetres);
     if (!isWalkMode(options.mode))
       return this.resumeToTarget(origin, target, options)?.distanceMetres ?? Infinity;
     // The cost of a walk is its distance, so the route need not be traced.
@@ -165,7 +165,7 @@ function createEstimatedRoute(
   to: StreetLocation,
   mode: StreetMode,
 ): MeasuredRoute | null {
-  const { distanceMetres, points } = estimateRoute(from, to);
+  const { distanceMetres, points } = estimateRoute(from, to, mode);
   if (distanceMetres === Infinity) return null;
   return {
     distanceMetres: Math.round(distanceMetres),

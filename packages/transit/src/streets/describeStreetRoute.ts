@@ -1,9 +1,10 @@
 import type { DirectionStep, Geometry, Position } from "@thonder/domain";
 
 import type { Dataset } from "../dataset";
-import { getGeometryLengthMetres, simplifyGeometry } from "../timetable";
+import { simplifyGeometry } from "../timetable";
 import { buildDirections, type RouteStretch } from "./buildDirections";
 import { type EdgeTraversal, getTraversalMetres, listTraversalPoints } from "./edgeGeometry";
+import { getPathLengthMetres } from "./overlandPath";
 import type { MeasuredRoute } from "./StreetRouter";
 import { EdgeFlag, streetGraphSection, streetNamesSection } from "./streetSections";
 
@@ -48,10 +49,6 @@ export function describeStreetRoute(dataset: Dataset, route: MeasuredRoute): Str
     durationSeconds,
     estimated,
     geometry: simplifyGeometry(toGeometry(points), GEOMETRY_TOLERANCE_METRES),
-    directions: buildDirections(
-      stretches,
-      getGeometryLengthMetres(toGeometry(startPoints)),
-      distanceMetres,
-    ),
+    directions: buildDirections(stretches, getPathLengthMetres(startPoints), distanceMetres),
   };
 }

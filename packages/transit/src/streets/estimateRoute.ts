@@ -1,8 +1,13 @@
 import { getDistanceMetres, type Position } from "@thonder/domain";
 
+import { findOverlandPath, getPathLengthMetres } from "./overlandPath";
 import { DETOUR_FACTOR } from "./streetCosts";
 import type { StreetLocation } from "./StreetLocator";
+import { isWalkMode, type StreetMode } from "./streetMode";
 import { MAX_EXACT_CONNECTOR_METRES } from "./StreetSnapper";
+
+/** Lower than `DETOUR_FACTOR`, because a path around a lough already follows the main roads. */
+const SHORE_DETOUR_FACTOR = 1.1;
 
 interface EstimatedRoute {
   /** Infinity when an end has no usable entrance. */
@@ -31,8 +36,20 @@ export function needsEstimate(first: StreetLocation, second: StreetLocation): bo
   );
 }
 
-/** Returns the straight line through the best pair of entrances, lengthened by `DETOUR_FACTOR`. */
-export function estimateRoute(from: StreetLocation, to: StreetLocation): EstimatedRoute {
+/**
+ * Returns the straight line through the best pair of entrances, lengthened by `DETOUR_FACTOR`. A
+ * ride or drive goes around a lough; a walk is too short for the precision of their outlines.
+ */
+export function estimateRoute(
+  from: StreetLocation,
+  to: StreetLocation,
+  mode: StreetMode,
+): EstimatedRoute {
+  if (!isWalkMode(mode) && from.entrances.length > 0 && to.entrances.length > 0) {
+    const points = findOverlandPath(from.position, to.position);
+    if (points.length > 2)
+      return { distanceMetres: getPathLengthMetres(points) * SHORE_DETOUR_FACTOR, points };
+  }
   if (isSameStation(from, to) || (isOwnEntrance(from) && isOwnEntrance(to))) {
     return {
       distanceMetres: getDistanceMetres(from.position, to.position) * DETOUR_FACTOR,

@@ -8,6 +8,7 @@ export {
   type StreetSnap,
 } from "./edgeGeometry";
 export * from "./getBoundsAround";
+export { getOverlandDistanceMetres } from "./overlandPath";
 export { type StopDistance, StopSpatialIndex } from "./StopSpatialIndex";
 export {
   DETOUR_FACTOR,

@@ -13,7 +13,7 @@ const IMPORTANCE_BY_KIND: Record<MergedPlace["kind"], number> = {
   bikeStation: 8,
 };
 const LANDMARK_TYPE_PATTERN =
-  /^(?:aerodrome|airport|arena|attraction|castle|cathedral|college|ferry_?terminal|hospital|mall|museum|stadium|theatre|townhall|university|zoo)/i;
+  /^(?:aerodrome|airport|arena|attraction|castle|cathedral|college|ferry_?terminal|hospital|mall|museum|stadium|terminal|theatre|townhall|university|zoo)/i;
 const DISTRICT_IMPORTANCE = 20;
 const LANDMARK_BONUS = 10;
 const STATION_BONUS = 10;

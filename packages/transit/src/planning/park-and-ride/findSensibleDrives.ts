@@ -1,7 +1,8 @@
-import { getDistanceMetres, type Place } from "@thonder/domain";
+import type { Place } from "@thonder/domain";
 
 import { listCarParks } from "../../places";
 import type { Ride } from "../../routing";
+import { getOverlandDistanceMetres } from "../../streets";
 import { getPlaceWaypoint, type PlanContext } from "../planContext";
 import {
   findVehicleRoutes,
@@ -11,7 +12,7 @@ import {
   type VehicleRoute,
 } from "../vehicleRoutes";
 
-// Distances are straight lines, except for MAX_DRIVE_METRES.
+// Distances are straight lines around any lough, except for MAX_DRIVE_METRES.
 const MIN_DRIVE_METRES = 400;
 const MAX_DRIVE_METRES = 60_000;
 const MIN_TRANSIT_METRES = 1000;
@@ -57,9 +58,9 @@ export function findSensibleDrives(
   const directMetres = getDirectDistanceMetres(context);
 
   const sites = listCarParks(dataset)
-    .map(({ place }) => ({ place, driveMetres: getDistanceMetres(origin, place) }))
+    .map(({ place }) => ({ place, driveMetres: getOverlandDistanceMetres(origin, place) }))
     .filter(({ place, driveMetres }) => {
-      const onwardMetres = getDistanceMetres(place, to.waypoints[0]);
+      const onwardMetres = getOverlandDistanceMetres(place, to.waypoints[0]);
       return (
         driveMetres >= MIN_DRIVE_METRES &&
         driveMetres < directMetres &&
