@@ -1,8 +1,8 @@
 import { createHash } from "node:crypto";
 
-import type { BoundingBox } from "@thonder/domain";
 import type { DatasetMetadata, EncodedSection } from "@thonder/transit";
 
+import { getBoundingBox } from "./geometry/pointSets";
 import type { Network } from "./network/network";
 
 const VERSION_LENGTH = 12;
@@ -13,15 +13,7 @@ export function createMetadata(
   { sample = false, attributions = [] }: Partial<Pick<DatasetMetadata, "sample" | "attributions">>,
   sections: readonly EncodedSection[],
 ): DatasetMetadata {
-  const bounds = stops.reduce<BoundingBox>(
-    ([west, south, east, north], { lat, lon }) => [
-      Math.min(west, lon),
-      Math.min(south, lat),
-      Math.max(east, lon),
-      Math.max(north, lat),
-    ],
-    [180, 90, -180, -90],
-  );
+  const bounds = getBoundingBox(stops);
   const content = { sample, timeZone, bounds, feeds, attributions };
   const hash = createHash("sha256").update(JSON.stringify(content));
   for (const { name, bytes } of sections) hash.update(name).update(bytes);

@@ -7,7 +7,7 @@ import { osmSourceSchema } from "./osm";
 import { overridesSourceSchema } from "./overrides";
 import { placesSourceSchema } from "./places";
 import { ImportError } from "./report";
-import { LIMITS, readJsonFile } from "./sources";
+import { LIMITS, parseJson, readTextFile } from "./sources";
 
 const sourceSchema = z
   .discriminatedUnion("type", [
@@ -39,9 +39,8 @@ const sourcesFileSchema = z.strictObject({
 export type SourcesFile = z.infer<typeof sourcesFileSchema>;
 
 export async function readSourcesFile(path: string): Promise<SourcesFile> {
-  const result = sourcesFileSchema.safeParse(
-    await readJsonFile({ path, name: path }, LIMITS.sourcesFileBytes),
-  );
+  const text = await readTextFile({ path, name: path }, LIMITS.sourcesFileBytes);
+  const result = sourcesFileSchema.safeParse(parseJson(text, path));
   if (!result.success)
     throw new ImportError({ fileName: path, reason: formatSchemaError(result.error) });
   return result.data;

@@ -1,18 +1,16 @@
-import { TRANSIT_MODE_BY_SERVICE_TYPE } from "@thonder/domain";
+import { getIdInSource } from "@thonder/transit";
 
+import { isRailService } from "../network/isRailService";
 import type { Network } from "../network/network";
-import { type CellParser, InvalidCell, normaliseLabel } from "../table";
+import { getRootStop, getRootStopIndex } from "../network/stopHierarchy";
+import { type CellParser, InvalidCell, normalizeLabel } from "../table";
 
 const GENERIC_SUFFIX_PATTERN = /( town)?( (rail|railway|train))?( station)?$/i;
-
-function getStationIndex({ stops }: Network, stopIndex: number): number {
-  return stops[stopIndex].parentIndex >= 0 ? stops[stopIndex].parentIndex : stopIndex;
-}
 
 function listRailStopIndexes({ routes, trips }: Network): Set<number> {
   const stopIndexes = new Set<number>();
   for (const trip of trips) {
-    if (TRANSIT_MODE_BY_SERVICE_TYPE[routes[trip.routeIndex].serviceType] !== "rail") continue;
+    if (!isRailService(routes[trip.routeIndex].serviceType)) continue;
     for (const stopIndex of trip.stopIndexes) stopIndexes.add(stopIndex);
   }
   return stopIndexes;
@@ -31,31 +29,29 @@ export function createStationParser(network: Network): CellParser<number> {
   const { stops } = network;
   const railStopIndexes = [...listRailStopIndexes(network)];
   const towns = new Set(
-    railStopIndexes.map((stopIndex) =>
-      stops[getStationIndex(network, stopIndex)].locality?.toLowerCase(),
-    ),
+    railStopIndexes.map((stopIndex) => getRootStop(stops, stopIndex).locality?.toLowerCase()),
   );
 
   function getShortName(name: string): string {
     const words = name.replace(GENERIC_SUFFIX_PATTERN, "").toLowerCase().split(" ");
-    return normaliseLabel(words.slice(words.length > 1 && towns.has(words[0]) ? 1 : 0).join(""));
+    return normalizeLabel(words.slice(words.length > 1 && towns.has(words[0]) ? 1 : 0).join(""));
   }
 
   const [byId, byName, byShortName] = [0, 1, 2].map(() => new Map<string, Set<number>>());
   for (const stopIndex of railStopIndexes) {
-    const stationIndex = getStationIndex(network, stopIndex);
+    const stationIndex = getRootStopIndex(stops, stopIndex);
     for (const { id } of [stops[stopIndex], stops[stationIndex]]) {
       addStation(byId, id, stationIndex);
-      addStation(byId, id.slice(id.indexOf(":") + 1), stationIndex);
+      addStation(byId, getIdInSource(id), stationIndex);
     }
-    addStation(byName, normaliseLabel(stops[stationIndex].name), stationIndex);
+    addStation(byName, normalizeLabel(stops[stationIndex].name), stationIndex);
     addStation(byShortName, getShortName(stops[stationIndex].name), stationIndex);
   }
 
   return (text) => {
     const matches = [
       ...(byId.get(text) ??
-        byName.get(normaliseLabel(text)) ??
+        byName.get(normalizeLabel(text)) ??
         byShortName.get(getShortName(text)) ??
         []),
     ];

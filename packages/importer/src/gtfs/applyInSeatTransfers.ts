@@ -1,3 +1,5 @@
+import { groupBy } from "@thonder/transit";
+
 import type { NetworkTrip } from "../network/network";
 import type { BuildReport } from "../report";
 import type { TableRow } from "../table";
@@ -20,18 +22,16 @@ function joinBlocks({ fromTrip, toTrip, row }: InSeatTransfer, report: BuildRepo
 
 /** Starts a new block at each trip onto which travellers may not stay on board. */
 function splitBlocks(transfers: readonly InSeatTransfer[], trips: readonly NetworkTrip[]): void {
-  const splitTimesByBlock = new Map<string | null, number[]>();
-  for (const { fromTrip, toTrip } of transfers) {
-    if (toTrip.blockId === null || fromTrip.blockId !== toTrip.blockId) continue;
-    const splitTimes = splitTimesByBlock.get(toTrip.blockId) ?? [];
-    splitTimes.push(toTrip.departureSeconds[0]);
-    splitTimesByBlock.set(toTrip.blockId, splitTimes);
-  }
-  if (splitTimesByBlock.size === 0) return;
+  const splitsByBlock = groupBy(
+    transfers.filter(
+      ({ fromTrip, toTrip }) => toTrip.blockId !== null && fromTrip.blockId === toTrip.blockId,
+    ),
+    ({ toTrip }) => toTrip.blockId,
+  );
   for (const trip of trips) {
-    const earlierSplits = splitTimesByBlock
+    const earlierSplits = splitsByBlock
       .get(trip.blockId)
-      ?.filter((seconds) => seconds <= trip.departureSeconds[0]);
+      ?.filter(({ toTrip }) => toTrip.departureSeconds[0] <= trip.departureSeconds[0]);
     if (earlierSplits?.length) trip.blockId += `#${earlierSplits.length}`;
   }
 }

@@ -1,7 +1,8 @@
-import { SERVICE_TYPES, type ServiceType, TRANSIT_MODE_BY_SERVICE_TYPE } from "@thonder/domain";
+import { SERVICE_TYPES, type ServiceType } from "@thonder/domain";
 
+import { isRailService } from "../network/isRailService";
 import { ImportError, quoteValue, type ServiceTypeAssignment } from "../report";
-import { normaliseLabel } from "../table";
+import { normalizeLabel } from "../table";
 import type { GtfsFeed } from "./GtfsFeed";
 import type { GtfsSource } from "./gtfsSourceSchema";
 import type { Agency } from "./readAgencies";
@@ -47,14 +48,14 @@ class SettingLookup {
   constructor(settings: Record<string, Setting> = {}) {
     this.settings = new Map(Object.entries(settings));
     this.unusedKeys = new Set(this.settings.keys());
-    this.keysByLabel = new Map(Object.keys(settings).map((key) => [normaliseLabel(key), key]));
+    this.keysByLabel = new Map(Object.keys(settings).map((key) => [normalizeLabel(key), key]));
     this.keysByLabel.delete("");
   }
 
   findSetting(id: string, names: string[]): Setting | undefined {
     const key = this.settings.has(id)
       ? id
-      : names.map((name) => this.keysByLabel.get(normaliseLabel(name))).find(Boolean);
+      : names.map((name) => this.keysByLabel.get(normalizeLabel(name))).find(Boolean);
     if (key === undefined) return undefined;
     this.unusedKeys.delete(key);
     return this.settings.get(key);
@@ -63,10 +64,6 @@ class SettingLookup {
 
 function getDefaultServiceType({ routeType }: RouteIdentity): ServiceType | undefined {
   return ROUTE_TYPE_RANGES.find(([first, last]) => routeType >= first && routeType <= last)?.[2];
-}
-
-export function isRailService(serviceType: ServiceType): boolean {
-  return TRANSIT_MODE_BY_SERVICE_TYPE[serviceType] === "rail";
 }
 
 /** Returns the agencies that run both rail and road routes. */

@@ -1,8 +1,8 @@
 import { assertSameLocalTime } from "../network/assertSameLocalTime";
+import { isRailService } from "../network/isRailService";
 import type { Network, NetworkTrip } from "../network/network";
 import { type BuildReport, formatImportIssue, ImportError } from "../report";
 import type { SourceFile } from "../sources";
-import { isRailService } from "./assignServiceTypes";
 import { calculateValidity } from "./calculateValidity";
 import { expandFrequencies } from "./expandFrequencies";
 import { GtfsFeed } from "./GtfsFeed";

@@ -1,3 +1,5 @@
+import { accumulateRowLengths } from "../columns/flattenRows";
+
 /** Marks a blank `arrival_time` or `departure_time`. */
 export const BLANK_TIME = -1;
 
@@ -55,8 +57,7 @@ export function sortStopTimes(
     )
       isSorted = false;
   }
-  for (let tripIndex = 0; tripIndex < tripCount; tripIndex++)
-    offsets[tripIndex + 1] += offsets[tripIndex];
+  accumulateRowLengths(offsets);
   if (isSorted) return offsets;
 
   const sortOrder = new Int32Array(rowCount);

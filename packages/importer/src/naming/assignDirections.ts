@@ -2,12 +2,10 @@ import { getDistanceMetres } from "@thonder/domain";
 import { StopTimeFlag } from "@thonder/transit";
 
 import type { NetworkStop, NetworkTrip } from "../network/network";
+import { getRootStop } from "../network/stopHierarchy";
 import type { Locality } from "../places/localities/locality";
-import { clusterByKey } from "./clusterByKey";
-import { getStationOrStop } from "./nameDestinations";
 import { toDestinationName } from "./stopNameParts";
 
-const SAME_STOP_RADIUS_METRES = 500;
 const CENTRE_RADIUS_METRES = 800;
 /** A smaller place has no "Town Centre". */
 const MIN_TOWN_RADIUS_METRES = 1600;
@@ -31,20 +29,6 @@ interface Call {
   tripCount: number;
 }
 
-/** Returns the indexes of street stops that share a name and a location, such as two sides of a road. */
-export function groupSameNameStops(stops: readonly NetworkStop[]): number[][] {
-  const streetStops = stops
-    .map(({ lat, lon }, stopIndex) => ({ lat, lon, stopIndex }))
-    .filter(({ stopIndex }) => !stops[stopIndex].isStation && stops[stopIndex].parentIndex === -1);
-  return clusterByKey(
-    streetStops,
-    ({ stopIndex }) => stops[stopIndex].name,
-    SAME_STOP_RADIUS_METRES,
-  )
-    .filter((group) => group.length > 1)
-    .map((group) => group.map(({ stopIndex }) => stopIndex));
-}
-
 /** Returns the index in `stopIndexes` at which a circular trip turns back, or 0 for any other. */
 function findTurningIndex(stops: readonly NetworkStop[], stopIndexes: Int32Array): number {
   let turningIndex = 0;
@@ -64,7 +48,7 @@ function createTarget(
   stopIndex: number,
   headsign?: string,
 ): Target {
-  const stop = getStationOrStop(stops, stopIndex);
+  const stop = getRootStop(stops, stopIndex);
   const town = /airport/i.test(stop.name) ? undefined : stopTowns[stopIndex];
   return {
     name:
@@ -124,7 +108,7 @@ export function assignDirections(
 ): void {
   const { stops } = context;
   const callsByStop = listCallsByStop(context, tripGroups);
-  const wordings: ((call: Call, stopIndex: number) => string)[] = [
+  const labelFunctions: ((call: Call, stopIndex: number) => string)[] = [
     ({ target }, stopIndex) => describeArea(context, stopIndex, target),
     ({ target }) => target.name,
     ({ nextStopName }) => nextStopName,
@@ -132,7 +116,7 @@ export function assignDirections(
 
   function findMostFrequentLabel(
     stopIndex: number,
-    getLabel: (typeof wordings)[number],
+    getLabel: (typeof labelFunctions)[number],
   ): string | null {
     const tripCounts = new Map<string, number>();
     let bestLabel: string | null = null;
@@ -150,7 +134,7 @@ export function assignDirections(
 
   for (const stopIndexes of stopGroups) {
     let maxDistinctCount = 0;
-    for (const getLabel of wordings) {
+    for (const getLabel of labelFunctions) {
       const labels = stopIndexes.map((stopIndex) => findMostFrequentLabel(stopIndex, getLabel));
       const distinctCount = new Set(labels).size - Number(labels.includes(null));
       if (distinctCount <= maxDistinctCount) continue;

@@ -1,18 +1,5 @@
 import { getDistanceMetres, METRES_PER_LATITUDE_DEGREE, type Position } from "@thonder/domain";
-
-export function groupBy<Item, Key>(
-  items: Iterable<Item>,
-  getKey: (item: Item) => Key,
-): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group === undefined) groups.set(key, [item]);
-    else group.push(item);
-  }
-  return groups;
-}
+import { groupBy } from "@thonder/transit";
 
 function clusterByDistance<Item extends Position>(items: Item[], radiusMetres: number): Item[][] {
   // Clusters are filed by latitude band, so that a common name costs less than all pairs.

@@ -1,6 +1,7 @@
 import { getDistanceMetres, type Position } from "@thonder/domain";
 import { getSourceId, splitWords, tokenizeName } from "@thonder/transit";
 
+import { getCentroid } from "../geometry/pointSets";
 import type { NetworkStop } from "../network/network";
 import { clusterByKey } from "./clusterByKey";
 import { parseStationStopName, removeStationSuffix, type StopNameParts } from "./stopNameParts";
@@ -11,14 +12,6 @@ const ADJACENT_RADIUS_METRES = 150;
 
 interface Member extends Position, StopNameParts {
   stop: NetworkStop;
-}
-
-function getCentroid(members: Position[]): Position {
-  const getMean = (axis: keyof Position): number =>
-    Number(
-      (members.reduce((total, member) => total + member[axis], 0) / members.length).toFixed(6),
-    );
-  return { lat: getMean("lat"), lon: getMean("lon") };
 }
 
 function belongsToStation(

@@ -1,17 +1,13 @@
 import { getNameKey, tokenizeName } from "@thonder/transit";
 
 import type { Network, NetworkStop } from "../network/network";
+import { getRootStop } from "../network/stopHierarchy";
 import { createNameCleaner } from "./letterCase";
 import { toDestinationName } from "./stopNameParts";
 
 /** Places that are better known than the village beside them. */
 const LANDMARK_PATTERN = /\S (?:airport(?: t\d)?|park (?:&|and) (?:ride|share))$/i;
 const STREET_WORDS = new Set(["road", "street", "avenue", "lane", "way"]);
-
-export function getStationOrStop(stops: readonly NetworkStop[], stopIndex: number): NetworkStop {
-  const stop = stops[stopIndex];
-  return stop.parentIndex === -1 ? stop : stops[stop.parentIndex];
-}
 
 /** "Omagh Bus Station" names Omagh, but "Omagh Road" does not. */
 function namesTown(name: string, town: string): boolean {
@@ -51,7 +47,7 @@ export function nameDestinations(
     let destination = destinations.get(key);
     if (destination === undefined) {
       destination = repeatsStopName(headsign, feedStopNames[lastStopIndex])
-        ? describeLastStop(getStationOrStop(stops, lastStopIndex), stops[stopIndexes[0]].locality)
+        ? describeLastStop(getRootStop(stops, lastStopIndex), stops[stopIndexes[0]].locality)
         : toDestinationName(cleanName(headsign));
       destinations.set(key, destination);
     }

@@ -1,6 +1,7 @@
+import { groupBy } from "@thonder/transit";
+
 import type { Network, NetworkRoute } from "../network/network";
 import { toOfficialTownName } from "../places/localities/regionalTowns";
-import { groupBy } from "./clusterByKey";
 
 const LINE_SUFFIX_PATTERN = / line$/i;
 

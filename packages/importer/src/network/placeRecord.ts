@@ -17,6 +17,4 @@ export interface PlaceRecord extends Position {
   /** Parking spaces or docks. */
   capacity?: number;
   freeBikes?: number;
-  /** For a station car park, the index of its station in `Network.stops`. */
-  stationIndex?: number;
 }

@@ -1,8 +1,8 @@
 import { getDistanceMetres, type Position } from "@thonder/domain";
 import { getBoundsAround, interpolatePosition } from "@thonder/transit";
 
+import { groupTripsByStops } from "../network/groupTripsByStops";
 import type { Network } from "../network/network";
-import { groupTripsByStops } from "../streets/groupTripsByStops";
 
 const CELLS_PER_DEGREE = 50;
 const CELLS_PER_ROW = 2 ** 15;

@@ -1,8 +1,8 @@
 import type { Position } from "@thonder/domain";
 import { MICRODEGREES_PER_DEGREE } from "@thonder/transit";
 
+import { GrowableColumn } from "../columns/GrowableColumn";
 import { ImportError } from "../report";
-import { GrowableColumn } from "../streets/GrowableColumn";
 
 /** Maps the ascending ids of one element type to positions, at 16 bytes an element. */
 export class PositionTable {

@@ -1,4 +1,6 @@
-import { getDistanceMetres, type Position } from "@thonder/domain";
+import { type Position } from "@thonder/domain";
+
+import { findNearestItem, getCentroid } from "../geometry/pointSets";
 
 /** Ways of one name are one street when they lie in touching cells, of about 500 m. */
 const CELLS_PER_DEGREE = 200;
@@ -30,16 +32,9 @@ function extractConnectedWays(cells: StreetCells, startKey: number): WayMidpoint
 }
 
 /** The lowest way id is the most stable across edits, and the position is on the street itself. */
-function summariseWays(ways: readonly WayMidpoint[]): WayMidpoint {
-  const centre = {
-    lat: ways.reduce((sum, { lat }) => sum + lat, 0) / ways.length,
-    lon: ways.reduce((sum, { lon }) => sum + lon, 0) / ways.length,
-  };
-  const centralWay = ways.reduce((best, way) =>
-    getDistanceMetres(way, centre) < getDistanceMetres(best, centre) ? way : best,
-  );
+function summarizeWays(ways: readonly WayMidpoint[]): WayMidpoint {
   return {
-    ...centralWay,
+    ...findNearestItem(ways, getCentroid(ways)),
     wayId: ways.reduce((minId, { wayId }) => Math.min(minId, wayId), Infinity),
   };
 }
@@ -62,7 +57,7 @@ export class StreetGrouper {
     for (const [name, cells] of this.cellsByName) {
       for (const key of cells.keys()) {
         const ways = extractConnectedWays(cells, key);
-        if (ways.length > 0) streets.push({ name, ...summariseWays(ways) });
+        if (ways.length > 0) streets.push({ name, ...summarizeWays(ways) });
       }
     }
     return streets;

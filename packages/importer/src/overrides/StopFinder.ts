@@ -1,7 +1,6 @@
 import { getDistanceMetres } from "@thonder/domain";
-import { getNameKey } from "@thonder/transit";
+import { getIdInSource, getNameKey, groupBy } from "@thonder/transit";
 
-import { groupBy } from "../naming/clusterByKey";
 import { removeLeadingTown, removeStationSuffix } from "../naming/stopNameParts";
 import type { NetworkStop } from "../network/network";
 import type { TableRow } from "../table";
@@ -29,9 +28,7 @@ export class StopFinder {
     this.stops = stops;
     const ids = stops.map(({ id }) => id.toLowerCase());
     this.indexesById = groupBy(stops.keys(), (index) => ids[index]);
-    this.indexesByFeedId = groupBy(stops.keys(), (index) =>
-      ids[index].slice(ids[index].indexOf(":") + 1),
-    );
+    this.indexesByFeedId = groupBy(stops.keys(), (index) => getIdInSource(ids[index]));
     for (const [stopIndex, stop] of stops.entries()) {
       for (const nameKey of new Set(listNames(stop).map(getNameKey))) {
         const stopIndexes = this.indexesByName.get(nameKey) ?? [];

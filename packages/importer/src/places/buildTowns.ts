@@ -1,7 +1,6 @@
 import { getDistanceMetres } from "@thonder/domain";
-import { getNameKey } from "@thonder/transit";
+import { getNameKey, groupBy } from "@thonder/transit";
 
-import { groupBy } from "../naming/clusterByKey";
 import { removeStationSuffix } from "../naming/stopNameParts";
 import type { Locality } from "./localities/locality";
 import type { LocalityIndex } from "./localities/LocalityIndex";
@@ -75,7 +74,7 @@ function findParent(
   locality: Locality,
   isAmbiguous: boolean,
 ): Locality | undefined {
-  if (locality.isDistrict) return localityIndex.locate(locality).town;
+  if (locality.isDistrict) return localityIndex.locatePosition(locality).town;
   const majorTown = isAmbiguous ? localityIndex.findMajorTown(locality) : undefined;
   return majorTown === locality ? undefined : majorTown;
 }

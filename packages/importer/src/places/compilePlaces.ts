@@ -19,7 +19,7 @@ import type { Gazetteer } from "./refineNetwork";
 import { encodeSearchIndex } from "./search/encodeSearchIndex";
 import { listPlaceEntries, listStopEntries, listTownEntries } from "./search/listSearchEntries";
 import { selectMainStations } from "./selectMainStations";
-import { summariseStopService } from "./summariseStopService";
+import { summarizeStopService } from "./summarizeStopService";
 
 const STATION_TYPE_PATTERN = /^(?:halt|(?:bus|train|railway)?_?station)$/;
 const SAME_STATION_RADIUS_METRES = 400;
@@ -38,7 +38,6 @@ function listStationCarParks({ stops }: Network, { factsByStop }: Gazetteer): Pl
           lat,
           lon,
           capacity,
-          stationIndex,
         },
       ];
     },
@@ -66,7 +65,7 @@ export function compilePlaces(
   report: BuildReport,
 ): EncodedSection[] {
   const { localityIndex } = gazetteer;
-  const services = summariseStopService(network, gazetteer.tripGroups);
+  const services = summarizeStopService(network, gazetteer.tripGroups);
   const rankedStops = rankListedStops(network.stops, services, gazetteer);
   const towns = buildTowns(localityIndex, rankedStops);
   const records = listStationCarParks(network, gazetteer).concat(

@@ -13,11 +13,11 @@ import {
   UNKNOWN_COUNT,
 } from "@thonder/transit";
 
-import { flattenRows } from "../timetable/flattenRows";
+import { flattenRows } from "../columns/flattenRows";
 import type { Town } from "./buildTowns";
 import type { MergedPlace } from "./mergePlaceRecords";
 import type { ListedStop } from "./rankListedStops";
-import type { StopService } from "./summariseStopService";
+import type { StopService } from "./summarizeStopService";
 
 type PlaceRow = Position & { id: string; name: string; locality: string | null };
 
@@ -69,10 +69,6 @@ export function encodeCarParks(carParks: readonly MergedPlace[]): EncodedSection
   return encodeSection(carParksSection, {
     ...getPlaceColumns(carParks),
     capacities: getCounts(carParks, "capacity"),
-    stationIndexes: carParks.map(
-      ({ records }) =>
-        records.find(({ stationIndex }) => stationIndex !== undefined)?.stationIndex ?? -1,
-    ),
   });
 }
 

@@ -1,7 +1,7 @@
-import { getDistanceMetres } from "@thonder/domain";
-import { getSourceId, tokenizeName } from "@thonder/transit";
+import { getSourceId, groupBy, tokenizeName } from "@thonder/transit";
 
-import { clusterByKey, groupBy } from "../naming/clusterByKey";
+import { findNearestItem } from "../geometry/pointSets";
+import { clusterByKey } from "../naming/clusterByKey";
 import { createNameCleaner, toOrdinaryCase } from "../naming/letterCase";
 import type { PlaceRecord } from "../network/placeRecord";
 import type { LocalityIndex, LocalityMatch } from "./localities/LocalityIndex";
@@ -79,10 +79,7 @@ function findCentralMember(members: NamedRecord[]): NamedRecord {
   if (members.length < 3) return members[0];
   const getMedian = (axis: "lat" | "lon"): number =>
     members.map((member) => member[axis]).sort((a, b) => a - b)[Math.floor(members.length / 2)];
-  const median = { lat: getMedian("lat"), lon: getMedian("lon") };
-  return members.reduce((a, b) =>
-    getDistanceMetres(median, b) < getDistanceMetres(median, a) ? b : a,
-  );
+  return findNearestItem(members, { lat: getMedian("lat"), lon: getMedian("lon") });
 }
 
 function mergeMembers(
@@ -95,7 +92,7 @@ function mergeMembers(
   const { name, nameTokens } =
     members.find((member) => member.name === member.record.name) ?? members[0];
   const { lat, lon } = findCentralMember(members);
-  const localities = localityIndex.locate({ lat, lon });
+  const localities = localityIndex.locatePosition({ lat, lon });
   const sourceLocality = records.find((record) => record.locality !== undefined)?.locality;
   const address = records.find((record) => record.address !== undefined)?.address;
   return {

@@ -1,7 +1,7 @@
 import type { NetworkStop } from "../network/network";
 import type { LocalityMatch } from "./localities/LocalityIndex";
 import type { Gazetteer } from "./refineNetwork";
-import type { StopService } from "./summariseStopService";
+import type { StopService } from "./summarizeStopService";
 
 /** A stop that search and the map list: it is served, and no station stands for it. */
 export interface ListedStop {

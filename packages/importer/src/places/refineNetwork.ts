@@ -1,14 +1,16 @@
-import { assignDirections, groupSameNameStops } from "../naming/assignDirections";
+import { assignDirections } from "../naming/assignDirections";
 import { gatherStations } from "../naming/gatherStations";
+import { groupSameNameStops } from "../naming/groupSameNameStops";
 import { createNameCleaner } from "../naming/letterCase";
-import { getStationOrStop, nameDestinations } from "../naming/nameDestinations";
+import { nameDestinations } from "../naming/nameDestinations";
 import { nameLines } from "../naming/nameLines";
+import { groupTripsByStops } from "../network/groupTripsByStops";
 import type { Network, NetworkTrip } from "../network/network";
 import type { PlaceRecord } from "../network/placeRecord";
+import { getRootStop } from "../network/stopHierarchy";
 import { applyOverrides, type StopFacts } from "../overrides/applyOverrides";
 import type { StopOverride } from "../overrides/readOverrides";
 import type { BuildReport } from "../report";
-import { groupTripsByStops } from "../streets/groupTripsByStops";
 import { buildLocalities } from "./localities/buildLocalities";
 import { LocalityIndex, type LocalityMatch } from "./localities/LocalityIndex";
 
@@ -48,8 +50,8 @@ export function refineNetwork(
 
   const localityIndex = new LocalityIndex(buildLocalities(records, stops));
   const stopLocalities = stops.map((_, stopIndex) => {
-    const stop = getStationOrStop(stops, stopIndex);
-    return stop.isStation ? localityIndex.locateStation(stop) : localityIndex.locate(stop);
+    const stop = getRootStop(stops, stopIndex);
+    return stop.isStation ? localityIndex.locateStation(stop) : localityIndex.locatePosition(stop);
   });
   const stopTowns = stopLocalities.map(({ town }) => town);
   for (const [stopIndex, stop] of stops.entries())

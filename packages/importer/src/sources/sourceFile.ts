@@ -43,11 +43,10 @@ export async function readTextFile(
   }
 }
 
-export async function readJsonFile(file: SourceFile, maxByteCount?: number): Promise<unknown> {
-  const text = await readTextFile(file, maxByteCount);
+export function parseJson(text: string, fileName: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw toImportError(error, file.name, "is not valid JSON");
+    throw toImportError(error, fileName, "is not valid JSON");
   }
 }

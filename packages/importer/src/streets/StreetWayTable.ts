@@ -1,7 +1,7 @@
 import type { Position } from "@thonder/domain";
 import { MICRODEGREES_PER_DEGREE } from "@thonder/transit";
 
-import { GrowableColumn } from "./GrowableColumn";
+import { GrowableColumn } from "../columns/GrowableColumn";
 
 export interface WayAttributes {
   name: string | null;

@@ -1,4 +1,9 @@
-import { findTripIndex, getRideDistanceMetres, toGeometry } from "@thonder/transit";
+import {
+  findTripIndex,
+  getGeometryLengthMetres,
+  getRideGeometry,
+  toGeometry,
+} from "@thonder/transit";
 import { expect, it } from "vitest";
 
 import {
@@ -23,7 +28,9 @@ function measureRide(streets: string, { stops, lines }: TestNetworkOptions = {})
   const dataset = buildStreetDataset(streets, network);
   return (
     Math.round(
-      getRideDistanceMetres(dataset, findTripIndex(dataset, network.trips[0].id), 0, 2) / 10,
+      getGeometryLengthMetres(
+        getRideGeometry(dataset, findTripIndex(dataset, network.trips[0].id), 0, 2),
+      ) / 10,
     ) * 10
   );
 }

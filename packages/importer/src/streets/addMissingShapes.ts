@@ -1,10 +1,10 @@
-import { TRANSIT_MODE_BY_SERVICE_TYPE } from "@thonder/domain";
 import { toGeometry } from "@thonder/transit";
 
+import { groupTripsByStops } from "../network/groupTripsByStops";
+import { isRailService } from "../network/isRailService";
 import type { Network } from "../network/network";
 import type { BuildReport } from "../report";
 import type { Streets } from "./buildStreets";
-import { groupTripsByStops } from "./groupTripsByStops";
 import { ShapeMatcher } from "./ShapeMatcher";
 
 /** Gives each trip without a shape one that follows roads or track. Mutates `network`. */
@@ -15,9 +15,7 @@ export function addMissingShapes(
 ): void {
   const { stops, routes, trips, shapes } = network;
   const feedShapeCount = shapes.length;
-  const routeModes = routes.map(({ serviceType }) =>
-    TRANSIT_MODE_BY_SERVICE_TYPE[serviceType] === "rail" ? "rail" : "bus",
-  );
+  const routeModes = routes.map(({ serviceType }) => (isRailService(serviceType) ? "rail" : "bus"));
   for (const mode of ["bus", "rail"] as const) {
     const matcher = new ShapeMatcher(snapper, stops, mode);
     const modeTrips = trips.filter(

@@ -6,10 +6,10 @@ import {
 } from "@thonder/domain";
 import { DETOUR_FACTOR, type StopDistance, type StreetMode, StreetRouter } from "@thonder/transit";
 
+import { groupTripsByStops } from "../network/groupTripsByStops";
 import type { Footpath, Network, NetworkStop } from "../network/network";
 import { getInheritedStepFree } from "../network/stopHierarchy";
 import type { StreetMap } from "./buildStreetMap";
-import { groupTripsByStops } from "./groupTripsByStops";
 import { listRequiredTransfers } from "./listRequiredTransfers";
 import { selectUsefulWalks } from "./selectUsefulWalks";
 

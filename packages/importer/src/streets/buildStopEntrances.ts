@@ -6,8 +6,9 @@ import {
   type StreetSnapper,
 } from "@thonder/transit";
 
+import { buildRowOffsets, flattenRows } from "../columns/flattenRows";
 import type { Network } from "../network/network";
-import { buildRowOffsets, flattenRows } from "../timetable/flattenRows";
+import { getRootStopIndex } from "../network/stopHierarchy";
 
 /** Streets this close to an uncovered stop are cut off by the edge of the extract. */
 const COVERAGE_MARGIN_METRES = 400;
@@ -40,8 +41,8 @@ export function buildStopEntrances(
   const stationEntrances: Entrance[][] = stops.map(() => []);
   for (const entrance of entrances) stationEntrances[entrance.stationIndex].push(entrance);
 
-  const stationIndexes = Int32Array.from(stops, ({ parentIndex }, stopIndex) =>
-    parentIndex === -1 ? stopIndex : parentIndex,
+  const stationIndexes = Int32Array.from(stops.keys(), (stopIndex) =>
+    getRootStopIndex(stops, stopIndex),
   );
   const rows = stops.map(({ lat, lon }, stopIndex): Entrance[] => {
     const row = stationEntrances[stationIndexes[stopIndex]];

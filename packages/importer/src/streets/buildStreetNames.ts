@@ -6,6 +6,7 @@ import {
   type StreetSnapper,
 } from "@thonder/transit";
 
+import { internString } from "../columns/internString";
 import type { WayAttributes } from "./StreetWayTable";
 
 const MAX_SIDEWALK_OFFSET_METRES = 25;
@@ -28,10 +29,7 @@ export function buildStreetNames(
   const edgeNameIndexes = Int32Array.from(edgeAttributes, (attributes, edgeIndex) => {
     const name =
       attributes.name ?? (attributes.isSidewalk ? findAdjacentRoadName(edgeIndex) : null);
-    if (name === null) return -1;
-    const nameIndex = nameIndexes.get(name) ?? nameIndexes.size;
-    nameIndexes.set(name, nameIndex);
-    return nameIndex;
+    return name === null ? -1 : internString(nameIndexes, name);
   });
   return { edgeNameIndexes, names: [...nameIndexes.keys()] };
 }

@@ -6,6 +6,7 @@ import {
 } from "@thonder/transit";
 import Flatbush from "flatbush";
 
+import { accumulateRowLengths } from "../columns/flattenRows";
 import { buildStreetNames } from "./buildStreetNames";
 import { restrictSnapsToConnectedEdges } from "./restrictSnapsToConnectedEdges";
 import { type EdgeColumns, splitWaysIntoEdges } from "./splitWaysIntoEdges";
@@ -23,8 +24,7 @@ function buildAdjacency({
 }: EdgeColumns): Pick<StreetGraph, "nodeArcOffsets" | "nodeArcIndexes"> {
   const nodeArcOffsets = new Int32Array(nodeCount + 1);
   for (const nodeIndex of arcTargetNodeIndexes) nodeArcOffsets[nodeIndex + 1]++;
-  for (let index = 0; index < nodeCount; index++)
-    nodeArcOffsets[index + 1] += nodeArcOffsets[index];
+  accumulateRowLengths(nodeArcOffsets);
   const nextOffsets = nodeArcOffsets.slice();
   const nodeArcIndexes = new Int32Array(arcTargetNodeIndexes.length);
   for (let arcIndex = 0; arcIndex < nodeArcIndexes.length; arcIndex++)

@@ -5,7 +5,7 @@ import {
   toGeometry,
 } from "@thonder/transit";
 
-import { GrowableColumn } from "./GrowableColumn";
+import { GrowableColumn } from "../columns/GrowableColumn";
 import type { StreetWayTable, WayAttributes, WayNode } from "./StreetWayTable";
 
 const GEOMETRY_TOLERANCE_METRES = 1;

@@ -1,7 +1,7 @@
 import { type CellParser, InvalidCell } from "./TableRow";
 
 /** Keeps punctuation that can carry meaning, as in "-1" and "yes?". */
-function normaliseChoice(text: string): string {
+function normalizeChoice(text: string): string {
   return text.toLowerCase().replace(/(?<!^)[\s_\p{Pd}]/gu, "");
 }
 
@@ -10,11 +10,11 @@ export function createChoiceParser<const Value>(
   valuesByLabel: Readonly<Record<string, Value>>,
 ): CellParser<Value> {
   const values = new Map(
-    Object.entries(valuesByLabel).map(([label, value]) => [normaliseChoice(label), value]),
+    Object.entries(valuesByLabel).map(([label, value]) => [normalizeChoice(label), value]),
   );
   const invalidCell = new InvalidCell(`is not one of: ${Object.keys(valuesByLabel).join(", ")}`);
   return (text) => {
-    const value = values.get(normaliseChoice(text));
+    const value = values.get(normalizeChoice(text));
     return value === undefined ? invalidCell : value;
   };
 }

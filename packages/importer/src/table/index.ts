@@ -1,8 +1,7 @@
 export * from "./assertLineCount";
 export * from "./choiceCells";
-export * from "./dateCells";
 export * from "./numberCells";
-export * from "./readSpreadsheet";
+export * from "./parseSpreadsheet";
 export * from "./readTable";
-export { normaliseLabel, type TableColumns } from "./tableColumns";
+export { normalizeLabel, type TableColumns } from "./tableColumns";
 export * from "./TableRow";

@@ -9,7 +9,7 @@ export interface TableColumns<Column extends string> {
 }
 
 /** Returns a key that ignores letter case, spacing and punctuation: "Day return" is "dayreturn". */
-export function normaliseLabel(label: string): string {
+export function normalizeLabel(label: string): string {
   return label
     .normalize("NFKC")
     .toLowerCase()
@@ -25,7 +25,7 @@ function getHeaderNames<Column extends string>(
 
 function findColumnIndex(labels: readonly string[], headerNames: readonly string[]): number {
   return (
-    headerNames.map((name) => labels.indexOf(normaliseLabel(name))).find((index) => index >= 0) ??
+    headerNames.map((name) => labels.indexOf(normalizeLabel(name))).find((index) => index >= 0) ??
     -1
   );
 }
@@ -34,7 +34,7 @@ export function findMissingColumns<Column extends string>(
   cells: readonly string[],
   columns: TableColumns<Column>,
 ): Column[] {
-  const labels = cells.map(normaliseLabel);
+  const labels = cells.map(normalizeLabel);
   return columns.required.filter(
     (column) => findColumnIndex(labels, getHeaderNames(columns, column)) < 0,
   );
@@ -63,7 +63,7 @@ export function parseHeader<Column extends string>(
     throw new ImportError({ ...location, column: "header", value: names.join(","), reason });
   }
 
-  const labels = cells.map(normaliseLabel);
+  const labels = cells.map(normalizeLabel);
   const entries = [...columns.required, ...(columns.optional ?? [])].map((column) => {
     const index = findColumnIndex(labels, getHeaderNames(columns, column));
     if (index >= 0 && labels.lastIndexOf(labels[index]) !== index)

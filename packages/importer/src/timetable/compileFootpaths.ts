@@ -7,8 +7,8 @@ import {
   type SectionInput,
 } from "@thonder/transit";
 
+import { buildRowOffsets } from "../columns/flattenRows";
 import type { Footpath } from "../network/network";
-import { buildRowOffsets } from "./flattenRows";
 
 /** Returns a footpath from each stop to itself, unless `footpaths` has a rule for that change. */
 function listSameStopFootpaths(footpaths: readonly Footpath[], stopCount: number): Footpath[] {

@@ -7,9 +7,9 @@ import {
   simplifyGeometry,
 } from "@thonder/transit";
 
+import { flattenRows } from "../columns/flattenRows";
 import type { Network } from "../network/network";
 import type { TripPattern } from "./compileTripPatterns";
-import { flattenRows } from "./flattenRows";
 import { splitShapeAtStops } from "./splitShapeAtStops";
 
 const TOLERANCE_METRES = 3;

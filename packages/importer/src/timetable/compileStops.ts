@@ -7,6 +7,7 @@ import {
   stopsSection,
 } from "@thonder/transit";
 
+import { flattenRows } from "../columns/flattenRows";
 import type { NetworkRoute, NetworkStop } from "../network/network";
 import {
   getInheritedStepFree,
@@ -14,7 +15,6 @@ import {
   listDescendantIndexes,
 } from "../network/stopHierarchy";
 import type { TripPattern } from "./compileTripPatterns";
-import { flattenRows } from "./flattenRows";
 
 /** Per stop: the lines that call at it or at one of its children, most trips first. */
 function listStopLines(

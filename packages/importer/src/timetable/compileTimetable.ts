@@ -4,14 +4,10 @@ import type { Footpath, Network } from "../network/network";
 import { compileFootpaths } from "./compileFootpaths";
 import { buildLines, compileLines } from "./compileLines";
 import { compileSegments } from "./compileSegments";
+import { compileServices } from "./compileServices";
 import { compileStops } from "./compileStops";
 import { buildTripPatterns, compileTripPatterns } from "./compileTripPatterns";
-import {
-  compileInSeatTransfers,
-  compileServices,
-  compileTripDetails,
-  compileTrips,
-} from "./compileTrips";
+import { compileInSeatTransfers, compileTripDetails, compileTrips } from "./compileTrips";
 
 /** Returns the timetable sections. Stops and services keep their indexes; trips are reordered. */
 export function compileTimetable(

@@ -1,14 +1,15 @@
 import {
   type EncodedSection,
   encodeSection,
+  groupBy,
   partitionWithoutOvertaking,
   StopTimeFlag,
   tripPatternsSection,
 } from "@thonder/transit";
 
+import { buildRowOffsets, flattenRows } from "../columns/flattenRows";
+import { groupTripsByStops } from "../network/groupTripsByStops";
 import type { NetworkTrip } from "../network/network";
-import { groupTripsByStops } from "../streets/groupTripsByStops";
-import { buildRowOffsets, flattenRows } from "./flattenRows";
 
 export interface TripPattern {
   lineIndex: number;
@@ -27,7 +28,7 @@ export function compareTripTimes(first: NetworkTrip, second: NetworkTrip): numbe
   );
 }
 
-function staysAhead(first: NetworkTrip, second: NetworkTrip): boolean {
+function isNeverLater(first: NetworkTrip, second: NetworkTrip): boolean {
   for (let index = 0; index < first.stopIndexes.length; index++) {
     if (first.arrivalSeconds[index] > second.arrivalSeconds[index]) return false;
     if (first.departureSeconds[index] > second.departureSeconds[index]) return false;
@@ -40,10 +41,9 @@ export function buildTripPatterns(
   routeLineIndexes: Int32Array,
 ): TripPattern[] {
   function groupByLineAndShape(sameStopTrips: NetworkTrip[]): NetworkTrip[][] {
-    const groups: Record<string, NetworkTrip[]> = {};
-    for (const trip of sameStopTrips)
-      (groups[`${routeLineIndexes[trip.routeIndex]}:${trip.shapeIndex}`] ??= []).push(trip);
-    return Object.values(groups);
+    const getKey = (trip: NetworkTrip): string =>
+      `${routeLineIndexes[trip.routeIndex]}:${trip.shapeIndex}`;
+    return [...groupBy(sameStopTrips, getKey).values()];
   }
 
   function createPattern(patternTrips: NetworkTrip[]): TripPattern {
@@ -57,7 +57,7 @@ export function buildTripPatterns(
 
   return groupTripsByStops(trips)
     .flatMap(groupByLineAndShape)
-    .flatMap((group) => partitionWithoutOvertaking(group.sort(compareTripTimes), staysAhead))
+    .flatMap((group) => partitionWithoutOvertaking(group.sort(compareTripTimes), isNeverLater))
     .map(createPattern)
     .sort((first, second) => first.lineIndex - second.lineIndex);
 }

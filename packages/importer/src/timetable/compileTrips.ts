@@ -4,15 +4,15 @@ import {
   encodeSection,
   encodeTristate,
   inSeatTransfersSection,
-  servicesSection,
   tripDetailsSection,
   tripsSection,
 } from "@thonder/transit";
 
-import type { Network, NetworkTrip } from "../network/network";
+import { flattenRows } from "../columns/flattenRows";
+import { internString } from "../columns/internString";
+import { SequencePool } from "../columns/SequencePool";
+import type { NetworkTrip } from "../network/network";
 import { compareTripTimes, type TripPattern } from "./compileTripPatterns";
-import { flattenRows } from "./flattenRows";
-import { SequencePool } from "./SequencePool";
 
 function linkBlockTrips(trips: readonly NetworkTrip[]): Int32Array {
   const nextTripIndexes = new Int32Array(trips.length).fill(-1);
@@ -56,16 +56,10 @@ export function compileTripDetails(patterns: readonly TripPattern[]): EncodedSec
   const headsignIndexes = new Map<string, number>();
   const sequences = new SequencePool();
 
-  function addHeadsign({ headsign }: NetworkTrip): number {
-    const headsignIndex = headsignIndexes.get(headsign) ?? headsignIndexes.size;
-    headsignIndexes.set(headsign, headsignIndex);
-    return headsignIndex;
-  }
-
   return encodeSection(tripDetailsSection, {
     ids,
     idSortOrder: buildSortOrder(ids),
-    headsignIndexes: trips.map(addHeadsign),
+    headsignIndexes: trips.map(({ headsign }) => internString(headsignIndexes, headsign)),
     headsigns: [...headsignIndexes.keys()],
     stopSequenceStarts: trips.map(({ stopSequences }) =>
       stopSequences === undefined ? -1 : sequences.addSequence(stopSequences),
@@ -82,21 +76,4 @@ export function compileInSeatTransfers(patterns: readonly TripPattern[]): Encode
     trips.map(({ inSeatTripIds = [] }) => inSeatTripIds.flatMap((id) => tripIndexes.get(id) ?? [])),
   );
   return [encodeSection(inSeatTransfersSection, { offsets, toTripIndexes: values })];
-}
-
-export function compileServices({ services, trips }: Network): EncodedSection {
-  const endSeconds = new Int32Array(services.length);
-  for (const { serviceIndex, departureSeconds } of trips) {
-    endSeconds[serviceIndex] = Math.max(
-      endSeconds[serviceIndex],
-      departureSeconds[departureSeconds.length - 1],
-    );
-  }
-  const days = flattenRows(services.map(({ activeDays }) => activeDays));
-  return encodeSection(servicesSection, {
-    firstDays: services.map(({ firstDay }) => firstDay),
-    dayOffsets: days.offsets,
-    activeDays: days.values,
-    endSeconds,
-  });
 }

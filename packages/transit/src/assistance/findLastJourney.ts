@@ -10,8 +10,8 @@ import {
 } from "@thonder/domain";
 
 import type { Dataset } from "../dataset";
-import { createPrimaryVariant } from "../planning/listSearchVariants";
 import { findCandidates } from "../planning/findCandidates";
+import { createPrimaryVariant } from "../planning/listSearchVariants";
 import { createPlanContext, type PlanContext } from "../planning/planContext";
 import type { SearchVariant } from "../planning/searchVariant";
 import { EMPTY_OVERLAY, type RealtimeOverlay } from "../realtime/realtimeOverlay";
@@ -49,9 +49,12 @@ function findSelectedJourney(
     ({ departureMs, arrivalMs }) =>
       departureMs === last.departureMs && arrivalMs === last.arrivalMs,
   );
-  const leader = selection.at(0);
-  if (isListed || leader === undefined || leader.vehicleCount === 0) return last;
-  return findSelectedJourney(context, variant, { ...leader, changeCount: leader.vehicleCount - 1 });
+  const primary = selection.at(0);
+  if (isListed || primary === undefined || primary.vehicleCount === 0) return last;
+  return findSelectedJourney(context, variant, {
+    ...primary,
+    changeCount: primary.vehicleCount - 1,
+  });
 }
 
 /** Finds the latest departure of `serviceDate`, on foot and by transit, and to any parked car. */

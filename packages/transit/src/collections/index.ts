@@ -1,1 +1,2 @@
 export * from "./findMinimum";
+export * from "./groupBy";

@@ -5,12 +5,13 @@ import { getLineOperatorCode } from "../lines";
 import type { FeedEntity, FeedTripDescriptor } from "../realtime/decodeFeedMessage";
 import { listFrequencyTripIndexes } from "../realtime/frequencyTrips";
 import { matchTripDescriptor } from "../realtime/matchTripDescriptor";
-import { type FeedContext, getSourceId } from "../realtime/realtimeFeed";
+import type { FeedContext } from "../realtime/realtimeFeed";
 import {
   findRouteLineIndex,
   findStopIndex,
   findTripIndex,
   getLineMode,
+  getSourceId,
   getTripId,
   getTripLineIndex,
   linesSection,

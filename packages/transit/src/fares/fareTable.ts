@@ -7,19 +7,17 @@ import {
 } from "@thonder/domain";
 
 import { type Dataset, memoizePerDataset } from "../dataset";
-import { stopsSection } from "../timetable";
+import { findStopIndex, getStationIndex, getStopId, getStopName } from "../timetable";
 import { faresSection, PRICES_PER_PAIR } from "./faresSection";
 
 function getFareStation(dataset: Dataset, stopIndex: number): FareStation {
-  const { ids, names } = dataset.getSection(stopsSection);
-  return { id: ids.get(stopIndex), name: names.get(stopIndex) };
+  return { id: getStopId(dataset, stopIndex), name: getStopName(dataset, stopIndex) };
 }
 
 /** Returns the stop index of station `id`, or of the station of platform `id`, or -1. */
 function findStationStopIndex(dataset: Dataset, id: string): number {
-  const { ids, idSortOrder, parentIndexes } = dataset.getSection(stopsSection);
-  const stopIndex = ids.findIndex(id, idSortOrder);
-  return stopIndex >= 0 && parentIndexes[stopIndex] >= 0 ? parentIndexes[stopIndex] : stopIndex;
+  const stopIndex = findStopIndex(dataset, id);
+  return stopIndex === -1 ? -1 : getStationIndex(dataset, stopIndex);
 }
 
 function readPrices(amountsMinor: Int32Array, offset: number): TicketPrices {

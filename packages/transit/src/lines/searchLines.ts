@@ -1,5 +1,6 @@
 import type { DescribedLine } from "@thonder/domain";
 
+import { groupBy } from "../collections";
 import { type Dataset, memoizePerDataset } from "../dataset";
 import { splitWords } from "../places";
 import { describeLine, listLineIndexes } from "./lineCatalogue";
@@ -40,12 +41,7 @@ const listLineGroups = memoizePerDataset((dataset): LineEntry[][] => {
   const entries = listLineIndexes(dataset)
     .map((lineIndex) => createEntry(describeLine(dataset, lineIndex)))
     .sort((first, second) => collator.compare(first.nameKey, second.nameKey));
-  const groups = new Map<string, LineEntry[]>();
-  for (const entry of entries) {
-    const key = getGroupKey(entry);
-    groups.set(key, [...(groups.get(key) ?? []), entry]);
-  }
-  return [...groups.values()];
+  return [...groupBy(entries, getGroupKey).values()];
 });
 
 /** Returns 0 for no match. */

@@ -7,8 +7,6 @@ import { decodeCount, getRowPlace } from "./placeTable";
 export interface CarPark {
   place: Place;
   capacity: number | null;
-  /** The stop index of the station that the car park belongs to, or -1. */
-  stationIndex: number;
 }
 
 /** Returns the park and ride sites and station car parks. */
@@ -17,6 +15,5 @@ export const listCarParks = memoizePerDataset((dataset): readonly CarPark[] => {
   return Array.from(carParks.capacities, (capacity, rowIndex) => ({
     place: getRowPlace(carParks, rowIndex, "parkAndRide"),
     capacity: decodeCount(capacity),
-    stationIndex: carParks.stationIndexes[rowIndex],
   }));
 });

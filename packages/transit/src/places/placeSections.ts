@@ -30,7 +30,7 @@ export const townsSection = {
 
 export const carParksSection = {
   name: "carParks",
-  columns: { ...placeColumns, capacities: "int32", stationIndexes: "int32" },
+  columns: { ...placeColumns, capacities: "int32" },
 } as const satisfies SectionDefinition;
 
 export const bikeStationsSection = {

@@ -2,8 +2,8 @@ import { MAX_ITINERARY_COUNT } from "@thonder/domain";
 
 import { getLineMode, getTripLineIndex } from "../timetable";
 import { type Candidate, getDurationSeconds } from "./candidate";
+import { createUsableStopFilter } from "./createUsableStopFilter";
 import { findCandidates } from "./findCandidates";
-import { createUsableStopFilter } from "./findNearestUsableStop";
 import type { PlanContext } from "./planContext";
 import type { SearchVariant } from "./searchVariant";
 import { DETOUR_RATIO, getFarSideSeconds, getNearSideSeconds } from "./selectCandidates";

@@ -1,22 +1,14 @@
-import {
-  formatEpochDay,
-  formatInstant,
-  type IntermediateStop,
-  SECOND_MS,
-  type TransitLeg,
-} from "@thonder/domain";
+import { formatEpochDay, type IntermediateStop, type TransitLeg } from "@thonder/domain";
 
 import type { Dataset } from "../dataset";
 import { type RealtimeOverlay, StopTimeState } from "../realtime/realtimeOverlay";
+import { getStopEventInstants } from "../realtime/tripRun";
 import type { Ride } from "../routing";
 import {
-  getArrivalSeconds,
-  getDepartureSeconds,
   getGeometryLengthMetres,
   getLine,
   getLineMode,
   getRideGeometry,
-  getServiceDayStartMs,
   getStationIndex,
   getStopId,
   getStopName,
@@ -36,35 +28,30 @@ export function buildTransitLeg(
 ): TransitLeg {
   const { tripIndex, serviceDay, fromStopIndex, toStopIndex } = ride;
   const { fromPatternStopIndex: fromIndex, toPatternStopIndex: toIndex } = ride;
-  const dayStartMs = getServiceDayStartMs(dataset, serviceDay);
   const prediction = overlay.findPrediction(tripIndex, serviceDay);
-
-  function formatTime(seconds: number): string {
-    return formatInstant(dayStartMs + seconds * SECOND_MS);
-  }
-
-  function formatExpected(
-    index: number,
-    column: "arrivalSeconds" | "departureSeconds",
-  ): string | null {
-    return prediction?.stopTimeStates[index] === StopTimeState.predicted
-      ? formatTime(prediction[column][index])
-      : null;
-  }
 
   const stopIndexes = getTripStopIndexes(dataset, tripIndex);
   const intermediateStops: IntermediateStop[] = [];
   for (let index = fromIndex + 1; index < toIndex; index++) {
     if (getStopTimeFlags(dataset, tripIndex, index) === 0) continue;
     if (prediction?.stopTimeStates[index] === StopTimeState.skipped) continue;
+    const { scheduled, expected } = getStopEventInstants(
+      dataset,
+      ride,
+      prediction,
+      index,
+      "arrival",
+    );
     intermediateStops.push({
       stopId: getStopId(dataset, stopIndexes[index]),
       name: getStopName(dataset, stopIndexes[index]),
-      scheduled: formatTime(getArrivalSeconds(dataset, tripIndex, index)),
-      expected: formatExpected(index, "arrivalSeconds"),
+      scheduled,
+      expected,
     });
   }
 
+  const departure = getStopEventInstants(dataset, ride, prediction, fromIndex, "departure");
+  const arrival = getStopEventInstants(dataset, ride, prediction, toIndex, "arrival");
   const lineIndex = getTripLineIndex(dataset, tripIndex);
   const geometry = getRideGeometry(dataset, tripIndex, fromIndex, toIndex);
   return {
@@ -81,10 +68,10 @@ export function buildTransitLeg(
     toPlaceId: getStopId(dataset, getStationIndex(dataset, toStopIndex)),
     fromPlatform: getStopPlatform(dataset, fromStopIndex),
     toPlatform: getStopPlatform(dataset, toStopIndex),
-    depart: formatTime(getDepartureSeconds(dataset, tripIndex, fromIndex)),
-    arrive: formatTime(getArrivalSeconds(dataset, tripIndex, toIndex)),
-    expectedDepart: formatExpected(fromIndex, "departureSeconds"),
-    expectedArrive: formatExpected(toIndex, "arrivalSeconds"),
+    depart: departure.scheduled,
+    arrive: arrival.scheduled,
+    expectedDepart: departure.expected,
+    expectedArrive: arrival.expected,
     distanceKm: toKilometres(getGeometryLengthMetres(geometry)),
     vehicleId: overlay.findVehicleId(tripIndex, serviceDay),
     geometry,

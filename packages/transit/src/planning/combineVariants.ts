@@ -12,7 +12,7 @@ const EXTRA_WINDOW_SECONDS = 2 * 3600;
 const REQUESTED_MODE_TOLERANCE_SECONDS = 3600;
 
 /** A journey this close to the requested time reduces how many a later variant must find. */
-const PROMPT_JOURNEY_SECONDS = 3600;
+const NEAR_JOURNEY_SECONDS = 3600;
 /** The steps that a later variant may spend on journeys that are rejected. */
 const SPARE_STEP_COUNT = 2;
 /** Mixes the variants: each further journey of one counts as this much further from the time. */
@@ -24,12 +24,12 @@ interface RankedCandidate extends Pick<SearchVariant, "vehicle"> {
   rank: number;
 }
 
-/** Tells whether `rival` starts right at a stop of the trip that `candidate` travels to catch. */
-function chasesSameTrip(rival: Candidate, candidate: Candidate): boolean {
+/** Tells whether `alternative` starts right at a stop of the trip that `candidate` travels to catch. */
+function boardsSameTripAtOrigin(alternative: Candidate, candidate: Candidate): boolean {
   return (
-    rival.access.durationSeconds === 0 &&
-    rival.arrivalMs <= candidate.arrivalMs &&
-    rival.rides[0].tripIndex === candidate.rides[0].tripIndex
+    alternative.access.durationSeconds === 0 &&
+    alternative.arrivalMs <= candidate.arrivalMs &&
+    alternative.rides[0].tripIndex === candidate.rides[0].tripIndex
   );
 }
 
@@ -46,9 +46,8 @@ function searchFirstVariant(
   if (nearSideSeconds.length === 0 || !usesTransit(variant))
     return findCandidates(context, variant);
 
-  const promptCount = nearSideSeconds.filter((seconds) => seconds <= PROMPT_JOURNEY_SECONDS).length;
-  const openCount =
-    MAX_ITINERARY_COUNT - Math.min(Math.max(promptCount, 1), MAX_ITINERARY_COUNT / 2);
+  const nearCount = nearSideSeconds.filter((seconds) => seconds <= NEAR_JOURNEY_SECONDS).length;
+  const openCount = MAX_ITINERARY_COUNT - Math.min(Math.max(nearCount, 1), MAX_ITINERARY_COUNT / 2);
   const count = Math.ceil(openCount / variants.filter(usesTransit).length);
   const windowSeconds = Math.max(...nearSideSeconds) + EXTRA_WINDOW_SECONDS;
   return findCandidates(
@@ -67,22 +66,23 @@ function dropSuperseded(
 ): Candidate[] {
   if (!usesTransit(variant)) return selection;
   // A car does not make a bike journey pointless, nor an own bike a hired one.
-  const rivals = earlier
+  const alternatives = earlier
     .filter(({ vehicle }) => vehicle === undefined || vehicle === variant.vehicle)
     .map(({ candidate }) => candidate)
     .filter(({ vehicleCount }) => vehicleCount > 0);
-  const sensible = selection.filter(
-    (candidate) => !rivals.some((rival) => chasesSameTrip(rival, candidate)),
+  const eligible = selection.filter(
+    (candidate) =>
+      !alternatives.some((alternative) => boardsSameTripAtOrigin(alternative, candidate)),
   );
   const maxFarSideSeconds =
-    Math.min(...rivals.map((rival) => getFarSideSeconds(rival, timeMs))) +
+    Math.min(...alternatives.map((alternative) => getFarSideSeconds(alternative, timeMs))) +
     REQUESTED_MODE_TOLERANCE_SECONDS;
   const representsMode =
     variant.vehicle !== "bikeShare" && earlier.every(({ vehicle }) => vehicle !== variant.vehicle);
-  return sensible.filter(
+  return eligible.filter(
     (candidate, rank) =>
       (representsMode && rank === 0 && getFarSideSeconds(candidate, timeMs) <= maxFarSideSeconds) ||
-      !rivals.some((rival) => supersedes(rival, candidate, timeMs)),
+      !alternatives.some((alternative) => supersedes(alternative, candidate, timeMs)),
   );
 }
 

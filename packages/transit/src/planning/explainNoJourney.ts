@@ -6,8 +6,9 @@ import {
 } from "@thonder/domain";
 
 import { createStopFilter } from "../routing";
+import { createUsableStopFilter } from "./createUsableStopFilter";
 import { findCandidates } from "./findCandidates";
-import { createUsableStopFilter, findNearestUsableStop } from "./findNearestUsableStop";
+import { findNearestUsableStop } from "./findNearestUsableStop";
 import type { EndpointField, PlanContext } from "./planContext";
 import type { TravelRules } from "./travelRules";
 import { createWalkVariant, listWalkConnections } from "./walkVariant";

@@ -19,7 +19,7 @@ import {
 import { createTripFilter, MAX_CHANGE_COUNT } from "./travelRules";
 
 const LOOK_AHEAD_SECONDS = 7 * DAY_SECONDS;
-/** Nobody waits longer than this for a ride that they can do without. */
+/** The search window for transit when the variant also has a direct route. */
 const DIRECT_ROUTE_WINDOW_SECONDS = 60 * 60;
 const MAX_JOURNEY_SECONDS = DAY_SECONDS;
 const MAX_TIME_LOSS_SECONDS = 90 * 60;
@@ -45,12 +45,13 @@ function createSearch(
   });
 }
 
-/** Returns how far from the requested time a list may reach: one day beyond its leader. */
-function getListEndSeconds([leader]: readonly Candidate[], timeMs: number): number {
-  if (leader === undefined) return Infinity;
+/** Returns how far from the requested time a list may reach: one day beyond its primary candidate. */
+function getListEndSeconds([primary]: readonly Candidate[], timeMs: number): number {
+  if (primary === undefined) return Infinity;
   return (
-    (hasLongWait(leader) ? getFarSideSeconds(leader, timeMs) : getNearSideSeconds(leader, timeMs)) +
-    DAY_SECONDS
+    (hasLongWait(primary)
+      ? getFarSideSeconds(primary, timeMs)
+      : getNearSideSeconds(primary, timeMs)) + DAY_SECONDS
   );
 }
 

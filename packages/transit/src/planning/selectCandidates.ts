@@ -57,7 +57,7 @@ function countShortRides({ rides }: Candidate): number {
   ).length;
 }
 
-/** Tells whether anyone who considers `candidate` would rather take `alternative`. */
+/** Tells whether `alternative` loses no more time against `candidate` than its savings justify. */
 export function supersedes(alternative: Candidate, candidate: Candidate, timeMs: number): boolean {
   const savedVehicleCount = candidate.vehicleCount - alternative.vehicleCount;
   const lossSeconds = getLossSeconds(alternative, candidate, timeMs);
@@ -111,7 +111,7 @@ export function hasLongWait({ rides }: Candidate): boolean {
  * Returns the journey that stands for the earliest arrival (for arrive-by, the latest departure):
  * the first in `byCost` that loses at most 5 minutes for each vehicle that it saves.
  */
-function findLeader(byCost: readonly Candidate[], timeMs: number): Candidate {
+function findPrimaryCandidate(byCost: readonly Candidate[], timeMs: number): Candidate {
   const fastest = byCost.reduce((best, candidate) => {
     const order = getFarSideSeconds(candidate, timeMs) - getFarSideSeconds(best, timeMs);
     return (order || candidate.vehicleCount - best.vehicleCount) < 0 ? candidate : best;
@@ -125,27 +125,27 @@ function findLeader(byCost: readonly Candidate[], timeMs: number): Candidate {
   );
 }
 
-/** Returns the candidates that a person would consider: the leader, then the nearest to `timeMs`. */
+/** Returns the candidates to show: the primary one, then the nearest to `timeMs`. */
 export function selectCandidates(candidates: readonly Candidate[], timeMs: number): Candidate[] {
   if (candidates.length === 0) return [];
   const byCost = candidates.toSorted((first, second) => getCost(first) - getCost(second));
-  const selection = [findLeader(byCost, timeMs)];
+  const selection = [findPrimaryCandidate(byCost, timeMs)];
   for (const candidate of byCost) {
     if (hasLongWait(candidate)) continue;
     // A way without transit can start at any time, so no single departure replaces it.
-    const rivals = selection.filter(
+    const alternatives = selection.filter(
       (kept) => candidate.vehicleCount > 0 || kept.vehicleCount === 0,
     );
     if (
-      !rivals.some(
+      !alternatives.some(
         (kept) => supersedes(kept, candidate, timeMs) || isNearDuplicate(kept, candidate),
       )
     )
       selection.push(candidate);
   }
-  const [leader, ...others] = selection;
+  const [primary, ...others] = selection;
   others.sort(
     (first, second) => getNearSideSeconds(first, timeMs) - getNearSideSeconds(second, timeMs),
   );
-  return [leader, ...others];
+  return [primary, ...others];
 }

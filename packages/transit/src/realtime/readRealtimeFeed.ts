@@ -1,12 +1,13 @@
 import { ApiError, type SnapshotFeedType } from "@thonder/domain";
 
 import type { Dataset } from "../dataset";
+import { getSourceId } from "../timetable";
 import { decodeFeedMessage, type FeedEntity } from "./decodeFeedMessage";
 import { matchEntities } from "./matchEntities";
 import { matchTripUpdate } from "./matchTripUpdate";
 import { matchVehiclePosition } from "./matchVehiclePosition";
 import { getBikeStationIds, readStationStatus } from "./readStationStatus";
-import { getSourceId, type RealtimeFeed } from "./realtimeFeed";
+import type { RealtimeFeed } from "./realtimeFeed";
 
 type EntityField = "tripUpdate" | "vehicle" | "alert";
 type EntityWith<Field extends EntityField> = FeedEntity & Required<Pick<FeedEntity, Field>>;

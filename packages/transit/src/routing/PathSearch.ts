@@ -10,7 +10,7 @@ const COST_PER_RIDE_SECOND = 0.3;
 /** A station has shelter, staff and other services to fall back on. */
 const ROADSIDE_CHANGE_COST = 180;
 /** A change costs 1 for each second of slack that it lacks to this. */
-const COMFORTABLE_SLACK_SECONDS = 300;
+const TARGET_SLACK_SECONDS = 300;
 
 interface PathLabel {
   stopIndex: number;
@@ -214,7 +214,7 @@ export class PathSearch<Access extends StopAccess> {
         const cost =
           arrival.cost +
           Math.round(transferMetres * COST_PER_TRANSFER_METRE) +
-          Math.max(0, COMFORTABLE_SLACK_SECONDS - slackSeconds) +
+          Math.max(0, TARGET_SLACK_SECONDS - slackSeconds) +
           (this.isInStation(stopIndex) ? 0 : ROADSIDE_CHANGE_COST);
         addLabel(boardings, {
           stopIndex,

@@ -68,7 +68,7 @@ function listDays(
   });
 }
 
-function staysAhead(
+function isNeverLater(
   { profileSeconds }: PatternView,
   stopCount: number,
   first: Run,
@@ -155,7 +155,7 @@ export function createRunSource(
     maxRunCount: countActiveTrips(trips.serviceIndexes, days),
     listGroups: (patternIndex) =>
       partitionWithoutOvertaking(listRuns(patternIndex), (first, second) =>
-        staysAhead(timetable.forward, stopCounts[patternIndex], first, second),
+        isNeverLater(timetable.forward, stopCounts[patternIndex], first, second),
       ),
   };
 }

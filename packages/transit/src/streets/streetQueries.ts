@@ -47,7 +47,7 @@ export function findReachableStops(
   return router.findReachableStops(router.locator.locatePosition(position, options.mode), options);
 }
 
-/** Returns the route between `position` and each target , or null beyond the limit. */
+/** Returns the route between `position` and each target, or null beyond the limit. */
 export function findStreetRoutes(
   dataset: Dataset,
   position: Position,

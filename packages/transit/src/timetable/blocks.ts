@@ -6,7 +6,7 @@ import { getStopPosition } from "./stops";
 import { inSeatTransfersSection, tripsSection } from "./timetableSections";
 import { getArrivalSeconds, getDepartureSeconds, getTripStopIndexes } from "./trips";
 
-/** Nobody stays on board through a longer layover. */
+/** A longer layover between two trips of a block is a change. */
 const MAX_LAYOVER_SECONDS = 30 * 60;
 /** Two stops this close are the two sides of one road. */
 const OPPOSITE_STOP_METRES = 150;

@@ -4,6 +4,7 @@ export * from "./partitionWithoutOvertaking";
 export * from "./rideGeometry";
 export * from "./serviceDays";
 export * from "./simplifyGeometry";
+export * from "./sourceIds";
 export * from "./stops";
 export * from "./timetableSections";
 export * from "./trips";

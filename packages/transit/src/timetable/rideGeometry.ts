@@ -55,15 +55,3 @@ export function getRideGeometry(
   }
   return geometry;
 }
-
-/** Returns the length of the path that `getRideGeometry` describes. */
-export function getRideDistanceMetres(
-  dataset: Dataset,
-  tripIndex: number,
-  fromPatternStopIndex: number,
-  toPatternStopIndex: number,
-): number {
-  return getGeometryLengthMetres(
-    getRideGeometry(dataset, tripIndex, fromPatternStopIndex, toPatternStopIndex),
-  );
-}

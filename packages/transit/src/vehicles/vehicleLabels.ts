@@ -1,9 +1,9 @@
 import type { Line } from "@thonder/domain";
 
 import { type Dataset, memoizePerDataset } from "../dataset";
-import { getSourceId } from "../realtime/realtimeFeed";
 import {
   getLine,
+  getSourceId,
   getStopId,
   getStopName,
   getTripHeadsign,

@@ -56,11 +56,11 @@ it.each([
   ["the countryside", -18_000, 27_000, "Kells"],
   ["the sea", 60_000, 0, undefined],
 ])("locates %s", (_description, east, north, expected) => {
-  expect(index.locate(getTestPosition(east, north)).town?.name).toBe(expected);
+  expect(index.locatePosition(getTestPosition(east, north)).town?.name).toBe(expected);
 });
 
 it("lets a search name the suburb as well as the town", () => {
   expect(
-    index.locate(getTestPosition(-300, -2300)).searchLocalities.map(({ name }) => name),
+    index.locatePosition(getTestPosition(-300, -2300)).searchLocalities.map(({ name }) => name),
   ).toEqual(expect.arrayContaining(["Belfast", "Stranmillis"]));
 });

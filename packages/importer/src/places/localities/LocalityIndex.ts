@@ -4,7 +4,7 @@ import {
   getDistanceMetres,
   type Position,
 } from "@thonder/domain";
-import { getNameKey } from "@thonder/transit";
+import { findMinimum, getNameKey } from "@thonder/transit";
 import Flatbush from "flatbush";
 
 import { removeStationSuffix } from "../../naming/stopNameParts";
@@ -15,7 +15,7 @@ const MAX_RURAL_DISTANCE_METRES = 10_000;
 /** People name a rural place after the nearest town of this size as well as after its village. */
 const MIN_MARKET_TOWN_RADIUS_METRES = 1600;
 const MIN_MAJOR_TOWN_RADIUS_METRES = 2500;
-const MAX_NAMESAKE_DISTANCE_METRES = 4000;
+const MAX_SAME_NAME_DISTANCE_METRES = 4000;
 const CELL_DEGREES = 0.04;
 /** Covers `MAX_RURAL_DISTANCE_METRES` of longitude up to latitude 56°. */
 const RURAL_MARGIN_DEGREES = 0.16;
@@ -51,22 +51,6 @@ function getEdgeDistanceMetres(locality: Locality, position: Position): number {
   );
 }
 
-function findMinimum(
-  localities: readonly Locality[],
-  getCost: (locality: Locality) => number,
-  maxCost = Infinity,
-): Locality | undefined {
-  let best: Locality | undefined;
-  let minCost = maxCost;
-  for (const locality of localities) {
-    const cost = getCost(locality);
-    if (cost >= minCost) continue;
-    best = locality;
-    minCost = cost;
-  }
-  return best;
-}
-
 /** Finds the town of a position. */
 export class LocalityIndex {
   readonly localities: readonly Locality[];
@@ -82,7 +66,7 @@ export class LocalityIndex {
   }
 
   /** Boxes overlap, so a position goes to the town whose centre is nearest relative to its size. */
-  locate(position: Position): LocalityMatch {
+  locatePosition(position: Position): LocalityMatch {
     const { overlapping, nearby } = this.getCandidates(position);
     const containing = overlapping.filter((locality) => isInside(locality, position));
     const containingTown = findMinimum(containing, (locality) =>
@@ -112,11 +96,11 @@ export class LocalityIndex {
 
   /** A station outside the town whose name it bears still belongs to that town. */
   locateStation(station: Position & { name: string }): LocalityMatch {
-    const match = this.locate(station);
+    const match = this.locatePosition(station);
     const nameKey = getNameKey(removeStationSuffix(station.name));
     const town = this.getCandidates(station).nearby.find(
       (locality) =>
-        getDistanceMetres(locality, station) <= MAX_NAMESAKE_DISTANCE_METRES &&
+        getDistanceMetres(locality, station) <= MAX_SAME_NAME_DISTANCE_METRES &&
         getNameKey(locality.name) === nameKey,
     );
     return town === undefined

@@ -3,10 +3,12 @@ import {
   type EncodedSection,
   encodeSection,
   getTokenSignature,
+  groupBy,
   searchIndexSection,
 } from "@thonder/transit";
 
-import { groupBy } from "../../naming/clusterByKey";
+import { accumulateRowLengths } from "../../columns/flattenRows";
+import { internString } from "../../columns/internString";
 import type { SearchEntry } from "./searchEntry";
 
 // The search marks the tokens of an entry in a 32-bit mask, and key tokens in a 16-bit one.
@@ -31,18 +33,16 @@ function buildForwardIndex(entries: readonly SearchEntry[]): ForwardIndex {
   const offsets = new Int32Array(entries.length + 1);
   const entryTokenIds: number[] = [];
   const nameTokenCounts = new Uint8Array(entries.length);
-  function getTokenId(token: string): number {
-    return tokenIds.get(token) ?? tokenIds.set(token, tokenIds.size).size - 1;
-  }
+
   entries.forEach(({ nameTokens, contextTokens }, entryIndex) => {
     const offset = offsets[entryIndex];
     nameTokenCounts[entryIndex] = Math.min(nameTokens.length, MAX_NAME_TOKEN_COUNT);
     for (let index = 0; index < nameTokenCounts[entryIndex]; index++)
-      entryTokenIds.push(getTokenId(nameTokens[index]));
+      entryTokenIds.push(internString(tokenIds, nameTokens[index]));
     const contextOffset = entryTokenIds.length;
     for (const token of contextTokens) {
       if (entryTokenIds.length - offset === MAX_TOKEN_COUNT) break;
-      const tokenId = getTokenId(token);
+      const tokenId = internString(tokenIds, token);
       if (!entryTokenIds.includes(tokenId, contextOffset)) entryTokenIds.push(tokenId);
     }
     offsets[entryIndex + 1] = entryTokenIds.length;
@@ -61,8 +61,7 @@ function buildPostings(
   for (let entryIndex = 0; entryIndex < ends.length; entryIndex++)
     for (let offset = starts[entryIndex]; offset < ends[entryIndex]; offset++)
       offsets[tokenIndexes[offset] + 1]++;
-  for (let tokenIndex = 0; tokenIndex < tokenCount; tokenIndex++)
-    offsets[tokenIndex + 1] += offsets[tokenIndex];
+  accumulateRowLengths(offsets);
   const cursors = offsets.slice();
   const postings = new Int32Array(offsets[tokenCount]);
   for (let entryIndex = 0; entryIndex < ends.length; entryIndex++)

@@ -1,5 +1,6 @@
 import * as z from "zod";
 
+import { getBoundingBox } from "../../geometry/pointSets";
 import { type BuildReport, ImportError } from "../../report";
 import { type TableColumns, TableRow } from "../../table";
 import { parseHeader } from "../../table/tableColumns";
@@ -40,21 +41,13 @@ function isCoordinatePair(value: unknown): value is [number, number] {
 }
 
 /** Returns values for `GEOMETRY_COLUMNS`: a line's middle vertex, or a polygon's box and its centre. */
-function summariseGeometry({ type, coordinates }: Feature["geometry"]): number[] | undefined {
+function summarizeGeometry({ type, coordinates }: Feature["geometry"]): number[] | undefined {
   const depth = NESTING_DEPTHS.get(type);
   if (depth === undefined) return undefined;
   const points: unknown[] = depth === 0 ? [coordinates] : [coordinates].flat(depth);
   if (points.length === 0 || !points.every(isCoordinatePair)) return undefined;
   if (!type.endsWith("Polygon")) return points[Math.floor(points.length / 2)].slice(0, 2);
-  const [west, south, east, north] = points.reduce(
-    (box, [lon, lat]) => [
-      Math.min(box[0], lon),
-      Math.min(box[1], lat),
-      Math.max(box[2], lon),
-      Math.max(box[3], lat),
-    ],
-    [Infinity, Infinity, -Infinity, -Infinity],
-  );
+  const [west, south, east, north] = getBoundingBox(points.map(([lon, lat]) => ({ lat, lon })));
   return [(west + east) / 2, (south + north) / 2, west, south, east, north];
 }
 
@@ -94,7 +87,7 @@ export function convertFeaturesToRows(
   const rows: FeatureRow[] = [];
   for (const [featureIndex, feature] of features.entries()) {
     const cells =
-      feature && summariseGeometry(feature.geometry)?.map((degrees) => degrees.toFixed(6));
+      feature && summarizeGeometry(feature.geometry)?.map((degrees) => degrees.toFixed(6));
     if (feature === undefined || cells === undefined) {
       report.addSkip({
         fileName,

@@ -1,6 +1,7 @@
 import * as z from "zod";
 
-import { type BuildReport, ImportError, toImportError } from "../../report";
+import { type BuildReport, ImportError } from "../../report";
+import { parseJson } from "../../sources";
 import type { TableColumns, TableRow } from "../../table";
 import { convertFeaturesToRows } from "./convertFeaturesToRows";
 import type { PlaceColumn } from "./placesSourceSchema";
@@ -32,12 +33,7 @@ export function parseJsonRows(
   columns: TableColumns<PlaceColumn>,
   report: BuildReport,
 ): TableRow<PlaceColumn>[] {
-  let json: unknown;
-  try {
-    json = JSON.parse(text);
-  } catch (error) {
-    throw toImportError(error, fileName, "is not valid JSON");
-  }
+  const json = parseJson(text, fileName);
   const features = featureCollectionSchema.or(stationInformationSchema).safeParse(json).data;
   if (features === undefined)
     throw new ImportError({

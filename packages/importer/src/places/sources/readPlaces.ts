@@ -5,7 +5,7 @@ import type { PlaceRecord } from "../../network/placeRecord";
 import { type BuildReport, ImportError } from "../../report";
 import { readTextFile, type SourceFile } from "../../sources";
 import {
-  normaliseLabel,
+  normalizeLabel,
   parseLatitude,
   parseLongitude,
   parseSpreadsheet,
@@ -51,7 +51,7 @@ function parsePlace(
     lon,
     locality: row.parseOptional("locality", parseName),
     address: row.getText("address") || undefined,
-    type: normaliseLabel(row.getText("type")) || undefined,
+    type: normalizeLabel(row.getText("type")) || undefined,
     bounds: kind === "locality" ? parseBounds(row) : undefined,
     // A faulty count is reported and left unknown; the place is still usable.
     capacity: report.readOrSkip(() => row.parseOptional("capacity", parseCapacity)),

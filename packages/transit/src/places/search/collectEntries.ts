@@ -60,7 +60,7 @@ function scoreText({ index, terms }: Query, entryIndex: number): number {
   let usedTokenMask = 0;
   let totalQuality = 0;
   let nameMatchCount = 0;
-  let startsAlike = false;
+  let matchesFirstToken = false;
   for (let termIndex = 0; termIndex < terms.length; termIndex++) {
     let bestQuality = 0;
     let bestSlot = -1;
@@ -78,7 +78,7 @@ function scoreText({ index, terms }: Query, entryIndex: number): number {
       return -Infinity;
     }
     usedTokenMask |= 1 << bestSlot;
-    startsAlike ||= bestSlot === 0 && nameMatchCount === 0;
+    matchesFirstToken ||= bestSlot === 0 && nameMatchCount === 0;
     if (bestSlot < nameTokenCount) nameMatchCount++;
     totalQuality += bestSlot < nameTokenCount ? bestQuality : bestQuality * CONTEXT_QUALITY_FACTOR;
   }
@@ -86,7 +86,7 @@ function scoreText({ index, terms }: Query, entryIndex: number): number {
   return (
     (QUALITY_WEIGHT * totalQuality) / terms.length +
     (COVERAGE_WEIGHT * nameMatchCount) / nameTokenCount +
-    (startsAlike ? FIRST_WORD_WEIGHT : 0)
+    (matchesFirstToken ? FIRST_WORD_WEIGHT : 0)
   );
 }
 

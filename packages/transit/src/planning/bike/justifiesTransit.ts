@@ -2,10 +2,10 @@ import type { Ride } from "../../routing";
 import type { EndpointField, PlanContext } from "../planContext";
 import { getStreetSpanMetres, getTransitSpanMetres } from "../vehicleRoutes";
 
-/** A cyclist pedals on rather than board for a shorter ride than this. */
+/** The minimum span of the ride that adjoins the bike leg. */
 const MIN_ADJACENT_RIDE_METRES = 2000;
 
-/** Transit is worth its wait when it covers more ground than the streets at both ends. */
+/** Tells whether `rides` span a greater distance than the street legs at both ends. */
 export function justifiesTransit(
   context: PlanContext,
   rides: readonly Ride[],

@@ -8,7 +8,7 @@ import {
   createWholeWayVariant,
 } from "./ownBikeVariants";
 
-/** Someone with their own bike simply cycles a shorter journey. */
+/** A shorter journey does not combine an own bike with transit. */
 const MIN_COMBINED_JOURNEY_METRES = 5000;
 
 export function listBikeVariants(context: PlanContext): SearchVariant[] {

@@ -1,6 +1,6 @@
 import { findStopsNear, type StopDistance } from "../../streets";
 import { getStationIndex, stopsSection, tripPatternsSection } from "../../timetable";
-import { createUsableStopFilter } from "../findNearestUsableStop";
+import { createUsableStopFilter } from "../createUsableStopFilter";
 import type { EndpointField, PlanContext } from "../planContext";
 
 // Distances are straight lines.

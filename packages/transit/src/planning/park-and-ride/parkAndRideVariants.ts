@@ -1,7 +1,7 @@
 import { getDistanceMetres, type Place, TRANSIT_MODES } from "@thonder/domain";
 
 import { findStopsNear } from "../../streets";
-import { createUsableStopFilter } from "../findNearestUsableStop";
+import { createUsableStopFilter } from "../createUsableStopFilter";
 import { getPlaceWaypoint, type PlanContext } from "../planContext";
 import type { SearchVariant } from "../searchVariant";
 import {
@@ -12,7 +12,7 @@ import {
   listConnectionsVia,
 } from "../vehicleRoutes";
 import { listWalkConnections } from "../walkVariant";
-import { findSensibleDrives, justifiesDrive } from "./findSensibleDrives";
+import { findEligibleDrives, justifiesDrive } from "./findEligibleDrives";
 
 const PARKING_SECONDS = 5 * 60;
 const COLLECTION_SECONDS = 2 * 60;
@@ -39,7 +39,7 @@ export function listOutwardVariants(requestContext: PlanContext): SearchVariant[
   const context = withTransitModes(requestContext);
   const { dataset, rules } = context;
   const isUsable = createUsableStopFilter(dataset, rules);
-  const drives = findSensibleDrives(context, (carPark) =>
+  const drives = findEligibleDrives(context, (carPark) =>
     findStopsNear(dataset, carPark, MAX_SITE_WALK_METRES).some(({ stopIndex }) =>
       isUsable(stopIndex),
     ),

@@ -1,5 +1,4 @@
-import { TRANSIT_MODE_BY_SERVICE_TYPE } from "@thonder/domain";
-
+import { isRailService } from "../network/isRailService";
 import type { Network, NetworkTrip } from "../network/network";
 
 /** The service at a stop and at its children. */
@@ -10,14 +9,12 @@ export interface StopService {
 }
 
 /** Returns one summary per stop. `tripGroups` holds the trips of each stop sequence. */
-export function summariseStopService(
+export function summarizeStopService(
   { stops, routes }: Network,
   tripGroups: readonly NetworkTrip[][],
 ): StopService[] {
   const services = stops.map(() => ({ tripCount: 0, hasRail: false, hasBus: false }));
-  const isRail = routes.map(
-    ({ serviceType }) => TRANSIT_MODE_BY_SERVICE_TYPE[serviceType] === "rail",
-  );
+  const isRail = routes.map(({ serviceType }) => isRailService(serviceType));
   for (const trips of tripGroups) {
     const railTripCount = trips.filter(({ routeIndex }) => isRail[routeIndex]).length;
     for (const boardingIndex of trips[0].stopIndexes) {

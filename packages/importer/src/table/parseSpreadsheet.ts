@@ -3,7 +3,6 @@ import { Readable } from "node:stream";
 import Papa from "papaparse";
 
 import { ImportError } from "../report";
-import { readTextFile, type SourceFile } from "../sources";
 import { readTable } from "./readTable";
 import { findMissingColumns, type TableColumns } from "./tableColumns";
 import { TableRow } from "./TableRow";
@@ -73,11 +72,4 @@ export async function parseSpreadsheet<Column extends string>(
     );
   });
   return rows;
-}
-
-export async function readSpreadsheet<Column extends string>(
-  file: SourceFile,
-  columns: TableColumns<Column>,
-): Promise<TableRow<Column>[]> {
-  return parseSpreadsheet(await readTextFile(file), file.name, columns);
 }

@@ -7,8 +7,9 @@ import { expect, it } from "vitest";
 import { createTemporaryDirectory } from "../../../../test/support/createTemporaryDirectory";
 import { damageText } from "../../../../test/support/damageText";
 import { ImportError } from "../report";
+import { readTextFile } from "../sources";
 import { parseMoneyMinor } from "./numberCells";
-import { parseSpreadsheet, readSpreadsheet } from "./readSpreadsheet";
+import { parseSpreadsheet } from "./parseSpreadsheet";
 
 const COLUMNS = { required: ["station", "day_return"], optional: ["note"] } as const;
 const CLEAN_TEXT = "station,day_return\nLarne Town,14.50\nNewry,23\n";
@@ -75,7 +76,7 @@ it("names the encoding of a file that is not UTF-8", async () => {
     "fares.csv": Buffer.from(`${CLEAN_TEXT}Bangor,£9`, "latin1"),
   });
   await expect(
-    readSpreadsheet({ path: join(directory, "fares.csv"), name: "fares.csv" }, COLUMNS),
+    readTextFile({ path: join(directory, "fares.csv"), name: "fares.csv" }),
   ).rejects.toThrow("fares.csv: is not UTF-8 text");
 });
 

@@ -29,7 +29,7 @@ export interface Drive {
   route: VehicleRoute;
 }
 
-function isWorthRiding(
+function hasEnoughTransit(
   driveMetres: number,
   transitMetres: number,
   maxDrivePerMetre: number,
@@ -41,7 +41,7 @@ function isWorthRiding(
 export function justifiesDrive(context: PlanContext, rides: readonly Ride[]): boolean {
   const isSingleStop =
     rides.length === 1 && rides[0].toPatternStopIndex === rides[0].fromPatternStopIndex + 1;
-  return isWorthRiding(
+  return hasEnoughTransit(
     getStreetSpanMetres(context, "from", rides),
     getTransitSpanMetres(context.dataset, rides),
     isSingleStop ? MAX_DRIVE_PER_SINGLE_STOP_METRE : MAX_DRIVE_PER_TRANSIT_METRE,
@@ -49,7 +49,7 @@ export function justifiesDrive(context: PlanContext, rides: readonly Ride[]): bo
 }
 
 /** Returns the drives to the nearest sites that lie on the way, quickest first. */
-export function findSensibleDrives(
+export function findEligibleDrives(
   context: PlanContext,
   hasService: (carPark: Place) => boolean,
 ): Drive[] {
@@ -66,7 +66,7 @@ export function findSensibleDrives(
         driveMetres < directMetres &&
         (driveMetres <= directMetres * LOCAL_DRIVE_SHARE ||
           driveMetres + onwardMetres <= directMetres * MAX_DETOUR_FACTOR) &&
-        isWorthRiding(driveMetres, onwardMetres, MAX_DRIVE_PER_TRANSIT_METRE)
+        hasEnoughTransit(driveMetres, onwardMetres, MAX_DRIVE_PER_TRANSIT_METRE)
       );
     })
     .sort((first, second) => first.driveMetres - second.driveMetres);

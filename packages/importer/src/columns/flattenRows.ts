@@ -17,3 +17,8 @@ export function flattenRows(rows: readonly ArrayLike<number>[]): FlatRows {
   rows.forEach((row, index) => values.set(row, offsets[index]));
   return { offsets, values };
 }
+
+/** Turns `offsets`, which holds the length of row `i` at index `i + 1`, into row offsets in place. */
+export function accumulateRowLengths(offsets: Int32Array): void {
+  for (let index = 1; index < offsets.length; index++) offsets[index] += offsets[index - 1];
+}
