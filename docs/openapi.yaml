@@ -1535,6 +1535,7 @@ components:
           type: string
           maxLength: 300
         serviceTypes:
+          maxItems: 6
           type: array
           items:
             type: string
@@ -1546,6 +1547,7 @@ components:
               - nationalRail
               - crossBorderRail
         lines:
+          maxItems: 100
           type: array
           items:
             $ref: "#/components/schemas/Line"

@@ -1,7 +1,7 @@
 import * as z from "zod";
 
 import { positionSchema } from "../geo/position";
-import { idSchema, lineSchema, serviceTypeSchema } from "../network/line";
+import { idSchema, lineSchema, SERVICE_TYPES, serviceTypeSchema } from "../network/line";
 import { instantSchema } from "../time/instant";
 
 /** Subdivides `kind: "address"`. `position` is a dropped pin or the device's location. */
@@ -29,6 +29,7 @@ export const bikeAvailabilitySchema = z.object({
 });
 export type BikeAvailability = z.infer<typeof bikeAvailabilitySchema>;
 
+/** Requests carry places, so each list has a limit that bounds the cost of validation. */
 export const placeSchema = positionSchema.extend({
   id: idSchema,
   kind: z.enum(["stop", "station", "address", "bikeStation"]),
@@ -42,9 +43,9 @@ export const placeSchema = positionSchema.extend({
   category: z.enum(PLACE_CATEGORIES).nullish(),
   /** The main destination from this side of the road, such as "City Centre". */
   towards: z.string().max(300).optional(),
-  serviceTypes: z.array(serviceTypeSchema).optional(),
+  serviceTypes: z.array(serviceTypeSchema).max(SERVICE_TYPES.length).optional(),
   /** The busiest lines of a stop or station. */
-  lines: z.array(lineSchema).optional(),
+  lines: z.array(lineSchema).max(100).optional(),
   /** Set when the search text matched a name that is no longer in use. */
   formerName: formerNameSchema.optional(),
   bikeAvailability: bikeAvailabilitySchema.optional(),
