@@ -10,7 +10,7 @@ it.each([
   ["one bus trip", buildTestDataset("1 A 08:00 B 08:10"), 1],
 ])("seeds a dataset of %s", async (_description, dataset, expectedCount) => {
   const backend = createUpdatesBackend(undefined, dataset);
-  await backend.call(
+  await backend.callEndpoint(
     "publishDisruptions",
     buildSeedDisruptions(dataset, await backend.clock.getNowMs()),
   );

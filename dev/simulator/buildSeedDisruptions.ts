@@ -33,7 +33,7 @@ interface SeedTemplate {
   isAtStop?: boolean;
   /** The start and end relative to now, or the whole of next Sunday. */
   offsetsMs: [start: number, end: number] | "nextSunday";
-  describe: (line: string, stop: string) => [title: string, body: string];
+  buildText: (line: string, stop: string) => [title: string, body: string];
 }
 
 const TEMPLATES: SeedTemplate[] = [
@@ -43,7 +43,7 @@ const TEMPLATES: SeedTemplate[] = [
     lineRank: 2,
     severity: "severe",
     offsetsMs: [-40 * MINUTE_MS, 6 * HOUR_MS],
-    describe: (line, stop) => [
+    buildText: (line, stop) => [
       `${line} line: signal fault at ${stop}`,
       `Trains through ${stop} may be delayed by up to 30 minutes or cancelled at short notice. Engineers are on site.\n\nRail tickets are being accepted on buses along the route.`,
     ],
@@ -54,7 +54,7 @@ const TEMPLATES: SeedTemplate[] = [
     severity: "minor",
     isAtStop: true,
     offsetsMs: [-DAY_MS, 5 * DAY_MS],
-    describe: (_line, stop) => [
+    buildText: (_line, stop) => [
       `Lift out of order at ${stop}`,
       "There is no step-free route between the platforms. Speak to staff or use the help point, and we will arrange a taxi to the nearest accessible station.",
     ],
@@ -64,7 +64,7 @@ const TEMPLATES: SeedTemplate[] = [
     serviceType: "cityBus",
     severity: "minor",
     offsetsMs: [-3 * HOUR_MS, 3 * DAY_MS],
-    describe: (line, stop) => [
+    buildText: (line, stop) => [
       `${line}: roadworks near ${stop}`,
       "One lane is closed for gas main repairs. Allow an extra 10 minutes at busy times. All stops are being served.",
     ],
@@ -74,7 +74,7 @@ const TEMPLATES: SeedTemplate[] = [
     serviceType: "expressCoach",
     severity: "info",
     offsetsMs: [-2 * DAY_MS, 7 * DAY_MS],
-    describe: (line) => [
+    buildText: (line) => [
       `${line}: extra seats at busy times`,
       "A second coach is running with the busiest departures this week. Times are unchanged.",
     ],
@@ -84,7 +84,7 @@ const TEMPLATES: SeedTemplate[] = [
     serviceType: "crossBorderRail",
     severity: "minor",
     offsetsMs: "nextSunday",
-    describe: (line, stop) => [
+    buildText: (line, stop) => [
       `${line}: engineering works on Sunday`,
       `Buses replace trains on part of the route while track is renewed near ${stop}. Allow an extra 40 minutes. Only folding bikes can be carried.`,
     ],
@@ -94,7 +94,7 @@ const TEMPLATES: SeedTemplate[] = [
     serviceType: "regionalBus",
     severity: "minor",
     offsetsMs: "nextSunday",
-    describe: (line, stop) => [
+    buildText: (line, stop) => [
       `${line}: diversion for resurfacing`,
       `The road near ${stop} is closed all day. Buses follow the signed diversion and may run up to 15 minutes late.`,
     ],
@@ -131,7 +131,7 @@ export function buildSeedDisruptions(
     const lineIndex = lineIndexes[lineRank % lineIndexes.length];
     const { line, lineId } = getLine(dataset, lineIndex);
     const stopIndex = findMiddleStopIndex(dataset, lineIndex);
-    const [title, body] = template.describe(line, getStopName(dataset, stopIndex));
+    const [title, body] = template.buildText(line, getStopName(dataset, stopIndex));
     const [validFrom, validTo] = getPeriodMs(template, nowMs).map(formatInstant);
     const stops = isAtStop ? [getStopId(dataset, stopIndex)] : [];
     return {

@@ -12,6 +12,10 @@ import {
   createAlertRepository,
 } from "../../packages/backend/src/alerts/alertRepository";
 import * as commands from "../../packages/cli/src/operator/disruptionCommands";
+import {
+  searchLinesCommand,
+  searchStopsCommand,
+} from "../../packages/cli/src/operator/searchCommands";
 import { callFunction } from "../support/callFunction";
 import { createTemporaryDirectory } from "../support/createTemporaryDirectory";
 import { advanceToNextTestDay, firestore, serverClock } from "../support/serverClock";
@@ -131,9 +135,11 @@ it("publishes, lists and ends disruptions with the operator commands", async () 
   const lift = { id: "lift", title: "Lift", severity: "info", stops: ["sample:cultra"] };
   await writeFile(requestPath, JSON.stringify({ disruptions: [lift] }));
 
-  expect(await runCommand(commands.searchLinesCommand, "261")).toMatch(
+  expect(await runCommand(searchLinesCommand, "261")).toMatch(
     /^GLE:261\t.*\nGLE:261a\t.*\nGLE:X261\t/,
   );
+  expect(await runCommand(searchStopsCommand, "cultra")).toMatch(/^sample:cultra\tCultra\t/);
+  await expect(runCommand(searchStopsCommand, "zzzz")).rejects.toThrow('nothing matches "zzzz"');
   expect(await runCommand(commands.publishDisruptionsCommand, requestPath)).toBe("Changed: lift");
   await runCommand(
     commands.publishDisruptionCommand,

@@ -32,26 +32,26 @@ export function createUpdatesBackend(now = "2027-01-13T08:00:00Z", dataset = upd
     ...createSubscriptionHandlers(context),
     ...createRealtimeHandlers(context),
   };
-  const call = async (name, input = {}, uid = "operator") =>
+  const callEndpoint = async (name, input = {}, uid = "operator") =>
     (await invokeHandler(name, handlers[name], input, { caller: { uid, claims: {} }, nowMs })).body;
-  const listDisruptions = async () => (await call("disruptions")).disruptions;
+  const listDisruptions = async () => (await callEndpoint("disruptions")).disruptions;
 
   return {
     ...context,
-    call,
+    callEndpoint,
     listDisruptions,
     setNow: (instant) => void (nowMs = Date.parse(instant)),
     advanceBy: (durationMs) => void (nowMs += durationMs),
     publishDisruption: (fields = {}) =>
-      call("publishDisruptions", { disruptions: [{ ...WORKS_INPUT, ...fields }] }),
+      callEndpoint("publishDisruptions", { disruptions: [{ ...WORKS_INPUT, ...fields }] }),
     publishFeed: (entities, timestampMs = nowMs) =>
-      call("publishRealtimeFeed", {
+      callEndpoint("publishRealtimeFeed", {
         sourceId: "test",
         feed: "alerts",
         message: encodeFeedMessage(timestampMs, entities),
       }),
     updateSubscription: (uid, fields = {}) =>
-      call(
+      callEndpoint(
         "updateSubscription",
         { followedLines: ["MET:8A"], pushEnabled: true, pushToken: `token-${uid}`, ...fields },
         uid,

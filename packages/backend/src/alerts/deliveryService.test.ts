@@ -33,7 +33,7 @@ describe("a minor alert in quiet hours", () => {
   it.each([
     [
       "the disruption is ended",
-      (backend) => backend.call("publishDisruptions", { endIds: ["works"] }),
+      (backend) => backend.callEndpoint("publishDisruptions", { endIds: ["works"] }),
       [],
     ],
     [

@@ -35,9 +35,9 @@ it("refuses an older message, and stops vouching for a silent feed", async () =>
   await expect(
     backend.publishFeed([buildFeedAlert("a")], NOW_MS - MINUTE_MS),
   ).rejects.toMatchObject({ code: "feed_out_of_order" });
-  expect((await backend.call("disruptions")).reportedServiceTypes).toContain("cityBus");
+  expect((await backend.callEndpoint("disruptions")).reportedServiceTypes).toContain("cityBus");
   backend.advanceBy(HOUR_MS);
-  expect(await backend.call("disruptions")).toMatchObject({
+  expect(await backend.callEndpoint("disruptions")).toMatchObject({
     disruptions: [],
     reportedServiceTypes: [],
   });
@@ -61,9 +61,9 @@ it("refuses a damaged message or serves a valid list from it", async () => {
     fc.asyncProperty(createDamagedBytesArbitrary(intactMessage), async (message) => {
       const backend = createUpdatesBackend();
       await backend
-        .call("publishRealtimeFeed", { sourceId: "test", feed: "alerts", message })
+        .callEndpoint("publishRealtimeFeed", { sourceId: "test", feed: "alerts", message })
         .catch((error) => expect(error).toBeInstanceOf(ApiError));
-      const response = await backend.call("disruptions");
+      const response = await backend.callEndpoint("disruptions");
       expect(endpoints.disruptions.response.parse(response)).toEqual(response);
     }),
     { numRuns: 400 },

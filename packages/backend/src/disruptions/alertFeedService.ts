@@ -13,7 +13,7 @@ import { mergeDisruption } from "./mergeDisruption";
 import { cleanDisruptionText } from "./plainText";
 import type { DisruptionDependencies } from "./publishService";
 
-/** After this long without a message, a feed no longer vouches for a good service. */
+/** After this long without a message, the absence of an alert no longer means a good service. */
 const REPORT_VALIDITY_MS = HOUR_MS;
 
 /** Replaces the disruptions of one source with the alerts of a GTFS-Realtime message. */

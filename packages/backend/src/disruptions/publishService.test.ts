@@ -20,7 +20,7 @@ it("publishes, changes and ends a disruption", async () => {
     },
   ]);
 
-  const endWorks = () => backend.call("publishDisruptions", { endIds: ["works"] });
+  const endWorks = () => backend.callEndpoint("publishDisruptions", { endIds: ["works"] });
   expect([await endWorks(), await endWorks()]).toEqual([
     { changedIds: ["works"] },
     { changedIds: [] },
@@ -71,7 +71,7 @@ it.each([
 ])("names the field of invalid input %#, and publishes nothing", async (fields, expected) => {
   const backend = createUpdatesBackend();
   const disruptions = [WORKS_INPUT, { ...WORKS_INPUT, id: "second", ...fields }];
-  await expect(backend.call("publishDisruptions", { disruptions })).rejects.toThrow(
+  await expect(backend.callEndpoint("publishDisruptions", { disruptions })).rejects.toThrow(
     `disruptions.1.${expected}`,
   );
   expect(await backend.listDisruptions()).toEqual([]);
@@ -80,14 +80,14 @@ it.each([
 it("publishes nothing when an id to end is unknown, or the list would be too large", async () => {
   const backend = createUpdatesBackend();
   await expect(
-    backend.call("publishDisruptions", { disruptions: [WORKS_INPUT], endIds: ["typo"] }),
+    backend.callEndpoint("publishDisruptions", { disruptions: [WORKS_INPUT], endIds: ["typo"] }),
   ).rejects.toThrow("endIds.0");
   const disruptions = Array.from({ length: 80 }, (_, index) => ({
     ...WORKS_INPUT,
     id: `d${index}`,
     body: "x".repeat(10_000),
   }));
-  await expect(backend.call("publishDisruptions", { disruptions })).rejects.toMatchObject({
+  await expect(backend.callEndpoint("publishDisruptions", { disruptions })).rejects.toMatchObject({
     code: "payload_too_large",
   });
   expect(await backend.listDisruptions()).toEqual([]);
@@ -95,10 +95,10 @@ it("publishes nothing when an id to end is unknown, or the list would be too lar
 
 it("vouches only for the services that an operator reported in the last day", async () => {
   const backend = createUpdatesBackend();
-  const listReported = async () => (await backend.call("disruptions")).reportedServiceTypes;
+  const listReported = async () => (await backend.callEndpoint("disruptions")).reportedServiceTypes;
   expect(await listReported()).toEqual([]);
   await backend.publishDisruption();
-  await backend.call("publishDisruptions", { reportedServiceTypes: ["nationalRail"] });
+  await backend.callEndpoint("publishDisruptions", { reportedServiceTypes: ["nationalRail"] });
   expect(await listReported()).toEqual(["cityBus", "nationalRail"]);
   backend.advanceBy(DAY_MS);
   expect(await listReported()).toEqual([]);

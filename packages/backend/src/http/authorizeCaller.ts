@@ -16,7 +16,7 @@ export async function authorizeCaller(
   const idToken = /^Bearer (\S+)$/i.exec(authorizationHeader ?? "")?.[1];
   if (idToken === undefined)
     throw new ApiError("unauthenticated", 'Authorization header must be "Bearer <ID token>"');
-  // The revocation check is a network call, so only endpoints with a role pay for it.
+  // The revocation check is a network call, so only an endpoint with a role makes it.
   const caller = await verifyIdToken(idToken, { checkRevoked: role !== undefined });
   if (caller === null)
     throw new ApiError("unauthenticated", "ID token is invalid, expired or revoked");

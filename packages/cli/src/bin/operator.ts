@@ -6,9 +6,9 @@ import {
   listDisruptionsCommand,
   publishDisruptionCommand,
   publishDisruptionsCommand,
-  searchLinesCommand,
 } from "../operator/disruptionCommands";
 import { publishFeedCommand } from "../operator/publishFeedCommand";
+import { searchLinesCommand, searchStopsCommand } from "../operator/searchCommands";
 import {
   createSigningKeyCommand,
   redeemTicketCommand,
@@ -27,6 +27,7 @@ const program = new Command("npm run operator --")
   .addCommand(endDisruptionCommand)
   .addCommand(listDisruptionsCommand)
   .addCommand(searchLinesCommand)
+  .addCommand(searchStopsCommand)
   .addCommand(createSigningKeyCommand)
   .addCommand(verifyTicketCommand)
   .addCommand(redeemTicketCommand)

@@ -1,7 +1,8 @@
 import { ROLES } from "@thonder/domain";
-import { Command, Option } from "commander";
+import { Command, InvalidArgumentError, Option } from "commander";
 import { initializeApp } from "firebase-admin/app";
 import { type Auth, getAuth } from "firebase-admin/auth";
+import * as z from "zod";
 
 import {
   createClientAccount,
@@ -14,6 +15,12 @@ function connectAdminAuth(projectId: string): Auth {
   return getAuth(initializeApp({ projectId }));
 }
 
+function parseBaseUrl(text: string): string {
+  if (!z.url({ protocol: /^https?$/ }).safeParse(text).success)
+    throw new InvalidArgumentError("Expected an HTTP or HTTPS URL.");
+  return text.replace(/\/$/, "");
+}
+
 export const createClientCommand = new Command("create-client")
   .description("create a client with a role, and write its refresh token to a file")
   .requiredOption("--project <id>", "the Firebase project")
@@ -21,13 +28,19 @@ export const createClientCommand = new Command("create-client")
   .requiredOption("--name <name>", "a label for the client, stored as its display name")
   .requiredOption("--api-key <key>", "the project's web API key")
   .requiredOption("--output <file>", "the credentials file to create")
-  .option("--functions-url <url>", "the functions' base URL (default: the project's)")
+  .option("--functions-url <url>", "the functions' base URL (default: the project's)", parseBaseUrl)
   .option(
     "--identity-toolkit-url <url>",
     "the sign-in API",
+    parseBaseUrl,
     "https://identitytoolkit.googleapis.com",
   )
-  .option("--secure-token-url <url>", "the token API", "https://securetoken.googleapis.com")
+  .option(
+    "--secure-token-url <url>",
+    "the token API",
+    parseBaseUrl,
+    "https://securetoken.googleapis.com",
+  )
   .action(async (options: CreateClientOptions) => {
     const uid = await createClientAccount(connectAdminAuth(options.project), options);
     console.log(`Created ${options.role} client ${uid}. Keep ${options.output} secret.`);

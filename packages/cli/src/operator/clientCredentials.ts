@@ -21,6 +21,10 @@ export type ClientCredentials = z.infer<typeof clientCredentialsSchema>;
 
 const tokenResponseSchema = z.object({ id_token: z.string(), expires_in: z.coerce.number() });
 
+export interface CredentialsOptions {
+  credentials: string;
+}
+
 /** Returns the `--credentials` option of a command that calls a function. */
 export function createCredentialsOption(): Option {
   return new Option("--credentials <file>", "the file that create-client wrote")

@@ -3,14 +3,14 @@ import { readFile } from "node:fs/promises";
 import { type Disruption, type EndpointInput, SEVERITIES } from "@thonder/domain";
 import { Command, Option } from "commander";
 
-import { connectClient, createCredentialsOption } from "./clientCredentials";
+import {
+  connectClient,
+  createCredentialsOption,
+  type CredentialsOptions,
+} from "./clientCredentials";
 
 type PublishRequest = EndpointInput<"publishDisruptions">;
 type DisruptionOptions = Omit<NonNullable<PublishRequest["disruptions"]>[number], "id">;
-
-interface ClientOptions {
-  credentials: string;
-}
 
 async function sendPublication(credentialsPath: string, request: PublishRequest): Promise<void> {
   const client = await connectClient(credentialsPath);
@@ -53,7 +53,7 @@ export const publishDisruptionCommand = new Command("publish-disruption")
   .option("--operators <operators...>", "codes or names; alone, all of their services")
   .option("--valid-from <instant>", "ISO 8601 with an offset (default: when first published)")
   .option("--valid-to <instant>", "ISO 8601 with an offset (default: until further notice)")
-  .action((id: string, { credentials, ...fields }: ClientOptions & DisruptionOptions) =>
+  .action((id: string, { credentials, ...fields }: CredentialsOptions & DisruptionOptions) =>
     sendPublication(credentials, { disruptions: [{ id, ...fields }] }),
   );
 
@@ -61,7 +61,7 @@ export const publishDisruptionsCommand = new Command("publish-disruptions")
   .description("post a publishDisruptions request from a JSON file, all or nothing")
   .argument("<file>")
   .addOption(createCredentialsOption())
-  .action(async (path: string, { credentials }: ClientOptions) =>
+  .action(async (path: string, { credentials }: CredentialsOptions) =>
     sendPublication(credentials, await readRequestFile(path)),
   );
 
@@ -69,26 +69,15 @@ export const endDisruptionCommand = new Command("end-disruption")
   .description("end disruptions now")
   .argument("<ids...>")
   .addOption(createCredentialsOption())
-  .action((endIds: string[], { credentials }: ClientOptions) =>
+  .action((endIds: string[], { credentials }: CredentialsOptions) =>
     sendPublication(credentials, { endIds }),
   );
 
 export const listDisruptionsCommand = new Command("list-disruptions")
   .description("print the current and upcoming disruptions as tab-separated rows")
   .addOption(createCredentialsOption())
-  .action(async ({ credentials }: ClientOptions) => {
+  .action(async ({ credentials }: CredentialsOptions) => {
     const client = await connectClient(credentials);
     const { disruptions } = await client.call("disruptions", {});
     for (const disruption of disruptions) console.log(formatDisruption(disruption));
-  });
-
-export const searchLinesCommand = new Command("search-lines")
-  .description("print the ids of the lines that match a number, route or operator")
-  .argument("<text>")
-  .addOption(createCredentialsOption())
-  .action(async (text: string, { credentials }: ClientOptions) => {
-    const client = await connectClient(credentials);
-    const { lineGroups } = await client.call("lines", { q: text });
-    for (const { lineId, operator, description = "" } of lineGroups.flat())
-      console.log([lineId, operator, description].join("\t"));
   });

@@ -3,7 +3,11 @@ import { setTimeout as delay } from "node:timers/promises";
 import { REALTIME_FEED_TYPES, type RealtimeFeedType, SECOND_MS } from "@thonder/domain";
 import { Command, InvalidArgumentError, Option } from "commander";
 
-import { connectClient, createCredentialsOption } from "./clientCredentials";
+import {
+  connectClient,
+  createCredentialsOption,
+  type CredentialsOptions,
+} from "./clientCredentials";
 import type { FunctionsClient } from "./createFunctionsClient";
 import { readFeedMessage } from "./readFeedMessage";
 
@@ -13,8 +17,7 @@ const MAX_INTERVAL_SECONDS = 86_400;
 
 type Header = [name: string, value: string];
 
-interface PublishFeedOptions {
-  credentials: string;
+interface PublishFeedOptions extends CredentialsOptions {
   source: string;
   feed: RealtimeFeedType;
   header?: Header[];

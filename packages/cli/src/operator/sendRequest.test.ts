@@ -2,7 +2,7 @@ import { expect, it, onTestFinished } from "vitest";
 import * as z from "zod";
 
 import { serveListeners } from "../../../../test/support/serveListeners";
-import { fetchJson } from "./sendRequest";
+import { fetchJson, sendRequest } from "./sendRequest";
 
 it.each([
   [
@@ -26,3 +26,11 @@ it.each([
     ).rejects.toThrow(`${server.url}/api ${expected}`);
   },
 );
+
+it("refuses a URL with credentials without printing them", async () => {
+  const { message } = await sendRequest("https://relay:secret@feed.example/?key=secret", {}).catch(
+    (error) => error,
+  );
+  expect(message).toContain("includes credentials");
+  expect(message).not.toContain("secret");
+});

@@ -11,9 +11,9 @@ const errorCauseSchema = z.union([
   z.object({ error: z.object({ message: z.string() }) }).transform(({ error }) => error.message),
 ]);
 
-/** Omits the query string, which may hold a key. */
+/** Omits the credentials and the query string, which may hold a key. */
 function describeUrl(url: string): string {
-  return url.split("?")[0];
+  return url.split("?")[0].replace(/\/\/[^/]*@/, "//");
 }
 
 async function readErrorCause(response: Response): Promise<string> {
@@ -30,7 +30,8 @@ export async function sendRequest(url: string, init: RequestInit): Promise<Respo
   const address = describeUrl(url);
   const response = await fetch(url, { ...init, signal: AbortSignal.timeout(TIMEOUT_MS) }).catch(
     (error: Error) => {
-      throw new Error(`${address} could not be reached: ${String(error.cause ?? error)}`);
+      const cause = String(error.cause ?? error).replaceAll(/https?:\/\/\S+/g, describeUrl);
+      throw new Error(`${address} could not be reached: ${cause}`);
     },
   );
   if (response.ok) return response;

@@ -8,10 +8,14 @@ import {
   SIGNING_KEY_SECRET_NAME,
   verifyBarcode,
 } from "@thonder/backend/handlers";
-import { formatPrice, getValidityState, type Ticket, typedReferenceSchema } from "@thonder/domain";
+import { formatPrice, getValidityState, REFERENCE_LENGTH, type Ticket } from "@thonder/domain";
 import { Command } from "commander";
 
-import { connectClient, createCredentialsOption } from "./clientCredentials";
+import {
+  connectClient,
+  createCredentialsOption,
+  type CredentialsOptions,
+} from "./clientCredentials";
 import { writeSecretFile } from "./writeSecretFile";
 
 function describeTicket({
@@ -26,8 +30,9 @@ function describeTicket({
   return `${orderRef}: ${passenger} ${type}, ${origin} to ${destination}, ${travelDate}, ${formatPrice(amountMinor)}`;
 }
 
+/** Accepts a mistyped reference too, so that its refusal describes a reference. */
 function isReference(text: string): boolean {
-  return typedReferenceSchema.safeParse(text).success;
+  return text.trim().length <= 2 * REFERENCE_LENGTH;
 }
 
 async function readPublicKey(path: string): Promise<KeyObject> {
@@ -63,7 +68,7 @@ export const redeemTicketCommand = new Command("redeem-ticket")
   .description("collect a ticket, as a ticket machine does")
   .argument("<barcode-or-reference>")
   .addOption(createCredentialsOption())
-  .action(async (text: string, { credentials }: { credentials: string }) => {
+  .action(async (text: string, { credentials }: CredentialsOptions) => {
     const client = await connectClient(credentials);
     const ticket = await client.call(
       "redeemTicket",
@@ -76,7 +81,7 @@ export const refundTicketCommand = new Command("refund-ticket")
   .description("cancel a ticket that has not been collected, and refund its charge")
   .argument("<reference-or-id>")
   .addOption(createCredentialsOption())
-  .action(async (text: string, { credentials }: { credentials: string }) => {
+  .action(async (text: string, { credentials }: CredentialsOptions) => {
     const client = await connectClient(credentials);
     const ticket = await client.call(
       "refundTicket",
