@@ -101,10 +101,10 @@ it("fits six rides on a shape of 20,000 points into 30 KB", () => {
 
 it("has no leg for a walk of a few metres", () => {
   const dataset = buildTestDataset("first A 08:00 B 08:10\nsecond C 08:15 D 08:30", {
-    stops: { C: { at: [3000, 5] } },
+    stops: { B: { station: "S" }, C: { at: [3000, 5], station: "S" } },
   });
   expect(planBothDirections(dataset, [0, 4], "D", "08:00-09:00")).toEqual([
-    "A 08:00 first B 08:10, C 08:15 second D 08:30",
+    "A 08:00 first S 08:10, S 08:15 second D 08:30",
   ]);
 });
 

@@ -10,7 +10,12 @@ import {
 
 import type { Dataset } from "../dataset";
 import type { Ride } from "../routing";
-import { compactGeometry, getStopStepFree, getTripWheelchairAccessible } from "../timetable";
+import {
+  compactGeometry,
+  getStationIndex,
+  getStopStepFree,
+  getTripWheelchairAccessible,
+} from "../timetable";
 import { createWalkRoute, discardNegligibleWalk, toKilometres } from "./buildStreetLeg";
 import { buildTransitLeg } from "./buildTransitLeg";
 import type { Candidate } from "./candidate";
@@ -23,6 +28,16 @@ function sumLegs(legs: readonly Leg[], getValue: (leg: Leg) => number): number {
   return legs.reduce((total, leg) => total + getValue(leg), 0);
 }
 
+function getTransferLegMetres(
+  dataset: Dataset,
+  { toStopIndex }: Ride,
+  { fromStopIndex, transferMetres }: Ride,
+): number {
+  return getStationIndex(dataset, toStopIndex) === getStationIndex(dataset, fromStopIndex)
+    ? discardNegligibleWalk(transferMetres)
+    : transferMetres;
+}
+
 function buildLegs(
   { dataset, overlay }: PlanContext,
   { departureMs, access, rides, egress, rules }: Candidate,
@@ -33,7 +48,7 @@ function buildLegs(
     const onwardRoute =
       nextRide === undefined
         ? egress
-        : createWalkRoute(dataset, rules, discardNegligibleWalk(nextRide.transferMetres), () => [
+        : createWalkRoute(dataset, rules, getTransferLegMetres(dataset, ride, nextRide), () => [
             getStopWaypoint(dataset, ride.toStopIndex),
             getStopWaypoint(dataset, nextRide.fromStopIndex),
           ]);

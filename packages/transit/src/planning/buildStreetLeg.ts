@@ -6,7 +6,10 @@ import { findStreetPath, type StreetMode, type StreetPath } from "../streets";
 import type { Waypoint } from "./planContext";
 import type { StreetRoute } from "./searchVariant";
 
-/** Positions are no more precise than this, so a shorter walk to or from a stop is not a leg. */
+/**
+ * A shorter walk at an address or inside a station is not a leg. Between two street stops it is,
+ * since it crosses the road.
+ */
 const MIN_CONNECTING_WALK_METRES = 10;
 
 interface StreetLegInput {

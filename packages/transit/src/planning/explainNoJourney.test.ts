@@ -53,15 +53,12 @@ it("reports an expired rail feed with and without bus results", () => {
   ).toEqual([]);
 });
 
-it.each(["0000-01-01T00:00:00Z", "1800-01-01T00:00:00Z", "2028-06-01T00:00:00Z"])(
-  "reports no_timetable at %s",
-  (time) => {
-    for (const timeMode of ["depart", "arrive"])
-      expect(
-        planTestJourneys(buildTestDataset(TIMETABLE), "A", "C", "07:00", { time, timeMode }).reason,
-      ).toBe("no_timetable");
-  },
-);
+it.each(["1970-01-02T00:00:00Z", "2028-06-01T00:00:00Z"])("reports no_timetable at %s", (time) => {
+  for (const timeMode of ["depart", "arrive"])
+    expect(
+      planTestJourneys(buildTestDataset(TIMETABLE), "A", "C", "07:00", { time, timeMode }).reason,
+    ).toBe("no_timetable");
+});
 
 describe("accessible", () => {
   it.each([

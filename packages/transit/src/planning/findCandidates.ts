@@ -21,6 +21,8 @@ import { createTripFilter, MAX_CHANGE_COUNT } from "./travelRules";
 const LOOK_AHEAD_SECONDS = 7 * DAY_SECONDS;
 /** The search window for transit when the variant also has a direct route. */
 const DIRECT_ROUTE_WINDOW_SECONDS = 60 * 60;
+/** For a morning arrival, a list reaches back to the previous evening but not the previous morning. */
+const LIST_SPAN_SECONDS = { depart: DAY_SECONDS, arrive: 16 * 3600 };
 const MAX_JOURNEY_SECONDS = DAY_SECONDS;
 const MAX_TIME_LOSS_SECONDS = 90 * 60;
 /** Bounds the work when nearly every optimal journey is one that the selection rejects. */
@@ -45,14 +47,16 @@ function createSearch(
   });
 }
 
-/** Returns how far from the requested time a list may reach: one day beyond its primary candidate. */
-function getListEndSeconds([primary]: readonly Candidate[], timeMs: number): number {
+/** Returns how far from the requested time a list may reach, given its primary candidate. */
+function getListEndSeconds(
+  [primary]: readonly Candidate[],
+  { request, timeMs }: PlanContext,
+): number {
   if (primary === undefined) return Infinity;
-  return (
-    (hasLongWait(primary)
-      ? getFarSideSeconds(primary, timeMs)
-      : getNearSideSeconds(primary, timeMs)) + DAY_SECONDS
-  );
+  const primarySeconds = hasLongWait(primary)
+    ? getFarSideSeconds(primary, timeMs)
+    : getNearSideSeconds(primary, timeMs);
+  return primarySeconds + LIST_SPAN_SECONDS[request.timeMode];
 }
 
 function searchWindow(
@@ -80,10 +84,10 @@ function searchWindow(
     const settled = selection.filter(
       (candidate) => getNearSideSeconds(candidate, timeMs) < search.coveredSeconds,
     );
-    if (settled.length >= count || search.coveredSeconds >= getListEndSeconds(selection, timeMs))
+    if (settled.length >= count || search.coveredSeconds >= getListEndSeconds(selection, context))
       break;
   }
-  const endSeconds = getListEndSeconds(selection, timeMs);
+  const endSeconds = getListEndSeconds(selection, context);
   return selection.filter((candidate) => getNearSideSeconds(candidate, timeMs) < endSeconds);
 }
 

@@ -239,3 +239,9 @@ it.each([
   `);
   expect(planTestJourneys(dataset, "A", "C", "08:00").itineraries).toHaveLength(expectedCount);
 });
+
+it("does not offer yesterday's run of a trip that arrives too late today", () => {
+  const dataset = buildTestDataset("bus A 08:30 B 08:50\nbus A 08:45 B 09:05");
+  const { itineraries } = planTestJourneys(dataset, "A", "B", "09:00", { timeMode: "arrive" });
+  expect(itineraries.map(describeItinerary)).toEqual(["A 08:30 bus B 08:50"]);
+});

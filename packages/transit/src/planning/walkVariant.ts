@@ -32,7 +32,7 @@ export function listWalkConnections(context: PlanContext, field: EndpointField):
     const { durationSeconds, walkSeconds, buildLegs } = createWalkRoute(
       dataset,
       rules,
-      discardNegligibleWalk(distanceMetres),
+      waypoint.stopId === null ? discardNegligibleWalk(distanceMetres) : distanceMetres,
       () => {
         const stop = getStopWaypoint(dataset, stopIndex);
         return field === "from" ? [waypoint, stop] : [stop, waypoint];
