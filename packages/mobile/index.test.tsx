@@ -26,7 +26,9 @@ jest.mock("expo-constants", () => {
   return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
 });
 jest.mock("expo-brightness");
+// jest-expo has no Android module for these two.
 jest.mock("expo-intent-launcher", () => ({}));
+jest.mock("@react-native-community/datetimepicker", () => () => null);
 jest.mock("expo-notifications", () => require("../../test/app/expoNotificationsMock"));
 
 const STAMP = { datasetVersion: "1", sample: true };
@@ -184,7 +186,7 @@ describe("the production entry point", () => {
 
   it("focuses the place search once its window shows, and closes it on Back", async () => {
     await launchApp("");
-    fireEvent.press(screen.getByRole("button", { name: /^To\b/ }));
+    fireEvent.press(screen.getByRole("button", { name: /^To: / }));
     const getInput = () => screen.queryByPlaceholderText(/stop/i);
     expect(getInput().props.autoFocus).toBe(Platform.OS === "ios");
     fireEvent(screen.UNSAFE_getByType(Modal), "show");

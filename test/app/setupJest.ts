@@ -7,10 +7,12 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 jest.mock("@react-native-community/netinfo", () =>
   require("@react-native-community/netinfo/jest/netinfo-mock"),
 );
-// Expo Router's testing library installs Reanimated's mock, which lacks this hook.
+// Expo Router's testing library installs Reanimated's mock, in which these hooks are missing or incomplete.
 jest.mock("react-native-reanimated/mock", () => ({
   ...jest.requireActual("react-native-reanimated/mock"),
   useReducedMotion: () => false,
+  useComposedEventHandler: () => () => {},
+  useAnimatedRef: () => Object.assign(() => {}, { current: null }),
 }));
 
 beforeEach(() => mockFunctions());
