@@ -32,9 +32,13 @@ export function TestPaymentSheet(): ReactNode {
         No money moves. You can also try a fault:
       </Text>
       <Row wrap justify="center">
-        <Chip label="Decline" onPress={() => respond(TEST_PAYMENT_TOKENS.declined)} />
-        <Chip label="Time out" onPress={() => respond(TEST_PAYMENT_TOKENS.timeout)} />
-        <Chip label="Slow issuer" onPress={() => respond(TEST_PAYMENT_TOKENS.slowIssuer)} />
+        <Chip role="button" label="Decline" onPress={() => respond(TEST_PAYMENT_TOKENS.declined)} />
+        <Chip role="button" label="Time out" onPress={() => respond(TEST_PAYMENT_TOKENS.timeout)} />
+        <Chip
+          role="button"
+          label="Slow issuer"
+          onPress={() => respond(TEST_PAYMENT_TOKENS.slowIssuer)}
+        />
       </Row>
     </BottomSheet>
   );

@@ -1,12 +1,24 @@
-import { type CSSProperties, type ReactNode, useRef, useState } from "react";
+import { addCalendarDays } from "@thonder/domain";
+import { type ReactNode, useState } from "react";
 
-import { BottomSheet, Button, Text } from "@/components/ui";
+import { BottomSheet, Button, Row } from "@/components/ui";
+import { formatDay } from "@/lib/format";
 import type { DateTimePickerProps } from "@/services/dateTimePicker";
-import { radius, spacing, useTheme } from "@/theme";
+import { getNowMs } from "@/store/clockStore";
 
-const FIELDS_BY_MODE = { date: ["date"], time: ["time"], datetime: ["date", "time"] } as const;
-const LABEL_BY_FIELD = { date: "Date", time: "Time" };
+import { HtmlSelect } from "./HtmlSelect";
 
+function listTwoDigitNumbers(count: number): string[] {
+  return Array.from({ length: count }, (_, index) => String(index).padStart(2, "0"));
+}
+
+function listDates(minDate: string, maxDate: string): string[] {
+  const dates = [];
+  for (let date = minDate; date <= maxDate; date = addCalendarDays(date, 1)) dates.push(date);
+  return dates;
+}
+
+/** Uses selects, because date and time inputs follow the browser's locale and can be 12-hour. */
 export function HtmlDateTimePicker({
   label,
   mode,
@@ -16,51 +28,41 @@ export function HtmlDateTimePicker({
   onConfirm,
   onCancel,
 }: DateTimePickerProps): ReactNode {
-  const theme = useTheme();
-  const formRef = useRef<HTMLFormElement>(null);
-  const [draft, setDraft] = useState(value);
-  const inputStyle: CSSProperties = {
-    padding: spacing.md,
-    border: "none",
-    borderRadius: radius.tile,
-    outlineOffset: -2,
-    fontSize: 18,
-    fontWeight: 600,
-    color: theme.colors.text,
-    background: theme.colors.sunken,
-    colorScheme: theme.name,
-  };
-
-  function confirmDraft(): void {
-    if (formRef.current?.reportValidity()) onConfirm(draft);
-  }
+  const dates = listDates(minDate ?? value.date, maxDate ?? value.date);
+  const [date, setDate] = useState(dates.includes(value.date) ? value.date : dates[0]);
+  const [hour, setHour] = useState(value.time.slice(0, 2));
+  const [minute, setMinute] = useState(value.time.slice(3));
 
   return (
     <BottomSheet title={label} onClose={onCancel}>
-      <form
-        ref={formRef}
-        action={confirmDraft}
-        style={{ display: "flex", flexWrap: "wrap", gap: spacing.md }}
-      >
-        {FIELDS_BY_MODE[mode].map((field) => (
-          <label key={field} style={{ display: "grid", flexGrow: 1, gap: spacing.xs }}>
-            <Text variant="label" color="textSecondary">
-              {LABEL_BY_FIELD[field]}
-            </Text>
-            <input
-              required
-              type={field}
-              {...(field === "date" && { min: minDate, max: maxDate })}
-              value={draft[field]}
-              onChange={(event) => setDraft({ ...draft, [field]: event.target.value })}
-              style={inputStyle}
+      <Row wrap>
+        {mode !== "time" && (
+          <HtmlSelect
+            label="Date"
+            options={dates}
+            formatOption={(option) => formatDay(option, getNowMs())}
+            value={date}
+            onChange={setDate}
+          />
+        )}
+        {mode !== "date" && (
+          <>
+            <HtmlSelect
+              label="Hour"
+              options={listTwoDigitNumbers(24)}
+              value={hour}
+              onChange={setHour}
             />
-          </label>
-        ))}
-        {/* Lets the Enter key submit a form with two inputs. */}
-        <input type="submit" hidden />
-      </form>
-      <Button label="Done" onPress={confirmDraft} />
+            <HtmlSelect
+              label="Minute"
+              options={listTwoDigitNumbers(60)}
+              value={minute}
+              onChange={setMinute}
+            />
+          </>
+        )}
+      </Row>
+      <Button label="Done" onPress={() => onConfirm({ date, time: `${hour}:${minute}` })} />
     </BottomSheet>
   );
 }

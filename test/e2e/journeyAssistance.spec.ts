@@ -91,7 +91,7 @@ test.describe("journey assistance", { tag: "@journey-assistance" }, () => {
     await expect(card).not.toContainText("Last updated");
     await publishTripUpdates([[train, 6 * 60]]);
     await clock.advanceBy(MINUTE_MS);
-    await expect(card).toContainText(/\d stops left.*Get off at Bangor, 09:14.*6 min late/s);
+    await expect(card).toContainText(/6 min late.*\d stops left.*Get off at Bangor, 09:14/s);
 
     await clock.advanceBy(45 * MINUTE_MS);
     await expect(card).toHaveCount(0);

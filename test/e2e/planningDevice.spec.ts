@@ -59,8 +59,8 @@ test.describe("in New York's time zone", () => {
   }) => {
     await page.goto("/");
     await page.getByRole("button", { name: "Depart at: Now" }).click();
-    await expect(page.getByLabel("Time", { exact: true })).toHaveValue("08:00");
-    await page.getByLabel("Time", { exact: true }).fill("12:00");
+    await expect(page.getByRole("combobox", { name: "Hour" })).toHaveValue("08");
+    await page.getByRole("combobox", { name: "Hour" }).selectOption("12");
     await page.getByRole("button", { name: "Done" }).click();
     await page.getByRole("radio", { name: "Arrive" }).check();
 

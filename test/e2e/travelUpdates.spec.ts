@@ -37,7 +37,7 @@ test(
     await page.getByRole("switch", { name: /^Push alerts/ }).click();
     await page.getByRole("switch", { name: /^Quiet hours/ }).click();
     await pressButton(page, "Quiet until: 07:00");
-    await page.getByRole("dialog").getByLabel("Time").fill("09:00");
+    await page.getByRole("combobox", { name: "Hour" }).selectOption("09");
     await pressButton(page, "Done");
     await expect.poll(listSubscriptions).toMatchObject([
       {

@@ -25,6 +25,7 @@ const click = (getLocator) => (page) => getLocator(page).first().click();
 const pressButton = (name) => click(findByRole("button", name));
 const selectTab = (name) => click(findByRole("tab", new RegExp(`^${name}`)));
 const typeText = (text) => (page) => getTopLayer(page).getByRole("textbox").fill(text);
+const blockPlanRequests = (page) => page.route("**/europe-west2/plan", (route) => route.abort());
 const goBack = pressButton("Back");
 
 async function closeModal(page) {
@@ -50,7 +51,7 @@ export const SCREEN_SCENARIOS = [
     [publishFeeds, (page) => page.goto("/")],
     findHeading("Go to a main station"),
   ),
-  defineScenario("stop-finder", [selectTab("Departures")], findByText(/^\d+ m · /)),
+  defineScenario("stop-finder", [selectTab("Departures")], findByText(/^\d+ m$/)),
   defineScenario(
     "stop-board",
     [pressButton(/^Stranmillis Village/), pressButton("Add to favourites")],
@@ -73,9 +74,10 @@ export const SCREEN_SCENARIOS = [
   defineScenario("time-picker", [pressButton("Depart at: Now")], findByRole("button", "Done")),
   defineScenario("results", [closeModal, pressPlan], findByText("day return")),
   defineScenario("itinerary", [click(getItineraryCards)], findByText(/Last way back|Ways back/)),
+  defineScenario("journey-map", [pressButton(/map/i)], findByRole("button", "Close")),
   defineScenario(
     "home-with-journey",
-    [pressButton("Pin journey"), goBack, goBack],
+    [closeModal, pressButton("Pin journey"), goBack, goBack],
     findByRole("button", /^Pinned journey/),
   ),
   defineScenario("pinned-journey", [pressButton(/^Pinned journey/)], findByText("day return")),
@@ -83,6 +85,21 @@ export const SCREEN_SCENARIOS = [
     "edit-favourites",
     [goBack, pressButton("Edit favourite stops")],
     findByText("Drag to reorder"),
+  ),
+  defineScenario(
+    "no-journey",
+    [
+      goBack,
+      click(findByRole("checkbox", "Bus")),
+      click(findByRole("checkbox", "Rail")),
+      pressPlan,
+    ],
+    findByRole("button", "Change search"),
+  ),
+  defineScenario(
+    "offline",
+    [goBack, click(findByRole("checkbox", "Bus")), blockPlanRequests, pressPlan],
+    findByText("You're offline"),
   ),
   defineScenario("settings", [goBack, pressButton("Settings")], findHeading("Appearance")),
   defineScenario("about", [pressButton(/^About/)], findHeading("Privacy")),
@@ -111,7 +128,8 @@ export const SCREEN_SCENARIOS = [
   ),
 
   defineScenario("wallet", [goBack, goBack, selectTab("Wallet")], getTicketCards),
-  defineScenario("ticket", [click(getTicketCards)], getBarcode),
+  defineScenario("used-ticket", [pressButton(/Holywood/)], findByRole("button", "Buy again")),
+  defineScenario("ticket", [goBack, click(getTicketCards)], getBarcode),
   defineScenario("mark-as-used", [pressButton("Mark as used")], findByRole("button", "Cancel")),
   defineScenario("buy", [closeModal, pressButton("Add another passenger")], getPayButton),
   defineScenario("cheapest-ticket", [pressButton("Which is cheapest?")], findByText("What trips")),

@@ -35,6 +35,7 @@ test("writes the README's pictures", async ({ page, clock }) => {
     await setColorScheme(page, name === DARK_SCENARIO_NAME ? "dark" : "light");
     await page.evaluate(() => document.activeElement.blur());
     await page.mouse.move(0, 0);
+    await expect(page.getByRole("alert")).toBeHidden();
     screenshots.set(name, await captureStableScreenshot(page));
   });
 

@@ -6,4 +6,5 @@ export const strings = {
   tomorrow: "Tomorrow",
   platform: "Platform",
   stand: "Stand",
+  undo: "Undo",
 } as const;

@@ -1,5 +1,7 @@
 import { create } from "zustand";
 
+import { strings } from "@/lib/strings";
+
 interface Toast {
   message: string;
   action?: { label: string; onPress: () => void };
@@ -9,6 +11,10 @@ export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: nul
 
 export function showToast(toast: Toast): void {
   useToastStore.setState({ toast });
+}
+
+export function showUndoToast(message: string, onUndo: () => void): void {
+  showToast({ message, action: { label: strings.undo, onPress: onUndo } });
 }
 
 export function dismissToast(): void {

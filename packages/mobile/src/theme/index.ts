@@ -2,3 +2,4 @@ export * from "./createStyleHook";
 export * from "./getLineColors";
 export * from "./ThemeContext";
 export * from "./tokens";
+export * from "./useIsTextLarge";

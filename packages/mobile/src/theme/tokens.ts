@@ -70,6 +70,9 @@ export const radius = { tile: 10, card: 20, sheet: 28, pill: 999 } as const;
 
 export const MIN_TARGET_SIZE = 44;
 export const MAX_COLUMN_WIDTH = 480;
+export const MAX_FONT_SCALE = 2;
+/** For text that does not scroll away, and so takes space from the content. */
+export const MAX_FIXED_FONT_SCALE = 1.4;
 
 export const typography = {
   display: { fontSize: 30, lineHeight: 36, fontWeight: "800", letterSpacing: -0.6 },

@@ -1,7 +1,7 @@
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
 
-import { Button, Icon, Row, Text } from "@/components/ui";
+import { Button, Caption, Icon, Row } from "@/components/ui";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useNow } from "@/hooks/useNow";
 
@@ -21,9 +21,7 @@ export function LastUpdated({ updatedAtMs, onRetry }: LastUpdatedProps): ReactNo
   return (
     <Row wrap justify="center">
       {!isOnline && <Icon icon={WifiOff} size={16} color="textSecondary" />}
-      <Text variant="caption" color="textSecondary">
-        {formatLastUpdated(updatedAtMs, nowMs)}
-      </Text>
+      <Caption>{formatLastUpdated(updatedAtMs, nowMs)}</Caption>
       {onRetry && <Button label={strings.retry} variant="ghost" size="small" onPress={onRetry} />}
     </Row>
   );

@@ -4,7 +4,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area
 
 import { useNetwork } from "@/api/useNetwork";
 import { Text } from "@/components/ui";
-import { createStyleHook, spacing } from "@/theme";
+import { createStyleHook, MAX_FIXED_FONT_SCALE, spacing } from "@/theme";
 
 import { strings } from "./strings";
 
@@ -17,7 +17,12 @@ export function SampleLabelFrame({ children }: PropsWithChildren): ReactNode {
     <>
       {isSample && (
         <View style={[styles.label, { paddingTop: insets.top + spacing.xs }]}>
-          <Text variant="tiny" color="textSecondary" align="center">
+          <Text
+            variant="tiny"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
             {strings.sampleTimetable}
           </Text>
         </View>

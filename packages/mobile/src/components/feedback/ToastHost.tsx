@@ -29,7 +29,10 @@ export function ToastHost(): ReactNode {
     <Animated.View
       role="alert"
       entering={FadeInDown.duration(200)}
-      style={[styles.toast, { bottom: bottom + TAB_BAR_CLEARANCE }]}
+      style={[
+        styles.toast,
+        { bottom: bottom + TAB_BAR_CLEARANCE, pointerEvents: action ? "auto" : "none" },
+      ]}
     >
       <Text variant="label" color="background" style={styles.message}>
         {message}

@@ -2,6 +2,8 @@ import type { RequestErrorKind } from "@/api/RequestError";
 
 export const strings = {
   retry: "Retry",
+  refresh: "Refresh",
+  liveUnavailable: "Live times are unavailable, so these are timetable times.",
   lastUpdated: (time: string): string => `Last updated ${time}`,
   sampleTimetable: "Sample timetable, not for travel",
   rateLimited: { title: "Too many requests", message: "Wait a minute, then try again." },

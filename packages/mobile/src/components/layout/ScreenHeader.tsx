@@ -1,14 +1,17 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Column, IconButton, Row, Text } from "@/components/ui";
-import { spacing } from "@/theme";
+import { MAX_COLUMN_WIDTH, MAX_FIXED_FONT_SCALE, spacing } from "@/theme";
 
 import { strings } from "./strings";
 
-const MAX_LARGE_TITLE_LENGTH = 26;
+/** The mean for `title` text. */
+const TITLE_CHARACTER_WIDTH = 11;
+/** A header button with its gap and margin. */
+const BUTTON_WIDTH = 66;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -20,7 +23,9 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, eyebrow, action, onBack }: ScreenHeaderProps): ReactNode {
   const { top } = useSafeAreaInsets();
-  const stackedVariant = title.length > MAX_LARGE_TITLE_LENGTH ? "heading" : "title";
+  const titleWidth =
+    Math.min(useWindowDimensions().width, MAX_COLUMN_WIDTH) - BUTTON_WIDTH * (action ? 2 : 1);
+  const stackedVariant = title.length * TITLE_CHARACTER_WIDTH > titleWidth ? "heading" : "title";
   return (
     <Row style={[styles.header, onBack && styles.withBack, { paddingTop: top + spacing.lg }]}>
       {onBack && (
@@ -28,15 +33,15 @@ export function ScreenHeader({ title, eyebrow, action, onBack }: ScreenHeaderPro
       )}
       <Column fill>
         {eyebrow ? (
-          <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.5}>
+          <Text variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
             {eyebrow}
           </Text>
         ) : null}
         <Text
           variant={onBack ? stackedVariant : "display"}
           role="heading"
-          numberOfLines={3}
-          maxFontSizeMultiplier={1.5}
+
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         >
           {title}
         </Text>

@@ -1,4 +1,5 @@
 export * from "./Screen";
 export * from "./ScreenHeader";
+export * from "./SearchLayout";
 export * from "./useGoBack";
 export * from "./useRefreshControl";

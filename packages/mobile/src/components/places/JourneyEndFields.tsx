@@ -5,8 +5,8 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { Column, Divider, Icon, IconButton, Row, Text, Touchable } from "@/components/ui";
-import { spacing } from "@/theme";
+import { Caption, Column, Divider, Icon, IconButton, Row, Text, Touchable } from "@/components/ui";
+import { spacing, useIsTextLarge } from "@/theme";
 
 import { strings } from "./strings";
 
@@ -36,6 +36,7 @@ function JourneyEndField({
   error,
   onPress,
 }: JourneyEnd & { field: "from" | "to" }): ReactNode {
+  const isTextLarge = useIsTextLarge();
   const color = highlighted ? "primary" : "text";
   const valueText = name ?? placeholder ?? strings[`${field}Placeholder`];
   return (
@@ -45,14 +46,14 @@ function JourneyEndField({
         onPress={() => onPress()}
         style={styles.field}
       >
-        <Icon
-          icon={icon ?? (field === "from" ? CircleDot : MapPin)}
-          color={error ? "danger" : color}
-        />
+        {!isTextLarge && (
+          <Icon
+            icon={icon ?? (field === "from" ? CircleDot : MapPin)}
+            color={error ? "danger" : color}
+          />
+        )}
         <Column fill>
-          <Text variant="caption" color="textSecondary">
-            {strings[field]}
-          </Text>
+          <Caption>{strings[field]}</Caption>
           <Text variant="bodyStrong" color={name ? color : "textSecondary"}>
             {valueText}
           </Text>

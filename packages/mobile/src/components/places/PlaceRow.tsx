@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { LineBadge } from "@/components/transit";
-import { ListRow, Row, Text } from "@/components/ui";
+import { Caption, ListRow, Row, Text } from "@/components/ui";
 import { useIsAccessiblePlanning } from "@/hooks/useIsAccessiblePlanning";
-import { joinDetails } from "@/lib/format";
+import { formatDistance, joinDetails } from "@/lib/format";
 import { spacing } from "@/theme";
 
 import { describePlace, describeStepFreeAccess, isStopOrStation } from "./describePlace";
@@ -17,20 +17,21 @@ const MAX_LINE_COUNT = 5;
 
 interface PlaceRowProps {
   place: Place;
-  trailing?: ReactNode;
   onPress: () => void;
 }
 
-export function PlaceRow({ place, trailing = null, onPress }: PlaceRowProps): ReactNode {
+export function PlaceRow({ place, onPress }: PlaceRowProps): ReactNode {
   const isAccessiblePlanning = useIsAccessiblePlanning();
   const showsAccess = isStopOrStation(place) && (isAccessiblePlanning || place.stepFree === false);
   const description = describePlace(place);
+  const distance = place.distanceMetres === undefined ? null : formatDistance(place.distanceMetres);
   const formerNameNote = place.formerName && strings.formerName(place.formerName, place.name);
   const lines = place.lines?.slice(0, MAX_LINE_COUNT) ?? [];
   const label = joinDetails(
     [
       place.name,
       description,
+      distance,
       formerNameNote,
       lines.length > 0 && strings.lines(lines.map(({ line }) => line)),
       showsAccess && describeStepFreeAccess(place.stepFree),
@@ -43,7 +44,7 @@ export function PlaceRow({ place, trailing = null, onPress }: PlaceRowProps): Re
       subtitle={description}
       label={label}
       leading={<PlaceIcon place={place} />}
-      trailing={trailing}
+      trailing={distance && <Caption>{distance}</Caption>}
       onPress={onPress}
     >
       {formerNameNote ? (

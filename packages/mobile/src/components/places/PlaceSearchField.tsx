@@ -12,6 +12,7 @@ interface PlaceSearchFieldProps {
   value: string;
   autoFocus?: boolean;
   onChangeText: (text: string) => void;
+  onSubmitEditing?: () => void;
 }
 
 export function PlaceSearchField({ scope, ...fieldProps }: PlaceSearchFieldProps): ReactNode {
@@ -23,7 +24,7 @@ export function PlaceSearchField({ scope, ...fieldProps }: PlaceSearchFieldProps
       maxLength={MAX_QUERY_LENGTH}
       autoCorrect={false}
       autoComplete="off"
-      enterKeyHint="search"
+      enterKeyHint={fieldProps.onSubmitEditing ? "go" : "search"}
     />
   );
 }

@@ -1,22 +1,18 @@
 import type { Place } from "@thonder/domain";
-import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
 
 import { useNetwork } from "@/api/useNetwork";
-import { Banner } from "@/components/ui";
+import { OfflineBanner } from "@/components/feedback";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { isCurrentLocation } from "@/lib/currentLocation";
 import { useFavouritesStore } from "@/store/favouritesStore";
 import { useRecentsStore } from "@/store/recentsStore";
 
-import { isStopOrStation } from "./describePlace";
 import { PlaceSection } from "./PlaceSection";
 import { SavedPlaceOptions } from "./SavedPlaceOptions";
 import { strings } from "./strings";
-import type { PlaceScope } from "./usePlaceSearch";
 
 interface PlaceSuggestionsProps {
-  scope: PlaceScope;
   onSelect: (place: Place) => void;
 }
 
@@ -27,7 +23,7 @@ function omitListedPlaces(candidates: Place[], listedPlaces: Place[]): Place[] {
   return [...placesById.values()];
 }
 
-export function PlaceSuggestions({ scope, onSelect }: PlaceSuggestionsProps): ReactNode {
+export function PlaceSuggestions({ onSelect }: PlaceSuggestionsProps): ReactNode {
   const isOnline = useIsOnline();
   const { favourites } = useFavouritesStore();
   const { recents } = useRecentsStore();
@@ -37,7 +33,7 @@ export function PlaceSuggestions({ scope, onSelect }: PlaceSuggestionsProps): Re
   const recentPlaces = omitListedPlaces(
     recents.flatMap(({ from, to }) => [to, from]),
     favouritePlaces,
-  ).filter((place) => (scope === "stops" ? isStopOrStation(place) : !isCurrentLocation(place)));
+  ).filter((place) => !isCurrentLocation(place));
   const mainStations = omitListedPlaces(network.data?.mainStations ?? [], [
     ...favouritePlaces,
     ...recentPlaces,
@@ -45,15 +41,8 @@ export function PlaceSuggestions({ scope, onSelect }: PlaceSuggestionsProps): Re
 
   return (
     <>
-      {!isOnline && (
-        <Banner
-          tone="warning"
-          icon={WifiOff}
-          message={strings.offline}
-          detail={strings.offlineDetail}
-        />
-      )}
-      {scope === "all" && <SavedPlaceOptions onSelect={onSelect} />}
+      {!isOnline && <OfflineBanner detail={strings.offlineDetail} />}
+      <SavedPlaceOptions onSelect={onSelect} />
       <PlaceSection title={strings.favourites} places={favouritePlaces} onSelect={onSelect} />
       <PlaceSection title={strings.recents} places={recentPlaces} onSelect={onSelect} />
       {isOnline && (

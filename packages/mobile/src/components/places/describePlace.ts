@@ -1,6 +1,6 @@
 import { type Place, TRANSIT_MODE_BY_SERVICE_TYPE } from "@thonder/domain";
 
-import { formatDistance, joinDetails } from "@/lib/format";
+import { joinDetails } from "@/lib/format";
 
 import { strings } from "./strings";
 
@@ -18,14 +18,12 @@ function describePlaceKind({ kind, category, serviceTypes = [] }: Place): string
   return modes.size === 0 ? strings.kinds[kind] : strings.busKinds[kind];
 }
 
-/** Returns the kind, town, direction and distance of `place`, as far as they are known. */
+/** Returns the kind and town of `place`. A stop's direction replaces its kind, which it implies. */
 export function describePlace(place: Place): string {
-  const { name, street, locality, towards, distanceMetres } = place;
+  const { name, street, locality, towards } = place;
   return joinDetails([
-    distanceMetres !== undefined && formatDistance(distanceMetres),
-    describePlaceKind(place),
+    towards ? strings.towards(towards) : describePlaceKind(place),
     joinDetails([street, locality !== name && locality], ", "),
-    towards && strings.towards(towards),
   ]);
 }
 

@@ -11,7 +11,6 @@ export const strings = {
   favourites: "Favourite stops",
   recents: "Recent places",
   mainStations: "Main stations",
-  offline: "You're offline",
   offlineDetail: "Search needs a connection. Your favourites and recent places still work.",
   noMatchTitle: "No places found",
   noMatchMessage: (text: string): string =>
@@ -38,7 +37,7 @@ export const strings = {
     parkAndRide: "Park and ride",
     position: "Point on the map",
   } satisfies Record<PlaceCategory, string>,
-  towards: (destination: string): string => `towards ${destination}`,
+  towards: (destination: string): string => `Towards ${destination}`,
   stepFree: "Step-free",
   notStepFree: "Not step-free",
   stepFreeUnconfirmed: "Step-free access not confirmed",

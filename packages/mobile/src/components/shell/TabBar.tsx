@@ -64,6 +64,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               variant="tiny"
               color={isSelected ? "primary" : "textSecondary"}
               maxFontSizeMultiplier={1.2}
+              numberOfLines={1}
+              adjustsFontSizeToFit
             >
               {label}
             </Text>
@@ -81,7 +83,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.card,
   },
-  tab: { flexGrow: 1, minWidth: 60, alignItems: "center", gap: 2, paddingVertical: 6 },
+  tab: { flex: 1, alignItems: "center", gap: 2, paddingVertical: 6 },
   iconCircle: { padding: spacing.sm, borderRadius: radius.pill, backgroundColor: colors.card },
   selectedIconCircle: { backgroundColor: colors.primary },
   badge: {

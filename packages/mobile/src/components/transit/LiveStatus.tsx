@@ -1,7 +1,7 @@
 import Radio from "lucide-react-native/icons/radio";
 import type { ReactNode } from "react";
 
-import { Badge, Icon, Row, Text } from "@/components/ui";
+import { Badge, Caption, IconLabel } from "@/components/ui";
 import { joinDetails } from "@/lib/format";
 
 import { describeLiveStatus, type LiveTimes } from "./describeLiveStatus";
@@ -16,20 +16,13 @@ interface LiveStatusProps extends LiveTimes {
 export function LiveStatus({ deviationText, lineName, ...times }: LiveStatusProps): ReactNode {
   const { status, text } = describeLiveStatus(times);
   if (status === "cancelled") return <Badge label={text} tone="danger" />;
-  if (status === "timetable")
-    return (
-      <Text variant="caption" color="textSecondary">
-        {text}
-      </Text>
-    );
+  if (status === "timetable") return <Caption>{text}</Caption>;
   const isOnTime = status === "onTime";
-  const color = isOnTime ? "success" : "warning";
   return (
-    <Row gap="xs">
-      <Icon icon={Radio} size={14} color={color} />
-      <Text variant="small" color={color}>
-        {joinDetails([lineName, isOnTime ? text : (deviationText ?? text)], ": ")}
-      </Text>
-    </Row>
+    <IconLabel
+      icon={Radio}
+      color={isOnTime ? "success" : "warning"}
+      label={joinDetails([lineName, isOnTime ? text : (deviationText ?? text)], ": ")}
+    />
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Line } from "react-native-svg";
 
 import { Column, Row } from "@/components/ui";
-import { createStyleHook, radius, typography } from "@/theme";
+import { createStyleHook, MAX_FONT_SCALE, radius, typography, useIsTextLarge } from "@/theme";
 
 const TIME_COLUMN_WIDTH = 48;
 const RAIL_WIDTH = 16;
@@ -43,11 +43,12 @@ function Rail({ color, isDotted }: RailStyle): ReactNode {
 
 export function TimelineRow({ time, rail, marker, label, children }: TimelineRowProps): ReactNode {
   const styles = useStyles();
-  const fontScale = Math.min(useWindowDimensions().fontScale, 2);
+  const isStacked = useIsTextLarge();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const lineHeight = typography.bodyStrong.lineHeight * fontScale;
   return (
     <Row align="stretch" role="group" accessible={label !== undefined} aria-label={label}>
-      <View style={{ minWidth: TIME_COLUMN_WIDTH * fontScale }}>{time}</View>
+      {!isStacked && <View style={{ minWidth: TIME_COLUMN_WIDTH * fontScale }}>{time}</View>}
       <View aria-hidden style={styles.railColumn}>
         {rail && (
           <View style={[styles.rail, { top: lineHeight / 2, bottom: -lineHeight / 2 }]}>
@@ -60,7 +61,10 @@ export function TimelineRow({ time, rail, marker, label, children }: TimelineRow
           </View>
         )}
       </View>
-      <Column fill>{children}</Column>
+      <Column fill>
+        {isStacked && time}
+        {children}
+      </Column>
     </Row>
   );
 }

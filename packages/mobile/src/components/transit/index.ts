@@ -1,5 +1,6 @@
 export * from "./describeLiveStatus";
 export * from "./DurationText";
+export * from "./ItinerarySkeleton";
 export * from "./LegStrip";
 export * from "./LineBadge";
 export * from "./LiveStatus";

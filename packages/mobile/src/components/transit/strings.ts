@@ -1,6 +1,7 @@
 import { formatDuration } from "@/lib/format";
 
 export const strings = {
+  rail: "Rail",
   cancelled: "Cancelled",
   timetable: "Timetable",
   onTime: "On time",

@@ -6,7 +6,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { radius, spacing, type Tone, TONE_COLORS, useTheme } from "@/theme";
+import { radius, spacing, type Tone, TONE_COLORS, useIsTextLarge, useTheme } from "@/theme";
 
 import { type Action, Button } from "./Button";
 import { Column } from "./Column";
@@ -27,7 +27,7 @@ interface BannerProps {
   detail?: string;
   tone?: Tone;
   icon?: LucideIcon;
-  /** A button at the trailing edge; ignored with `onPress`. */
+  /** A button inside the banner; not for use with `onPress`. */
   action?: Action;
   /** Makes the whole banner a button. */
   onPress?: () => void;
@@ -43,6 +43,7 @@ export function Banner({
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
+  const isStacked = useIsTextLarge();
   const style = [styles.banner, { backgroundColor: colors[background] }];
   const content = (
     <>
@@ -56,6 +57,9 @@ export function Banner({
             {detail}
           </Text>
         ) : null}
+        {action && isStacked && (
+          <Button {...action} variant="ghost" size="small" style={styles.stackedAction} />
+        )}
       </Column>
     </>
   );
@@ -70,7 +74,9 @@ export function Banner({
   return (
     <View role={tone === "danger" ? "alert" : "status"} aria-live="polite" style={style}>
       {content}
-      {action && <Button {...action} variant="ghost" size="small" style={styles.action} />}
+      {action && !isStacked && (
+        <Button {...action} variant="ghost" size="small" style={styles.action} />
+      )}
     </View>
   );
 }
@@ -84,5 +90,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radius.tile,
   },
+  stackedAction: { alignSelf: "flex-start", marginLeft: -spacing.lg },
   action: { maxWidth: "45%", marginVertical: -spacing.sm, marginRight: -spacing.md },
 });

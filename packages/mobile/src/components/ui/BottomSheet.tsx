@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
-import { spacing } from "@/theme";
+import { MAX_FIXED_FONT_SCALE, spacing } from "@/theme";
 
 import { IconButton } from "./IconButton";
 import { ModalLayer } from "./ModalLayer";
@@ -14,22 +14,26 @@ import { Text } from "./Text";
 
 interface BottomSheetProps {
   title: string;
-  visible?: boolean;
+
   onClose: () => void;
   children: ReactNode;
 }
 
-export function BottomSheet({ title, visible, onClose, children }: BottomSheetProps): ReactNode {
+export function BottomSheet({ title, onClose, children }: BottomSheetProps): ReactNode {
   return (
-    <ModalLayer label={title} visible={visible} justify="flex-end" onClose={onClose}>
+    <ModalLayer label={title} justify="flex-end" onClose={onClose}>
       <SheetSurface style={styles.sheet}>
         <Row justify="space-between">
-          <Text variant="title" role="heading">
+          <Text variant="title" role="heading" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
             {title}
           </Text>
           <IconButton icon={X} label={strings.close} variant="sunken" onPress={onClose} />
         </Row>
-        <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          style={styles.scroller}
+        >
           <SafeAreaView edges={["bottom"]} style={styles.content}>
             {children}
           </SafeAreaView>
@@ -39,4 +43,9 @@ export function BottomSheet({ title, visible, onClose, children }: BottomSheetPr
   );
 }
 
-const styles = StyleSheet.create({ sheet: { maxHeight: "88%" }, content: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  sheet: { maxHeight: "88%" },
+  // Leaves room for the focus ring of a control at the edge.
+  scroller: { margin: -spacing.xs },
+  content: { gap: spacing.md, padding: spacing.xs },
+});

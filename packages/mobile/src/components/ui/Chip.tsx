@@ -1,5 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
 import { createStyleHook, radius, spacing } from "@/theme";
 
@@ -10,10 +11,11 @@ import { Touchable } from "./Touchable";
 interface ChipProps {
   label: string;
   icon?: LucideIcon;
-  /** Omitted for a chip that acts as a plain button. */
   selected?: boolean;
-  /** The role of a selectable chip: `radio` for one choice among several. */
-  role?: "checkbox" | "radio";
+  /** `radio` is one choice among several, and `button` opens the choices. */
+  role?: "checkbox" | "radio" | "button";
+  /** Shares the free width of its row. */
+  fill?: boolean;
   "aria-label"?: string;
   onPress: () => void;
 }
@@ -23,6 +25,7 @@ export function Chip({
   icon,
   selected,
   role = "checkbox",
+  fill,
   onPress,
   ...touchableProps
 }: ChipProps): ReactNode {
@@ -31,26 +34,35 @@ export function Chip({
   return (
     <Touchable
       {...touchableProps}
-      role={selected === undefined ? "button" : role}
-      aria-checked={selected}
+      role={role}
+      aria-checked={role === "button" ? undefined : selected}
       onPress={() => onPress()}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.target, fill && styles.fillingTarget]}
     >
-      {icon && <Icon icon={icon} size={16} color={foreground} />}
-      <Text variant="label" color={foreground}>
-        {label}
-      </Text>
+      <View style={[styles.pill, fill && styles.fillingPill, selected && styles.selected]}>
+        {icon && <Icon icon={icon} size={16} color={foreground} />}
+        <Text variant="label" color={foreground}>
+          {label}
+        </Text>
+      </View>
     </Touchable>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  chip: {
+  target: {
+    justifyContent: "center",
+    maxWidth: "100%",
+    paddingVertical: 3,
+    borderRadius: radius.pill,
+  },
+  fillingTarget: { flexGrow: 1 },
+  pill: {
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
     gap: 6,
-    maxWidth: "100%",
+    minHeight: 38,
     paddingHorizontal: 14,
     paddingVertical: spacing.xs,
     borderRadius: radius.pill,
@@ -58,5 +70,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  fillingPill: { paddingHorizontal: spacing.sm },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
 }));

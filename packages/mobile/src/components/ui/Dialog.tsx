@@ -11,7 +11,6 @@ import { strings } from "./strings";
 import { Text } from "./Text";
 
 interface DialogProps {
-  visible?: boolean;
   title: string;
   message: string;
   confirmLabel: string;
@@ -22,7 +21,6 @@ interface DialogProps {
 }
 
 export function Dialog({
-  visible,
   title,
   message,
   confirmLabel,
@@ -32,7 +30,7 @@ export function Dialog({
   onCancel,
 }: DialogProps): ReactNode {
   return (
-    <ModalLayer label={title} visible={visible} justify="center" onClose={onCancel}>
+    <ModalLayer label={title} justify="center" onClose={onCancel}>
       <Card style={styles.dialog}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
           <Text variant="title" role="heading">

@@ -5,8 +5,8 @@ import { StyleSheet } from "react-native";
 
 import { spacing } from "@/theme";
 
+import { Caption } from "./Caption";
 import { Icon } from "./Icon";
-import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 interface ExpanderProps {
@@ -19,9 +19,7 @@ interface ExpanderProps {
 export function Expander({ label, expanded, onChange }: ExpanderProps): ReactNode {
   return (
     <Touchable aria-expanded={expanded} onPress={() => onChange(!expanded)} style={styles.expander}>
-      <Text variant="caption" color="textSecondary">
-        {label}
-      </Text>
+      <Caption>{label}</Caption>
       <Icon icon={expanded ? ChevronUp : ChevronDown} size={16} color="textSecondary" />
     </Touchable>
   );

@@ -2,11 +2,12 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { spacing } from "@/theme";
+import { spacing, useIsTextLarge } from "@/theme";
 
 import { Column } from "./Column";
 import { Icon } from "./Icon";
-import { Text } from "./Text";
+import { Row } from "./Row";
+import { TitleBlock } from "./TitleBlock";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 interface ListRowProps extends Pick<
@@ -35,19 +36,16 @@ export function ListRow({
   onPress,
   ...touchableProps
 }: ListRowProps): ReactNode {
+  const isStacked = useIsTextLarge();
   const content = (
     <>
       {leading}
       <Column fill>
-        <Text variant="bodyStrong">{title}</Text>
-        {subtitle ? (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
-          </Text>
-        ) : null}
+        <TitleBlock title={title} subtitle={subtitle} />
         {children}
+        {isStacked && <Row>{trailing}</Row>}
       </Column>
-      {trailing}
+      {!isStacked && trailing}
     </>
   );
   if (!onPress) {
@@ -66,7 +64,9 @@ export function ListRow({
   return (
     <Touchable {...touchableProps} aria-label={label} onPress={onPress} style={styles.row}>
       {content}
-      {trailing === undefined && <Icon icon={ChevronRight} size={18} color="textSecondary" />}
+      {trailing === undefined && !isStacked && (
+        <Icon icon={ChevronRight} size={18} color="textSecondary" />
+      )}
     </Touchable>
   );
 }

@@ -12,7 +12,7 @@ const FADE_IN = { animationName: { from: { opacity: 0 } }, animationDuration: 16
 
 interface ModalLayerProps {
   label: string;
-  visible?: boolean;
+
   justify?: "center" | "flex-end";
   /** Called for the backdrop, Android's back button and the escape key or gesture. */
   onClose: () => void;
@@ -22,7 +22,7 @@ interface ModalLayerProps {
 /** A modal window that keeps its content in the app's column and above the keyboard. */
 export function ModalLayer({
   label,
-  visible = true,
+
   justify,
   onClose,
   children,
@@ -37,18 +37,12 @@ export function ModalLayer({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      visible={visible}
+
       onShow={() => setIsWindowFocused(true)}
       onRequestClose={onClose}
     >
       <Animated.View style={[styles.scrim, !isMotionReduced && FADE_IN]}>
         <SafeAreaProvider>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={() => onClose()}
-            style={StyleSheet.absoluteFill}
-          />
           <KeyboardAvoidingView behavior="padding" style={styles.column}>
             <View
               onAccessibilityEscape={onClose}
@@ -57,6 +51,13 @@ export function ModalLayer({
               <WindowFocusContext value={isWindowFocused}>{children}</WindowFocusContext>
             </View>
           </KeyboardAvoidingView>
+          {/* The backdrop follows the content, so that a browser focuses the first control. */}
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={() => onClose()}
+            style={StyleSheet.absoluteFill}
+          />
         </SafeAreaProvider>
       </Animated.View>
     </Modal>
@@ -66,6 +67,7 @@ export function ModalLayer({
 const useStyles = createStyleHook(({ colors }) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   column: {
+    zIndex: 1,
     flex: 1,
     alignSelf: "center",
     width: "100%",

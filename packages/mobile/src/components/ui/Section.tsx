@@ -17,7 +17,7 @@ interface SectionProps {
 export function Section({ title, action, children }: SectionProps): ReactNode {
   return (
     <Column gap="sm">
-      <Row justify="space-between" style={styles.header}>
+      <Row wrap justify="space-between" style={styles.header}>
         <Text variant="heading" role="heading" aria-level={2}>
           {title}
         </Text>
@@ -31,5 +31,5 @@ export function Section({ title, action, children }: SectionProps): ReactNode {
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
   // The target keeps its full size without making the header taller.
-  action: { marginVertical: -10, marginRight: -spacing.lg },
+  action: { marginVertical: -10, marginLeft: "auto", marginRight: -spacing.lg },
 });

@@ -3,11 +3,11 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
-import { createStyleHook, radius, spacing } from "@/theme";
+import { createStyleHook, radius, spacing, useIsTextLarge } from "@/theme";
 
 import { Column } from "./Column";
 import { Icon } from "./Icon";
-import { Text } from "./Text";
+import { TitleBlock } from "./TitleBlock";
 import { Touchable } from "./Touchable";
 
 const THUMB_TRAVEL = 20;
@@ -32,6 +32,7 @@ export function SwitchRow({
   onChange,
 }: SwitchRowProps): ReactNode {
   const styles = useStyles();
+  const isStacked = useIsTextLarge();
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: TRANSITION_MS }) }],
   }));
@@ -41,16 +42,11 @@ export function SwitchRow({
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={styles.row}
+      style={isStacked ? styles.stack : styles.row}
     >
-      {icon && <Icon icon={icon} />}
-      <Column fill>
-        <Text variant="bodyStrong">{title}</Text>
-        {subtitle ? (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
-          </Text>
-        ) : null}
+      {icon && !isStacked && <Icon icon={icon} />}
+      <Column fill={!isStacked}>
+        <TitleBlock title={title} subtitle={subtitle} />
       </Column>
       <View style={[styles.track, value && styles.checkedTrack]}>
         <Animated.View style={[styles.thumb, thumbPosition]} />
@@ -61,6 +57,7 @@ export function SwitchRow({
 
 const useStyles = createStyleHook(({ colors }) => ({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  stack: { gap: spacing.sm },
   track: { width: 50, padding: 3, borderRadius: radius.pill, backgroundColor: colors.outline },
   checkedTrack: { backgroundColor: colors.primary },
   thumb: { width: 24, height: 24, borderRadius: radius.pill, backgroundColor: colors.card },

@@ -1,9 +1,12 @@
 import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
 
-import { type ColorName, type TextVariant, typography, useTheme } from "@/theme";
+import { type ColorName, MAX_FONT_SCALE, type TextVariant, typography, useTheme } from "@/theme";
 
-interface TextProps extends NativeTextProps {
+/** Titles grow less than body text, as they do in both systems' own apps. */
+const MAX_FONT_SIZE = 36;
+
+export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: "left" | "center" | "right";
@@ -22,7 +25,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / typography[variant].fontSize)}
       {...textProps}
       style={[
         styles.text,

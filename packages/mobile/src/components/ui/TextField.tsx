@@ -3,7 +3,7 @@ import X from "lucide-react-native/icons/x";
 import { type ReactNode, use, useEffect, useRef, useState } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 
-import { createStyleHook, radius, spacing, typography, useTheme } from "@/theme";
+import { createStyleHook, MAX_FONT_SCALE, radius, spacing, typography, useTheme } from "@/theme";
 
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
@@ -51,7 +51,7 @@ export function TextField({
         placeholder={label}
         placeholderTextColor={theme.colors.textSecondary}
         keyboardAppearance={theme.name}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...inputProps}
         autoFocus={shouldFocus}
         value={value}

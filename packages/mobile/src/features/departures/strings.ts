@@ -15,15 +15,12 @@ export const strings = {
     undetermined: "Uses your location while the app is open",
     unavailable: "Couldn't find you. Check that location is switched on.",
   },
-  offline: "You're offline",
   offlineDetail: "Search needs a connection. Boards that you have opened are still readable.",
 
   boardEyebrow: (time: string): string => `Updated ${time}`,
   modeFilter: "Show departures by",
   allModes: "All",
   modes: { bus: "Bus", coach: "Coach", rail: "Rail" } satisfies Record<TransitMode, string>,
-  refresh: "Refresh",
-  liveUnavailable: "Live times are unavailable, so these are timetable times.",
   noTimetable: (modes: TransitMode[]): string =>
     `No ${modes.join(" or ")} timetable for this date yet`,
   noDeparturesTitle: "No departures in the next 7 days",

@@ -7,7 +7,6 @@ export const strings = {
   remove: "Remove from favourites",
   removeStop: (name: string): string => `Remove ${name}`,
   removed: (name: string): string => `${name} removed from favourites`,
-  undo: "Undo",
   moveUp: "Move up",
   moveDown: "Move down",
   moveStopUp: (name: string): string => `Move ${name} up`,
@@ -15,6 +14,8 @@ export const strings = {
   emptyTitle: "No favourite stops",
   emptyMessage: "Tap the star on a departure board to see that stop's next departure at a glance.",
   findStop: "Find a stop",
+  train: "Train",
+  lineTo: (line: string, destination: string): string => `${line} to ${destination}`,
   noDepartures: "No departures in the next 7 days",
   stopRemoved: "No longer in the timetable",
 } as const;

@@ -78,7 +78,7 @@ export const strings = {
     nextStop: "Next stop",
     due: "Due",
     expected: (time: string): string => `Expected ${time}`,
-    timetabled: (time: string): string => `Timetable ${time}`,
+    timetabled: (time: string): string => `Timetabled ${time}`,
     live: (age: string): string => `Live · updated ${age}`,
     stale: (age: string): string => `No signal · last seen ${age}`,
     estimated: "Estimated from the timetable",

@@ -24,7 +24,6 @@ export const strings = {
   saved: (label: string): string => `${label} saved on this phone`,
   remove: (label: string): string => `Remove ${label}`,
   removed: (label: string): string => `${label} removed`,
-  undo: "Undo",
   tags: {
     fastest: "Fastest",
     fewestChanges: "Fewest changes",

@@ -32,7 +32,6 @@ export const strings = {
   noTimetable: (modes: TransitMode[]): string =>
     `No ${modes.map((mode) => `${mode} `).join("or ")}timetable for this date yet`,
   noTimetableDetail: "These journeys use the other services only.",
-  liveUnavailable: "Live times are unavailable, so these are timetable times.",
   noMoreThatDay: "No more journeys that day",
   noMoreToday: "No more journeys today",
   nextJourney: (time: string): string => `Next journey: ${time}`,
@@ -58,7 +57,7 @@ export const detailStrings = {
   wait: (minutes: number): string => `Then wait ${formatDuration(minutes)}`,
   streetModes: { walk: "Walk", bike: "Cycle", car: "Drive" },
   about: (distance: string): string => `about ${distance}`,
-  estimatedNote: "Legs marked “about” are estimated from the straight-line distance.",
+  estimatedNote: "Distances marked “about” are estimates.",
   parkingTime: (minutes: number): string => `${formatDuration(minutes)} to park and board`,
   parkAt: (name: string): string => `Park at ${name}`,
   collectCar: "Collect your car here",

@@ -11,7 +11,6 @@ export const strings = {
   unpinnedWithReminderToast: "Journey unpinned and reminder cancelled",
   limitReached: (count: number): string =>
     `You can pin ${count} journeys. Unpin one on the Plan tab first.`,
-  undo: "Undo",
   arrival: (time: string): string => `Arrive ${time}`,
   goneTitle: "This journey is no longer pinned",
   goneMessage: "A pinned journey clears itself after you arrive.",

@@ -20,5 +20,4 @@ export const strings = {
   clear: "Clear",
   clearRecents: "Clear recents",
   recentsCleared: "Recent searches cleared",
-  undo: "Undo",
 } as const;

@@ -5,7 +5,6 @@ import { formatCount } from "@/lib/format";
 export const strings = {
   title: "Travel updates",
   eyebrow: "Bus, coach and rail",
-  refresh: "Refresh",
   serviceStatus: "Service status",
   serviceTypes: {
     cityBus: "City bus",
@@ -40,7 +39,7 @@ export const strings = {
   noDisruptionsMessage: "Delays, diversions and planned works will appear here.",
   noInformationTitle: "No information from operators",
   noInformationMessage:
-    "We can’t tell whether services are running normally. Check with the operator before you travel.",
+    "We can't tell whether services are running normally. Check with the operator before you travel.",
   followPrompt: "Follow your lines",
   followPromptDetail: "See their updates first, and get alerts.",
 
@@ -61,7 +60,7 @@ export const strings = {
   affectedStops: "Affected stops",
   seeDepartures: "See departures",
   moreInformation: "More from the operator",
-  linkFailed: "Couldn’t open that page",
+  linkFailed: "Couldn't open that page",
   endedTitle: "This update has ended",
   endedMessage: "It no longer applies, or the operator has withdrawn it.",
   seeAllUpdates: "See all updates",
@@ -88,16 +87,15 @@ export const strings = {
   followed: (line: string): string => `Following ${line}`,
   getAlerts: "Get alerts",
   unfollowed: (line: string): string => `Stopped following ${line}`,
-  undo: "Undo",
   followLimit: `You can follow up to ${MAX_FOLLOWED_LINE_COUNT} lines`,
 
   alerts: "Alerts",
   pushAlerts: "Push alerts",
   pushAlertsDetail: "For new or worsening disruption on lines you follow",
   localOnlyTitle: "Alerts only arrive while Thonder is open",
-  localOnlyDetail: "We can’t reach your phone when the app is closed, so check before you travel.",
-  syncFailedTitle: "Your alerts haven’t been updated yet",
-  syncFailedDetail: "Your choices are saved on this phone, and we’ll keep trying.",
+  localOnlyDetail: "We can't reach your phone when the app is closed, so check before you travel.",
+  syncFailedTitle: "Your alerts haven't been updated yet",
+  syncFailedDetail: "Your choices are saved on this phone, and we'll keep trying.",
   quietHours: "Quiet hours",
   quietHoursDetail: "Only severe disruption gets through. Other alerts wait until quiet hours end.",
   quietStart: "Quiet from",

@@ -26,7 +26,6 @@ export const strings = {
   showBarcode: "Show barcode",
   remove: "Remove",
   removed: "Ticket removed",
-  undo: "Undo",
   retry: "Retry",
   dismiss: "Dismiss",
 

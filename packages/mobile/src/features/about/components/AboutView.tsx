@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { Image, StyleSheet } from "react-native";
 
 import { Screen } from "@/components/layout";
-import { Column, ListCard, ListRow, Section, Text } from "@/components/ui";
+import { Caption, Column, ListCard, ListRow, Section, Text } from "@/components/ui";
 import { radius, spacing } from "@/theme";
 
 import packageNotices from "../packageNotices.json";
@@ -42,9 +42,7 @@ export function AboutView(): ReactNode {
       <DataSourcesSection />
       <Section title={strings.maps}>
         <ListCard>
-          <Text variant="caption" color="textSecondary" style={styles.note}>
-            {strings.mapsNote}
-          </Text>
+          <Caption style={styles.note}>{strings.mapsNote}</Caption>
           <WebLinkRow title={strings.mapsTerms} url="https://maps.google.com/help/terms_maps/" />
           <WebLinkRow title={strings.mapsPrivacy} url="https://policies.google.com/privacy" />
         </ListCard>

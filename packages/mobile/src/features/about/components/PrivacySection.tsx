@@ -4,7 +4,7 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Ticket from "lucide-react-native/icons/ticket";
 import type { ReactNode } from "react";
 
-import { Card, Column, IconTile, Row, Section, Text } from "@/components/ui";
+import { Caption, Card, Column, IconTile, Row, Section, Text } from "@/components/ui";
 
 import { strings } from "../strings";
 
@@ -25,9 +25,7 @@ export function PrivacySection(): ReactNode {
               <IconTile icon={icon} />
               <Column fill>
                 <Text variant="bodyStrong">{title}</Text>
-                <Text variant="caption" color="textSecondary">
-                  {text}
-                </Text>
+                <Caption>{text}</Caption>
               </Column>
             </Row>
           ))}

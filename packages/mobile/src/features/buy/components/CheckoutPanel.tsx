@@ -2,11 +2,12 @@ import { type FareQuote, formatPrice, type TicketSelection } from "@thonder/doma
 import { useNavigation, useRouter } from "expo-router";
 import { type ReactNode, useEffect } from "react";
 
-import { Banner, Button, Text } from "@/components/ui";
+import { Banner, Button, Caption } from "@/components/ui";
 import { getTicketHref } from "@/lib/ticketLink";
 import type { PaymentGateway } from "@/services/paymentGateway";
 import { showToast } from "@/store/toastStore";
 import { useWalletTickets } from "@/store/wallet";
+import { MAX_FIXED_FONT_SCALE } from "@/theme";
 
 import { type FailedPurchase, useCheckout } from "../hooks/useCheckout";
 import { useQuote } from "../hooks/useQuote";
@@ -97,9 +98,9 @@ export function CheckoutPanel({
         onPress={checkout.requestPayment}
       />
       {isFirstPurchase && !failedPurchase && (
-        <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.5}>
+        <Caption align="center" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
           {strings.keptOnPhone}
-        </Text>
+        </Caption>
       )}
       {earlierPurchase && (
         <RepeatPurchaseDialog

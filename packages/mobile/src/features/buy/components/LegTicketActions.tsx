@@ -5,7 +5,7 @@ import Ticket from "lucide-react-native/icons/ticket";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { Button, Column, Row, Text } from "@/components/ui";
+import { Button, Caption, Column, Row } from "@/components/ui";
 import { getBuyHref, getTicketHref } from "@/lib/ticketLink";
 import { useWalletTickets } from "@/store/wallet";
 
@@ -64,11 +64,11 @@ export function LegTicketActions({
   if (leg.mode !== "rail") return null;
 
   const notSoldNote = (
-    <Text variant="caption" color="textSecondary">
+    <Caption>
       {leg.serviceType === "crossBorderRail"
         ? strings.itinerary.crossBorder
         : strings.itinerary.notSold}
-    </Text>
+    </Caption>
   );
   if (isSold && !isSold(leg)) return notSoldNote;
   const run = runs.find(({ firstLegIndex }) => firstLegIndex === legIndex);

@@ -1,7 +1,7 @@
 import { type FareQuote, formatPrice, type TicketSelection } from "@thonder/domain";
 import type { ReactNode } from "react";
 
-import { Column, Row, Text } from "@/components/ui";
+import { Caption, Column, Row, Text } from "@/components/ui";
 import { ticketStrings } from "@/lib/ticketStrings";
 
 import { strings } from "../strings";
@@ -18,12 +18,10 @@ export function PriceSummary({ selection, quote, amountMinor }: PriceSummaryProp
     <Row wrap justify="space-between" gap="none">
       <Column>
         <Text variant="bodyStrong">{ticketStrings.product(selection)}</Text>
-        <Text variant="caption" color="textSecondary" tabular>
-          {quote ? <QuoteCountdown quote={quote} /> : strings.gettingPrice}
-        </Text>
+        <Caption tabular>{quote ? <QuoteCountdown quote={quote} /> : strings.gettingPrice}</Caption>
       </Column>
       {amountMinor !== null && (
-        <Text variant="display" tabular maxFontSizeMultiplier={1.2}>
+        <Text variant="display" tabular>
           {formatPrice(amountMinor)}
         </Text>
       )}

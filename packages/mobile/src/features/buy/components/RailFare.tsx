@@ -3,7 +3,7 @@ import Ticket from "lucide-react-native/icons/ticket";
 import TicketCheck from "lucide-react-native/icons/ticket-check";
 import type { ReactNode } from "react";
 
-import { Icon, Row, Skeleton, Text } from "@/components/ui";
+import { IconLabel, Skeleton } from "@/components/ui";
 import { joinDetails } from "@/lib/format";
 import { ticketStrings } from "@/lib/ticketStrings";
 import { useWalletTickets } from "@/store/wallet";
@@ -26,12 +26,12 @@ export function RailFare({ run, isPartial }: RailFareProps): ReactNode {
   const { data, isLoading } = useFare(run);
   if (isCovered) {
     return (
-      <Row>
-        <Icon icon={TicketCheck} size={16} color="primary" />
-        <Text variant="label" color="primary">
-          {strings.itinerary.inWallet}
-        </Text>
-      </Row>
+      <IconLabel
+        icon={TicketCheck}
+        variant="label"
+        color="primary"
+        label={strings.itinerary.inWallet}
+      />
     );
   }
   if (isLoading) return <Skeleton width="60%" height={typography.caption.lineHeight} />;
@@ -46,11 +46,11 @@ export function RailFare({ run, isPartial }: RailFareProps): ReactNode {
   );
   if (priceText === "") return null;
   return (
-    <Row>
-      <Icon icon={Ticket} size={16} color="textSecondary" />
-      <Text variant="caption" color="textSecondary">
-        {isPartial ? strings.itinerary.trainOnly(priceText) : priceText}
-      </Text>
-    </Row>
+    <IconLabel
+      icon={Ticket}
+      variant="caption"
+      color="textSecondary"
+      label={isPartial ? strings.itinerary.trainOnly(priceText) : priceText}
+    />
   );
 }

@@ -3,14 +3,12 @@ import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
 import TrainFront from "lucide-react-native/icons/train-front";
 import { type ReactNode, useState } from "react";
-import { ScrollView, View } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
 
 import { EmptyState } from "@/components/feedback";
-import { ScreenHeader } from "@/components/layout";
-import { IconTile, ListCard, ListRow, ModalLayer, Section, TextField } from "@/components/ui";
+import { SearchLayout } from "@/components/layout";
+import { PickerModal } from "@/components/places";
+import { IconTile, ListCard, ListRow, Section, TextField } from "@/components/ui";
 import { useWalletTickets } from "@/store/wallet";
-import { createStyleHook, spacing } from "@/theme";
 
 import { filterStations } from "../lib/filterStations";
 import { listRecentStations } from "../lib/listRecentStations";
@@ -49,20 +47,19 @@ export function StationPicker({
   onSelect,
   onClose,
 }: StationPickerProps): ReactNode {
-  const styles = useStyles();
   const [query, setQuery] = useState("");
   const recentStations = listRecentStations(stations, useWalletTickets());
   const matches = filterStations(stations, query);
+  const matchList = <StationList stations={matches} onSelect={onSelect} />;
 
   function selectFirstMatch(): void {
     if (query !== "" && matches.length > 0) onSelect(matches[0]);
   }
 
   return (
-    <ModalLayer label={title} onClose={onClose}>
-      <SafeAreaView edges={["bottom"]} style={styles.picker}>
-        <ScreenHeader title={title} onBack={onClose} />
-        <View style={styles.field}>
+    <PickerModal title={title} onClose={onClose}>
+      <SearchLayout
+        field={
           <TextField
             autoFocus
             autoCorrect={false}
@@ -72,25 +69,15 @@ export function StationPicker({
             onChangeText={setQuery}
             onSubmitEditing={selectFirstMatch}
           />
-        </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
-          {query === "" && recentStations.length > 0 && (
-            <>
-              <Section title={strings.picker.recent}>
-                <StationList stations={recentStations} onSelect={onSelect} />
-              </Section>
-              <Section title={strings.picker.all} />
-            </>
-          )}
-          <StationList stations={matches} onSelect={onSelect} />
-        </ScrollView>
-      </SafeAreaView>
-    </ModalLayer>
+        }
+      >
+        {query === "" && recentStations.length > 0 && (
+          <Section title={strings.picker.recent}>
+            <StationList stations={recentStations} onSelect={onSelect} />
+          </Section>
+        )}
+        {query === "" ? <Section title={strings.picker.all}>{matchList}</Section> : matchList}
+      </SearchLayout>
+    </PickerModal>
   );
 }
-
-const useStyles = createStyleHook(({ colors }) => ({
-  picker: { flex: 1, backgroundColor: colors.background },
-  field: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  list: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.xs },
-}));

@@ -1,9 +1,9 @@
 import CalendarOff from "lucide-react-native/icons/calendar-off";
-import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import type { ReactNode } from "react";
 
 import type { ApiQueryResult } from "@/api/useApiQuery";
-import { Banner, Button, SkeletonList } from "@/components/ui";
+import { RefreshButton } from "@/components/feedback";
+import { Banner, SkeletonList } from "@/components/ui";
 
 import type { Board } from "../hooks/useBoard";
 import { strings } from "../strings";
@@ -35,13 +35,7 @@ export function BoardDepartures({ board, query, nowMs }: BoardDeparturesProps): 
     <>
       {timetableNotice && <Banner tone="warning" message={timetableNotice} />}
       <DepartureList departures={departures} nowMs={nowMs} />
-      <Button
-        label={strings.refresh}
-        icon={RefreshCw}
-        variant="ghost"
-        size="small"
-        onPress={query.refetch}
-      />
+      <RefreshButton onPress={query.refetch} />
     </>
   );
 }

@@ -8,7 +8,7 @@ import { PlanStopButtons, useStopResolution } from "@/components/departures";
 import { ErrorState } from "@/components/feedback";
 import { Screen } from "@/components/layout";
 import { describePlace, StepFreeStatus } from "@/components/places";
-import { Row, SkeletonList, Text } from "@/components/ui";
+import { Caption, Row, SkeletonList } from "@/components/ui";
 import { useNow } from "@/hooks/useNow";
 import { correctDeviceTime } from "@/store/clockStore";
 import { useFavourite } from "@/store/favouritesStore";
@@ -80,9 +80,7 @@ export function BoardView({
       footer={<PlanStopButtons place={board.stop} variant="secondary" />}
     >
       <Row wrap justify="space-between" style={styles.summary}>
-        <Text variant="caption" color="textSecondary">
-          {describePlace(board.stop)}
-        </Text>
+        <Caption>{describePlace(board.stop)}</Caption>
         <StepFreeStatus stepFree={board.stop.stepFree} />
       </Row>
       {board.modes.length > 1 && <ModeFilter modes={board.modes} value={mode} onChange={setMode} />}

@@ -10,10 +10,10 @@ import {
   getCountdownMinutes,
 } from "@/components/departures";
 import { LineBadge, LiveStatus } from "@/components/transit";
-import { Row, Text, Touchable } from "@/components/ui";
+import { Caption, Row, Text, Touchable } from "@/components/ui";
 import { getTripHref } from "@/lib/departureLinks";
 import { formatPlatform } from "@/lib/format";
-import { spacing } from "@/theme";
+import { spacing, useIsTextLarge } from "@/theme";
 
 /** An upper estimate of the mean for `bodyStrong` text. */
 const CHARACTER_WIDTH = 10;
@@ -25,6 +25,7 @@ interface DepartureRowProps {
 
 export function DepartureRow({ departure, nowMs }: DepartureRowProps): ReactNode {
   const router = useRouter();
+  const isStacked = useIsTextLarge();
   const { fontScale } = useWindowDimensions();
   const { destination, operator, scheduled, expected, cancelled, platform, mode } = departure;
   const expectedText = describeExpectedTime(departure) ?? undefined;
@@ -32,6 +33,12 @@ export function DepartureRow({ departure, nowMs }: DepartureRowProps): ReactNode
   const isScheduledTimeLeading = !isSuperseded && getCountdownMinutes(departure, nowMs) === null;
   // The destination wraps beside the badge if its longest word fits there, and else moves below it.
   const longestWordLength = Math.max(...destination.split(" ").map((word) => word.length));
+  const countdown = !cancelled && (
+    <View>
+      <DepartureCountdown departure={departure} nowMs={nowMs} />
+    </View>
+  );
+
   return (
     <Touchable
       testID="departure"
@@ -41,24 +48,28 @@ export function DepartureRow({ departure, nowMs }: DepartureRowProps): ReactNode
     >
       <Row>
         <Row wrap style={styles.service}>
-          <LineBadge line={departure} />
+          <LineBadge line={departure} isBesideDestination />
           <Text
             variant="bodyStrong"
             color={cancelled ? "textSecondary" : "text"}
-            style={{ flexGrow: 1, flexBasis: longestWordLength * CHARACTER_WIDTH * fontScale }}
+            style={[
+              styles.destination,
+              { flexBasis: longestWordLength * CHARACTER_WIDTH * fontScale },
+            ]}
           >
             {destination}
           </Text>
         </Row>
-        <View>{!cancelled && <DepartureCountdown departure={departure} nowMs={nowMs} />}</View>
+        {!isStacked && countdown}
       </Row>
+      {isStacked && countdown}
       <Row wrap justify="space-between" style={styles.details}>
-        <Text variant="caption" color="textSecondary" tabular>
-          <Text variant="caption" color="textSecondary" style={isSuperseded && styles.superseded}>
+        <Caption tabular>
+          <Caption style={isSuperseded && styles.superseded}>
             {isScheduledTimeLeading ? operator : formatRegionalTime(scheduled)}
-          </Text>
+          </Caption>
           {platform && ` · ${formatPlatform(platform, mode)}`}
-        </Text>
+        </Caption>
         <LiveStatus {...{ scheduled, expected, cancelled }} deviationText={expectedText} />
       </Row>
     </Touchable>
@@ -68,6 +79,7 @@ export function DepartureRow({ departure, nowMs }: DepartureRowProps): ReactNode
 const styles = StyleSheet.create({
   row: { gap: 2, paddingVertical: spacing.md },
   service: { flex: 1, rowGap: 2 },
+  destination: { flexGrow: 1, maxWidth: "100%" },
   details: { rowGap: 0 },
   superseded: { textDecorationLine: "line-through" },
 });

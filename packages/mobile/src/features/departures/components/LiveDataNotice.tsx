@@ -1,12 +1,8 @@
 import type { RealtimeStatus } from "@thonder/domain";
-import RadioOff from "lucide-react-native/icons/radio-off";
 import type { ReactNode } from "react";
 
-import { StaleDataBanner } from "@/components/feedback";
-import { Banner } from "@/components/ui";
+import { LiveUnavailableBanner, StaleDataBanner } from "@/components/feedback";
 import { useIsOnline } from "@/hooks/useIsOnline";
-
-import { strings } from "../strings";
 
 interface LiveDataNoticeProps {
   realtimeStatus: RealtimeStatus;
@@ -25,6 +21,5 @@ export function LiveDataNotice({
 }: LiveDataNoticeProps): ReactNode {
   const isOnline = useIsOnline();
   if (error || !isOnline) return <StaleDataBanner error={error} {...bannerProps} />;
-  if (realtimeStatus === "live" || realtimeStatus === "none") return null;
-  return <Banner tone="neutral" icon={RadioOff} message={strings.liveUnavailable} />;
+  return <LiveUnavailableBanner status={realtimeStatus} />;
 }

@@ -1,7 +1,7 @@
 import type { TransitMode } from "@thonder/domain";
 import type { ReactNode } from "react";
 
-import { Chip, Row } from "@/components/ui";
+import { RadioChips } from "@/components/ui";
 
 import { strings } from "../strings";
 
@@ -13,17 +13,11 @@ interface ModeFilterProps {
 }
 
 export function ModeFilter({ modes, value, onChange }: ModeFilterProps): ReactNode {
+  const options = [null, ...modes].map((mode) => ({
+    value: mode,
+    label: mode ? strings.modes[mode] : strings.allModes,
+  }));
   return (
-    <Row wrap role="radiogroup" aria-label={strings.modeFilter}>
-      {[null, ...modes].map((mode) => (
-        <Chip
-          key={mode ?? "all"}
-          role="radio"
-          label={mode ? strings.modes[mode] : strings.allModes}
-          selected={mode === value}
-          onPress={() => onChange(mode)}
-        />
-      ))}
-    </Row>
+    <RadioChips label={strings.modeFilter} options={options} value={value} onChange={onChange} />
   );
 }

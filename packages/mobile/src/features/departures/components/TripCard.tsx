@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { LineBadge, LiveStatus } from "@/components/transit";
-import { Card, Divider, Expander, Row, Text } from "@/components/ui";
+import { Caption, Card, Divider, Expander, Row } from "@/components/ui";
 import { getLineColors, spacing, useTheme } from "@/theme";
 
 import type { TripTimeline } from "../lib/buildTripTimeline";
@@ -22,9 +22,7 @@ export function TripCard({ trip, timeline }: { trip: Trip; timeline: TripTimelin
     <Card style={styles.card}>
       <Row wrap>
         <LineBadge line={trip} />
-        <Text variant="caption" color="textSecondary" style={styles.operator}>
-          {trip.operator}
-        </Text>
+        <Caption style={styles.operator}>{trip.operator}</Caption>
         <LiveStatus scheduled={scheduled} expected={expected} cancelled={trip.cancelled} />
       </Row>
       <Divider />

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { TimelineRow } from "@/components/transit";
-import { Column, Text, Touchable } from "@/components/ui";
+import { Caption, Column, Text, Touchable } from "@/components/ui";
 import { getStopHref } from "@/lib/departureLinks";
 import { formatPlatform, joinDetails } from "@/lib/format";
 import { MIN_TARGET_SIZE, spacing } from "@/theme";
@@ -58,11 +58,7 @@ export function TripStopRow({ stop, mode, railColor, isLast }: TripStopRowProps)
           <Text variant={variant} color={color}>
             {name}
           </Text>
-          {details.some(Boolean) && (
-            <Text variant="caption" color="textSecondary">
-              {joinDetails(details)}
-            </Text>
-          )}
+          {details.some(Boolean) && <Caption>{joinDetails(details)}</Caption>}
           {restrictionText && (
             <Text variant="small" color={isSkipped ? "danger" : "textSecondary"}>
               {restrictionText}

@@ -2,14 +2,14 @@ import ArrowUp from "lucide-react-native/icons/arrow-up";
 import GripVertical from "lucide-react-native/icons/grip-vertical";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
-import { Pressable, StyleSheet } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { useReorderableDrag } from "react-native-reorderable-list";
 
 import { describePlace } from "@/components/places";
-import { Card, Column, Icon, IconButton, Text } from "@/components/ui";
+import { Card, Column, Icon, IconButton, TitleBlock } from "@/components/ui";
 import { joinDetails } from "@/lib/format";
 import { type Favourite, moveFavourite } from "@/store/favouritesStore";
-import { MIN_TARGET_SIZE, spacing } from "@/theme";
+import { MIN_TARGET_SIZE, spacing, useIsTextLarge } from "@/theme";
 
 import { removeFavouriteWithUndo } from "../lib/removeFavouriteWithUndo";
 import { strings } from "../strings";
@@ -30,6 +30,7 @@ export function EditableFavouriteRow({
   index,
   favouriteCount,
 }: EditableFavouriteRowProps): ReactNode {
+  const isStacked = useIsTextLarge();
   const startDrag = useReorderableDrag();
   const { placeId, place } = favourite;
   const description = describePlace(place);
@@ -58,25 +59,24 @@ export function EditableFavouriteRow({
         }
         style={styles.details}
       >
-        <Text variant="bodyStrong">{place.name}</Text>
-        <Text variant="caption" color="textSecondary">
-          {description}
-        </Text>
+        <TitleBlock title={place.name} subtitle={description} />
       </Column>
-      <IconButton
-        icon={ArrowUp}
-        label={strings.moveStopUp(place.name)}
-        variant="plain"
-        disabled={index === 0}
-        onPress={() => moveFavourite(placeId, index - 1)}
-      />
-      <IconButton
-        icon={Trash}
-        label={strings.removeStop(place.name)}
-        variant="plain"
-        color="danger"
-        onPress={() => removeFavouriteWithUndo(favourite)}
-      />
+      <View style={!isStacked && styles.buttonRow}>
+        <IconButton
+          icon={ArrowUp}
+          label={strings.moveStopUp(place.name)}
+          variant="plain"
+          disabled={index === 0}
+          onPress={() => moveFavourite(placeId, index - 1)}
+        />
+        <IconButton
+          icon={Trash}
+          label={strings.removeStop(place.name)}
+          variant="plain"
+          color="danger"
+          onPress={() => removeFavouriteWithUndo(favourite)}
+        />
+      </View>
     </Card>
   );
 }
@@ -96,5 +96,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     width: MIN_TARGET_SIZE,
   },
+  buttonRow: { flexDirection: "row" },
   details: { paddingVertical: spacing.sm, userSelect: "none" },
 });

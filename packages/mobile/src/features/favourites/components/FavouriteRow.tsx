@@ -18,7 +18,7 @@ import { Column, ListRow, Skeleton } from "@/components/ui";
 import { getStopHref } from "@/lib/departureLinks";
 import { formatDayMarker, formatPlatform, joinDetails } from "@/lib/format";
 import { correctDeviceTime } from "@/store/clockStore";
-import { spacing } from "@/theme";
+import { spacing, useIsTextLarge } from "@/theme";
 
 import { strings } from "../strings";
 
@@ -27,13 +27,14 @@ function summarizeDeparture(departure: Departure, nowMs: number): string {
   const { mode, line, destination, platform } = departure;
   return joinDetails([
     formatDayMarker(getDepartureTime(departure), nowMs),
-    mode === "rail" ? destination : `${line} ${destination}`,
+    strings.lineTo(mode === "rail" ? strings.train : line, destination),
     platform && formatPlatform(platform, mode),
   ]);
 }
 
 export function FavouriteRow({ place, nowMs }: { place: Place; nowMs: number }): ReactNode {
   const router = useRouter();
+  const isStacked = useIsTextLarge();
   const { data, dataUpdatedAt, error, isPending } = useBoardQuery({ stopId: place.id });
   const isRemoved = useStopResolution(place.id, error) === "removed";
   const departures = data && !isRemoved ? data.departures : [];
@@ -59,7 +60,7 @@ export function FavouriteRow({ place, nowMs }: { place: Place; nowMs: number }):
         leading={<PlaceIcon place={place} />}
         trailing={
           nextDeparture ? (
-            <Column align="flex-end">
+            <Column align={isStacked ? "flex-start" : "flex-end"}>
               <DepartureCountdown departure={nextDeparture} nowMs={nowMs} />
               <LiveStatus scheduled={nextDeparture.scheduled} expected={nextDeparture.expected} />
             </Column>

@@ -1,12 +1,9 @@
 import { type Favourite, removeFavourite, restoreFavourite } from "@/store/favouritesStore";
-import { showToast } from "@/store/toastStore";
+import { showUndoToast } from "@/store/toastStore";
 
 import { strings } from "../strings";
 
 export function removeFavouriteWithUndo(favourite: Favourite): void {
   removeFavourite(favourite.placeId);
-  showToast({
-    message: strings.removed(favourite.place.name),
-    action: { label: strings.undo, onPress: () => restoreFavourite(favourite) },
-  });
+  showUndoToast(strings.removed(favourite.place.name), () => restoreFavourite(favourite));
 }

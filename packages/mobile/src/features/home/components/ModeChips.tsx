@@ -2,7 +2,7 @@ import { PLAN_MODES, type PlanMode } from "@thonder/domain";
 import type { ReactNode } from "react";
 
 import { MODE_ICONS } from "@/components/transit";
-import { Chip, Row } from "@/components/ui";
+import { Chip, ChipGroup } from "@/components/ui";
 import { updatePlanDraft, usePlanDraftStore } from "@/store/planDraftStore";
 import { showToast } from "@/store/toastStore";
 
@@ -18,16 +18,17 @@ export function ModeChips(): ReactNode {
   }
 
   return (
-    <Row wrap role="group" aria-label={strings.modesLabel}>
+    <ChipGroup role="group" aria-label={strings.modesLabel}>
       {PLAN_MODES.map((mode) => (
         <Chip
           key={mode}
+          fill
           label={strings.modes[mode]}
           icon={MODE_ICONS[mode]}
           selected={modes.includes(mode)}
           onPress={() => toggleMode(mode)}
         />
       ))}
-    </Row>
+    </ChipGroup>
   );
 }

@@ -1,7 +1,7 @@
 import type { Place } from "@thonder/domain";
 import type { ReactNode } from "react";
 
-import { Column, Row, Text } from "@/components/ui";
+import { Caption, Column, Row, Text } from "@/components/ui";
 import { useNow } from "@/hooks/useNow";
 import type { JourneyEnd } from "@/lib/rides";
 import { createStyleHook, radius, spacing } from "@/theme";
@@ -24,9 +24,7 @@ function CountTile({ label, count }: { label: string; count: number | null }): R
       <Text variant="numeral" color={count === 0 ? "danger" : "text"}>
         {count ?? strings.bikes.unknownCount}
       </Text>
-      <Text variant="caption" color="textSecondary">
-        {label}
-      </Text>
+      <Caption>{label}</Caption>
     </Column>
   );
 }

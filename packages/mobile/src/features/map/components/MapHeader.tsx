@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { strings as layoutStrings } from "@/components/layout/strings";
-import { Chip, IconButton, Row } from "@/components/ui";
+import { Chip, ChipGroup, IconButton, Row } from "@/components/ui";
 import { spacing } from "@/theme";
 
 import type { MapData } from "../hooks/useMapData";
@@ -27,9 +27,9 @@ export function MapHeader({ data, layers, onLayersChange, onBack }: MapHeaderPro
     data.realtimeStatus === "live" && !data.vehicles.some(({ estimated }) => estimated);
   return (
     <View style={[styles.header, { top: top + spacing.md }]}>
-      <Row align="flex-start" style={styles.row}>
+      <Row style={styles.row}>
         {onBack && <IconButton icon={ChevronLeft} label={layoutStrings.back} onPress={onBack} />}
-        <Row wrap role="group" aria-label={strings.layers.group} style={styles.row}>
+        <ChipGroup role="group" aria-label={strings.layers.group} style={styles.row}>
           {LAYER_NAMES.map((name) => (
             <Chip
               key={name}
@@ -40,7 +40,7 @@ export function MapHeader({ data, layers, onLayersChange, onBack }: MapHeaderPro
               onPress={() => onLayersChange({ ...layers, [name]: !layers[name] })}
             />
           ))}
-        </Row>
+        </ChipGroup>
       </Row>
       <MapNotice data={data} showsVehicles={layers.vehicles} />
     </View>

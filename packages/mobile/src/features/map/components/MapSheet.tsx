@@ -1,9 +1,9 @@
 import X from "lucide-react-native/icons/x";
-import type { ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { type ReactNode, useEffect, useRef } from "react";
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from "react-native";
 
-import { Column, IconButton, Row, SheetSurface, Text } from "@/components/ui";
-import { spacing } from "@/theme";
+import { IconButton, Row, SheetSurface, Text } from "@/components/ui";
+import { MAX_FIXED_FONT_SCALE, spacing } from "@/theme";
 
 import { useAndroidBack } from "../hooks/useAndroidBack";
 import { strings } from "../strings";
@@ -29,21 +29,34 @@ export function MapSheet({
   onClose,
   children,
 }: MapSheetProps): ReactNode {
+  const headingRef = useRef<View>(null);
   useAndroidBack(onClose);
+
+  // The sheet follows every marker in focus order, so its opening would otherwise go unnoticed.
+  useEffect(() => {
+    headingRef.current?.focus();
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
   return (
     <SheetSurface role="region" aria-label={label ?? title} style={styles.sheet}>
       <Row gap="md">
         {leading}
-        <Column fill>
+        <View ref={headingRef} tabIndex={-1} style={styles.heading}>
           {eyebrow ? (
             <Text variant="small" color="textSecondary">
               {eyebrow}
             </Text>
           ) : null}
-          <Text variant="title" role="heading" style={styles.title}>
+          <Text
+            variant="title"
+            role="heading"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </Text>
-        </Column>
+        </View>
         <IconButton
           icon={X}
           label={closeLabel ?? strings.close}
@@ -60,6 +73,7 @@ export function MapSheet({
 
 const styles = StyleSheet.create({
   sheet: { flexShrink: 1 },
+  heading: { flex: 1 },
   title: { fontSize: 19, lineHeight: 24 },
   content: { gap: spacing.sm },
 });

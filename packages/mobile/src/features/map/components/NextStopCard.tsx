@@ -2,9 +2,9 @@ import { formatRegionalTime, type VehiclePosition } from "@thonder/domain";
 import type { ReactNode } from "react";
 
 import { DurationText } from "@/components/transit";
-import { Column, Row, Text } from "@/components/ui";
+import { Caption, Column, Row, Text } from "@/components/ui";
 import { countMinutesBetween } from "@/lib/format";
-import { createStyleHook, radius, spacing } from "@/theme";
+import { createStyleHook, radius, spacing, useIsTextLarge } from "@/theme";
 
 import { getVehicleState } from "../lib/vehicleState";
 import { strings } from "../strings";
@@ -17,6 +17,7 @@ export function NextStopCard({
   nowMs: number;
 }): ReactNode {
   const styles = useStyles();
+  const isStacked = useIsTextLarge();
   const { nextStopName, expectedArrival, scheduledArrival } = vehicle;
   const isStale = getVehicleState(vehicle, nowMs) === "stale";
   const minutes = countMinutesBetween(nowMs, expectedArrival ?? scheduledArrival);
@@ -29,20 +30,18 @@ export function NextStopCard({
       </Text>
     );
   return (
-    <Row accessible gap="md" style={[styles.card, isStale && styles.staleCard]}>
-      <Column fill>
-        <Text variant="caption" color="textSecondary">
-          {strings.tracking.nextStop}
-        </Text>
+    <Row accessible wrap gap="md" style={[styles.card, isStale && styles.staleCard]}>
+      <Column fill style={isStacked && styles.fullWidth}>
+        <Caption>{strings.tracking.nextStop}</Caption>
         <Text variant="heading">{nextStopName}</Text>
       </Column>
-      <Column style={styles.arrival}>
+      <Column style={!isStacked && styles.arrival}>
         {!isStale && countdown}
-        <Text variant="caption" color="textSecondary" align="right" tabular>
+        <Caption align="right" tabular>
           {expectedArrival
             ? strings.tracking.expected(formatRegionalTime(expectedArrival))
             : strings.tracking.timetabled(formatRegionalTime(scheduledArrival))}
-        </Text>
+        </Caption>
       </Column>
     </Row>
   );
@@ -56,5 +55,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.primaryTint,
   },
   staleCard: { backgroundColor: colors.sunken },
+  fullWidth: { minWidth: "100%" },
   arrival: { maxWidth: "50%", alignItems: "flex-end" },
 }));

@@ -4,7 +4,7 @@ import Radio from "lucide-react-native/icons/radio";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 
-import { Icon, Row, Text } from "@/components/ui";
+import { IconLabel } from "@/components/ui";
 
 import { formatAge } from "../lib/formatAge";
 import { getVehicleState } from "../lib/vehicleState";
@@ -24,15 +24,9 @@ export function VehicleStatus({
   nowMs: number;
 }): ReactNode {
   const state = getVehicleState(vehicle, nowMs);
-  const { icon, color } = APPEARANCE_BY_STATE[state];
-  return (
-    <Row gap="xs" style={{ flexShrink: 1 }}>
-      <Icon icon={icon} size={14} color={color} />
-      <Text variant="small" color={color} tabular>
-        {state === "estimated"
-          ? strings.tracking.estimated
-          : strings.tracking[state](formatAge(vehicle.updatedAt, nowMs))}
-      </Text>
-    </Row>
-  );
+  const label =
+    state === "estimated"
+      ? strings.tracking.estimated
+      : strings.tracking[state](formatAge(vehicle.updatedAt, nowMs));
+  return <IconLabel {...APPEARANCE_BY_STATE[state]} label={label} tabular />;
 }

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { SAVED_PLACE_ICONS, useQuickPlan } from "@/components/places";
-import { Card, IconTile, Row, Text } from "@/components/ui";
+import { Card, IconLabel, Row } from "@/components/ui";
 import { strings as sharedStrings } from "@/lib/strings";
 import { isLocationUsable, useLocationStore } from "@/store/locationStore";
 import { getPlanDraft } from "@/store/planDraftStore";
@@ -31,10 +31,12 @@ function Shortcut({ placeKey, place, onPress }: ShortcutProps): ReactNode {
       onPress={onPress}
       style={styles.shortcut}
     >
-      <IconTile icon={SAVED_PLACE_ICONS[placeKey]} tone={place ? "primary" : "neutral"} />
-      <Text variant={place ? "bodyStrong" : "label"} color={place ? "text" : "textSecondary"}>
-        {place ? label : strings.add[placeKey]}
-      </Text>
+      <IconLabel
+        icon={SAVED_PLACE_ICONS[placeKey]}
+        variant="label"
+        color={place ? "primary" : "textSecondary"}
+        label={place ? label : strings.add[placeKey]}
+      />
     </Card>
   );
 }
@@ -56,7 +58,7 @@ export function SavedPlaceShortcuts(): ReactNode {
 
   return (
     <>
-      <Row gap="md" align="stretch">
+      <Row wrap align="stretch">
         {SAVED_PLACE_KEYS.map((key) => {
           const place = savedPlaces[key];
           return (
@@ -77,10 +79,10 @@ export function SavedPlaceShortcuts(): ReactNode {
 
 const styles = StyleSheet.create({
   shortcut: {
-    flex: 1,
-    flexDirection: "row",
+    flexGrow: 1,
+    minWidth: "45%",
     alignItems: "center",
-    gap: spacing.sm,
+    justifyContent: "center",
     padding: spacing.md,
   },
 });

@@ -11,17 +11,14 @@ import {
   setSavedPlace,
   useSavedPlacesStore,
 } from "@/store/savedPlacesStore";
-import { showToast } from "@/store/toastStore";
+import { showUndoToast } from "@/store/toastStore";
 
 import { strings } from "../strings";
 import { SavedPlacePicker } from "./SavedPlacePicker";
 
 function removeSavedPlace(key: SavedPlaceKey, place: Place): void {
   setSavedPlace(key, null);
-  showToast({
-    message: strings.removed(sharedStrings.savedPlaces[key]),
-    action: { label: strings.undo, onPress: () => setSavedPlace(key, place) },
-  });
+  showUndoToast(strings.removed(sharedStrings.savedPlaces[key]), () => setSavedPlace(key, place));
 }
 
 export function SavedPlacesSection(): ReactNode {

@@ -3,7 +3,7 @@ import { Fragment, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { type RailStyle, TimelineRow } from "@/components/transit";
-import { Card, Text } from "@/components/ui";
+import { Caption, Card } from "@/components/ui";
 import { getLineColors, spacing, type Theme, useTheme } from "@/theme";
 
 import { buildTimeline, type TimelineStep } from "../lib/buildTimeline";
@@ -31,9 +31,7 @@ export function ItineraryTimeline({ legs, renderLegContent }: ItineraryTimelineP
     if (step.kind === "change") {
       return (
         <TimelineRow rail={rail}>
-          <Text variant="caption" color="textSecondary" style={styles.change}>
-            {detailStrings.change(step.minutes)}
-          </Text>
+          <Caption style={styles.change}>{detailStrings.change(step.minutes)}</Caption>
         </TimelineRow>
       );
     }
@@ -73,9 +71,7 @@ export function ItineraryTimeline({ legs, renderLegContent }: ItineraryTimelineP
         );
       })}
       {legs.some((leg) => !isTransitLeg(leg) && leg.estimated) && (
-        <Text variant="caption" color="textSecondary" style={styles.note}>
-          {detailStrings.estimatedNote}
-        </Text>
+        <Caption style={styles.note}>{detailStrings.estimatedNote}</Caption>
       )}
     </Card>
   );

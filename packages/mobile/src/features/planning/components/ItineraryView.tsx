@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 
 import { StaleDataBanner } from "@/components/feedback";
 import { Screen } from "@/components/layout";
-import { Banner, Skeleton, SkeletonList } from "@/components/ui";
+import { ItinerarySkeleton } from "@/components/transit";
+import { Banner } from "@/components/ui";
 import { useNow } from "@/hooks/useNow";
 import { formatJourneyEnds } from "@/lib/format";
 import { getReplacementHref, type PlanSearch } from "@/lib/planLink";
@@ -31,10 +32,7 @@ export function ItineraryView({ search, itineraryId, ...slots }: ItineraryViewPr
         {query.error ? (
           <PlanErrorState search={search} error={query.error} onRetry={query.refetch} />
         ) : (
-          <>
-            <Skeleton height={160} />
-            <SkeletonList />
-          </>
+          <ItinerarySkeleton />
         )}
       </Screen>
     );

@@ -1,8 +1,8 @@
 import { getRegionalDate, type PlanRequest } from "@thonder/domain";
 import Moon from "lucide-react-native/icons/moon";
-import RadioOff from "lucide-react-native/icons/radio-off";
 import type { ReactNode } from "react";
 
+import { LiveUnavailableBanner } from "@/components/feedback";
 import { Banner } from "@/components/ui";
 import { countMinutesBetween, formatTimeWithDay } from "@/lib/format";
 
@@ -41,9 +41,7 @@ export function ResultsNotices({
           detail={strings.noTimetableDetail}
         />
       )}
-      {isToday && (realtimeStatus === "stale" || realtimeStatus === "unavailable") && (
-        <Banner tone="neutral" icon={RadioOff} message={strings.liveUnavailable} />
-      )}
+      {isToday && <LiveUnavailableBanner status={realtimeStatus} />}
       {isAfterEndOfService(request, firstDeparture) && (
         <Banner
           icon={Moon}

@@ -10,7 +10,7 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { type RailStyle, TimelineRow } from "@/components/transit";
-import { Column, Expander, Icon, Row, Text } from "@/components/ui";
+import { Caption, Column, Expander, Icon, Row, Text } from "@/components/ui";
 import { formatDistance, joinDetails } from "@/lib/format";
 import { spacing } from "@/theme";
 
@@ -56,9 +56,7 @@ export function StreetLegRow({
         {leg.directions.length > 0 ? (
           <Expander label={summary} expanded={isExpanded} onChange={setIsExpanded} />
         ) : (
-          <Text variant="caption" color="textSecondary">
-            {summary}
-          </Text>
+          <Caption>{summary}</Caption>
         )}
         {isExpanded &&
           leg.directions.map((step, stepIndex) => (
@@ -67,9 +65,7 @@ export function StreetLegRow({
               <Column fill>
                 <Text variant="caption">{describeDirection(step, leg.mode)}</Text>
               </Column>
-              <Text variant="caption" color="textSecondary">
-                {formatDistance(step.distanceMetres)}
-              </Text>
+              <Caption>{formatDistance(step.distanceMetres)}</Caption>
             </Row>
           ))}
         {listVehicleInstructions(leg, legIndex).map((instruction) => (
@@ -83,9 +79,9 @@ export function StreetLegRow({
           </Text>
         )}
         {waitMinutes > 0 && (
-          <Text variant="caption" color="textSecondary">
+          <Caption>
             {leg.mode === "car" ? strings.parkingTime(waitMinutes) : strings.wait(waitMinutes)}
-          </Text>
+          </Caption>
         )}
         {children}
       </Column>

@@ -3,8 +3,9 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { type RailStyle, TimelineRow } from "@/components/transit";
-import { Text } from "@/components/ui";
+import { Caption, Text } from "@/components/ui";
 import { formatShortDate, joinDetails } from "@/lib/format";
+import { useIsTextLarge } from "@/theme";
 
 import type { TimelinePoint } from "../lib/buildTimeline";
 import { detailStrings } from "../strings";
@@ -22,6 +23,7 @@ export function TimelinePointRow({
   markerColor,
   rail,
 }: TimelinePointRowProps): ReactNode {
+  const isStacked = useIsTextLarge();
   const time = formatRegionalTime(point.time);
   const scheduledTime = formatRegionalTime(point.scheduledTime);
   const hasDeviation = time !== scheduledTime;
@@ -48,9 +50,9 @@ export function TimelinePointRow({
             {time}
           </Text>
           {hasDeviation && (
-            <Text variant="caption" tabular color="textSecondary" style={styles.scheduledTime}>
+            <Caption tabular style={[styles.scheduledTime, !isStacked && styles.overhang]}>
               {scheduledTime}
-            </Text>
+            </Caption>
           )}
         </View>
       }
@@ -67,5 +69,7 @@ export function TimelinePointRow({
 
 const styles = StyleSheet.create({
   time: { letterSpacing: -0.4 },
-  scheduledTime: { position: "absolute", top: "100%", textDecorationLine: "line-through" },
+  scheduledTime: { textDecorationLine: "line-through" },
+  // Uses the empty time column of the next row.
+  overhang: { position: "absolute", top: "100%" },
 });

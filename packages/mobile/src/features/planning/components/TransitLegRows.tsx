@@ -5,7 +5,7 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { LineBadge, LiveStatus, type RailStyle, TimelineRow } from "@/components/transit";
-import { Banner, Button, Column, Expander, Row, Text } from "@/components/ui";
+import { Banner, Button, Caption, Column, Expander, Row, Text } from "@/components/ui";
 import { getVehicleHref } from "@/lib/departureLinks";
 import { formatDuration, joinDetails } from "@/lib/format";
 import { getLegMinutes } from "@/lib/legTimes";
@@ -35,19 +35,15 @@ export function TransitLegRows({ leg, rail, children }: TransitLegRowsProps): Re
             <Banner message={strings.stayOnBoard} detail={strings.stayOnBoardDetail(leg.line)} />
           )}
           <Row wrap style={styles.wrappingRow}>
-            <LineBadge line={leg} />
-            <Text variant="caption" color="textSecondary">
-              {strings.headsign(leg.headsign)}
-            </Text>
+            <LineBadge line={leg} isBesideDestination />
+            <Caption>{strings.headsign(leg.headsign)}</Caption>
           </Row>
           <Row wrap>
             <Row wrap justify="space-between" style={[styles.wrappingRow, styles.summary]}>
               {intermediateStops.length > 0 ? (
                 <Expander label={summary} expanded={isExpanded} onChange={setIsExpanded} />
               ) : (
-                <Text variant="caption" color="textSecondary">
-                  {summary}
-                </Text>
+                <Caption>{summary}</Caption>
               )}
               <LiveStatus scheduled={leg.depart} expected={leg.expectedDepart} />
             </Row>
@@ -73,11 +69,7 @@ export function TransitLegRows({ leg, rail, children }: TransitLegRowsProps): Re
               label={`${time}, ${name}`}
               rail={rail}
               marker={{ color: rail.color, size: "minor" }}
-              time={
-                <Text variant="caption" color="textSecondary" tabular>
-                  {time}
-                </Text>
-              }
+              time={<Caption tabular>{time}</Caption>}
             >
               <Text variant="caption" style={styles.stopName}>
                 {name}

@@ -60,13 +60,19 @@ export function findLiveLeg({ legs }: Itinerary): TransitLeg | undefined {
     .at(0);
 }
 
+function describeDepartureStatus({ depart, expectedDepart }: TransitLeg): string {
+  return describeLiveStatus({ scheduled: depart, expected: expectedDepart }).text;
+}
+
+/** Returns whether one live status is true of every ride, so that it needs no line name. */
+export function hasUniformLiveStatus({ legs }: Itinerary): boolean {
+  return new Set(legs.filter(isTransitLeg).map(describeDepartureStatus)).size === 1;
+}
+
 export function describeLeg(leg: Leg): string {
   if (!isTransitLeg(leg))
     return `${detailStrings.streetModes[leg.mode]} ${formatDuration(getLegMinutes(leg))}`;
-  const liveText =
-    leg.expectedDepart &&
-    describeLiveStatus({ scheduled: leg.depart, expected: leg.expectedDepart }).text;
-  return joinDetails([leg.mode, leg.line, liveText], " ");
+  return joinDetails([leg.mode, leg.line, leg.expectedDepart && describeDepartureStatus(leg)], " ");
 }
 
 /** Returns the sentence that a screen reader announces for a result. */

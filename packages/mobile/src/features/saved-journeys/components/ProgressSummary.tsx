@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { Column, Row, Text } from "@/components/ui";
+import { Caption, Column, Row, Text } from "@/components/ui";
 
 import type { ProgressDescription } from "../lib/describeProgress";
 
@@ -16,11 +16,7 @@ export function ProgressSummary({
         <Text variant="numeral">{headline}</Text>
         {arrival ? <Text variant="label">{arrival}</Text> : null}
       </Row>
-      {detail !== "" && (
-        <Text variant="caption" color="textSecondary">
-          {detail}
-        </Text>
-      )}
+      {detail !== "" && <Caption>{detail}</Caption>}
     </Column>
   );
 }

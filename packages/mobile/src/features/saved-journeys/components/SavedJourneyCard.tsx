@@ -1,17 +1,15 @@
 import { formatRegionalTime, type Itinerary, type JourneyProgress } from "@thonder/domain";
 import { useRouter } from "expo-router";
 import BellRing from "lucide-react-native/icons/bell-ring";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Pin from "lucide-react-native/icons/pin";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { LastUpdated } from "@/components/feedback";
 import { describeLiveStatus, LegStrip, LiveStatus, type LiveTimes } from "@/components/transit";
-import { Card, Icon, Row, Text, Touchable } from "@/components/ui";
+import { IconLabel, Row, SummaryCard, Text } from "@/components/ui";
 import { formatJourneyEnds, joinDetails } from "@/lib/format";
 import type { SavedJourney } from "@/store/savedJourneysStore";
-import { radius, spacing } from "@/theme";
 
 import { useLiveJourney } from "../hooks/useLiveJourney";
 import { describeProgress, findCurrentRide } from "../lib/describeProgress";
@@ -61,45 +59,39 @@ export function SavedJourneyCard({
   );
 
   return (
-    <Card testID="saved-journey">
-      <Touchable
-        aria-label={label}
-        onPress={() => router.push(getSavedJourneyHref(itinerary.id))}
-        style={styles.summary}
-      >
-        <Row>
-          <Icon icon={reminder ? BellRing : Pin} size={16} color="primary" />
-          <Text variant="label" color="primary" style={styles.title}>
-            {formatJourneyEnds(request)}
-          </Text>
-          <Icon icon={ChevronRight} size={18} color="textSecondary" />
-        </Row>
-        {description && isCompact && <Text variant="bodyStrong">{description.headline}</Text>}
-        {description && !isCompact && (
-          <>
-            <ProgressSummary {...description} arrival={arrival} />
-            {progress.phase !== "arrived" && (
-              <Row wrap justify="space-between">
-                <View style={styles.legs}>
-                  <LegStrip legs={itinerary.legs.slice(progress.legIndex, problem?.legIndex)} />
-                </View>
-                {liveTimes && <LiveStatus {...liveTimes} />}
-              </Row>
-            )}
-          </>
-        )}
-      </Touchable>
-      <JourneyAlerts journey={journey} problem={problem} nowMs={nowMs} />
-      {query.error && !isCompact && (
-        <LastUpdated updatedAtMs={updatedAtMs} onRetry={query.refetch} />
+    <SummaryCard
+      testID="saved-journey"
+      label={label}
+      onPress={() => router.push(getSavedJourneyHref(itinerary.id))}
+      notes={
+        <>
+          <JourneyAlerts journey={journey} problem={problem} nowMs={nowMs} />
+          {query.error && !isCompact && (
+            <LastUpdated updatedAtMs={updatedAtMs} onRetry={query.refetch} />
+          )}
+        </>
+      }
+    >
+      <Row wrap justify="space-between" style={styles.header}>
+        <IconLabel
+          icon={reminder ? BellRing : Pin}
+          variant="label"
+          color="primary"
+          label={formatJourneyEnds(request)}
+        />
+        {liveTimes && <LiveStatus {...liveTimes} />}
+      </Row>
+      {description && isCompact && <Text variant="bodyStrong">{description.headline}</Text>}
+      {description && !isCompact && (
+        <>
+          <ProgressSummary {...description} arrival={arrival} />
+          {progress.phase !== "arrived" && (
+            <LegStrip legs={itinerary.legs.slice(progress.legIndex, problem?.legIndex)} />
+          )}
+        </>
       )}
-    </Card>
+    </SummaryCard>
   );
 }
 
-const styles = StyleSheet.create({
-  // The target extends over the card's padding.
-  summary: { gap: spacing.sm, margin: -spacing.lg, padding: spacing.lg, borderRadius: radius.card },
-  title: { flexGrow: 1 },
-  legs: { flexShrink: 1 },
-});
+const styles = StyleSheet.create({ header: { rowGap: 0 } });

@@ -7,7 +7,7 @@ import {
   type SavedJourney,
   useSavedJourneysStore,
 } from "@/store/savedJourneysStore";
-import { showToast } from "@/store/toastStore";
+import { showToast, showUndoToast } from "@/store/toastStore";
 
 import { strings } from "../strings";
 import { findSavedProblem } from "./journeyState";
@@ -43,8 +43,8 @@ export async function pinJourney(request: PlanRequest, itinerary: Itinerary): Pr
 export function unpinJourney(journey: SavedJourney): void {
   const hasPendingReminder = journey.remindAtMs !== null && journey.remindAtMs > getNowMs();
   removeSavedJourney(journey.itinerary.id);
-  showToast({
-    message: hasPendingReminder ? strings.unpinnedWithReminderToast : strings.unpinnedToast,
-    action: { label: strings.undo, onPress: () => void addSavedJourney(journey) },
-  });
+  showUndoToast(
+    hasPendingReminder ? strings.unpinnedWithReminderToast : strings.unpinnedToast,
+    () => void addSavedJourney(journey),
+  );
 }

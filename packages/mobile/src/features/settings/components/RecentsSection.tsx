@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { Button, ListCard, ListRow, Section } from "@/components/ui";
 import { clearRecentSearches, restoreRecentSearches, useRecentsStore } from "@/store/recentsStore";
-import { showToast } from "@/store/toastStore";
+import { showUndoToast } from "@/store/toastStore";
 
 import { strings } from "../strings";
 
@@ -11,10 +11,7 @@ export function RecentsSection(): ReactNode {
 
   function clearRecents(): void {
     clearRecentSearches();
-    showToast({
-      message: strings.recentsCleared,
-      action: { label: strings.undo, onPress: () => restoreRecentSearches(recents) },
-    });
+    showUndoToast(strings.recentsCleared, () => restoreRecentSearches(recents));
   }
 
   return (

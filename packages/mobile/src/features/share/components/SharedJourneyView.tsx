@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { useApiQuery } from "@/api/useApiQuery";
 import { ErrorState, InvalidLinkRedirect, StaleDataBanner } from "@/components/feedback";
 import { Screen } from "@/components/layout";
-import { Skeleton, SkeletonList } from "@/components/ui";
+import { ItinerarySkeleton } from "@/components/transit";
 import { useIsLiveDataExpired } from "@/hooks/useIsLiveDataExpired";
 import { useNow } from "@/hooks/useNow";
 import { usePlanRequest } from "@/hooks/usePlanRequest";
@@ -43,14 +43,7 @@ function ResolvedJourney({
   }
   return (
     <Screen showBack title={formatJourneyEnds(search)} eyebrow={strings.eyebrow}>
-      {error ? (
-        <ErrorState error={error} onRetry={refetch} />
-      ) : (
-        <>
-          <Skeleton height={160} />
-          <SkeletonList />
-        </>
-      )}
+      {error ? <ErrorState error={error} onRetry={refetch} /> : <ItinerarySkeleton />}
     </Screen>
   );
 }

@@ -83,13 +83,13 @@ it("leaves alerts to the server with a token, and unsubscribes once the connecti
   mockFunctions();
   await toggleSwitch("Push alerts");
   expect(pushGateway.calls).toContainEqual({ method: "unregister", token: FAKE_PUSH_TOKEN });
-  expect(screen.getByText("Your alerts haven’t been updated yet")).toBeOnTheScreen();
+  expect(screen.getByText("Your alerts haven't been updated yet")).toBeOnTheScreen();
 
   serveDisruptions([], { updateSubscription });
   await advanceBy(MINUTE_MS);
   expect(updateSubscription).toHaveBeenLastCalledWith({ followedLines: [], pushEnabled: false });
   expect(useUpdatesStore.getState().pushToken).toBeNull();
-  expect(screen.queryByText("Your alerts haven’t been updated yet")).toBeNull();
+  expect(screen.queryByText("Your alerts haven't been updated yet")).toBeNull();
 });
 
 it("explains a denied permission, and opens the system settings", async () => {

@@ -3,7 +3,7 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
 import { LineBadge } from "@/components/transit";
-import { Badge, Card, Column, Row, Text } from "@/components/ui";
+import { Badge, Caption, Card, Column, Row, Text } from "@/components/ui";
 import { joinDetails } from "@/lib/format";
 
 import {
@@ -64,9 +64,7 @@ export function DisruptionCard({ disruption, isUnread, nowMs }: DisruptionCardPr
           {otherScopes.map((scope) => (
             <Badge key={scope} label={scope} tone="neutral" />
           ))}
-          <Text variant="caption" color="textSecondary">
-            {periodText}
-          </Text>
+          <Caption>{periodText}</Caption>
         </Row>
       </Column>
     </Card>

@@ -11,14 +11,15 @@ import {
   truncateText,
 } from "@thonder/domain";
 import { useRouter } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { Fragment, type ReactNode } from "react";
 
-import { Banner, Column, Expander, Row } from "@/components/ui";
+import { Banner, Column } from "@/components/ui";
 import { useNow } from "@/hooks/useNow";
 
 import { useDisruptions } from "../hooks/useDisruptions";
 import { STATUS_APPEARANCES } from "../lib/statusAppearance";
 import { strings } from "../strings";
+import { ExpandableList } from "./ExpandableList";
 
 const MAX_NOTICE_LENGTH = 100;
 
@@ -30,30 +31,24 @@ interface DisruptionNoticesProps {
 
 function DisruptionNotices({ isRelevant, collapsedCount = 2 }: DisruptionNoticesProps): ReactNode {
   const router = useRouter();
-  const [isExpanded, setIsExpanded] = useState(false);
   const disruptions = useDisruptions().data?.disruptions.filter(isRelevant) ?? [];
   if (disruptions.length === 0) return null;
-  const hiddenCount = disruptions.length - collapsedCount;
-  const shownDisruptions = isExpanded ? disruptions : disruptions.slice(0, collapsedCount);
+  const banners = disruptions.map(({ id, title, severity }) => (
+    <Banner
+      key={id}
+      message={truncateText(title, MAX_NOTICE_LENGTH)}
+      {...STATUS_APPEARANCES[severity]}
+      onPress={() => router.push(getDisruptionPath(id))}
+    />
+  ));
   return (
     <Column gap="sm" testID="disruption-notices">
-      {shownDisruptions.map(({ id, title, severity }) => (
-        <Banner
-          key={id}
-          message={truncateText(title, MAX_NOTICE_LENGTH)}
-          {...STATUS_APPEARANCES[severity]}
-          onPress={() => router.push(getDisruptionPath(id))}
-        />
-      ))}
-      {hiddenCount > 0 && (
-        <Row justify="center">
-          <Expander
-            label={isExpanded ? strings.showFewer : strings.moreUpdates(hiddenCount)}
-            expanded={isExpanded}
-            onChange={setIsExpanded}
-          />
-        </Row>
-      )}
+      <ExpandableList
+        rows={banners}
+        collapsedCount={collapsedCount}
+        formatHiddenCount={strings.moreUpdates}
+        Container={Fragment}
+      />
     </Column>
   );
 }

@@ -2,7 +2,7 @@ import type { Disruption } from "@thonder/domain";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { ListCard, ListRow, Row, Section, Text } from "@/components/ui";
+import { FactRow, ListCard, ListRow, Section, Text } from "@/components/ui";
 import { spacing } from "@/theme";
 
 import {
@@ -14,15 +14,6 @@ import {
 import { strings } from "../strings";
 
 const MAX_PERIOD_COUNT = 7;
-
-function ValidityRow({ label, value }: Record<"label" | "value", string>): ReactNode {
-  return (
-    <Row accessible wrap justify="space-between" style={styles.row}>
-      <Text color="textSecondary">{label}</Text>
-      <Text variant="bodyStrong">{value}</Text>
-    </Row>
-  );
-}
 
 interface DisruptionValidityProps {
   disruption: Disruption;
@@ -50,8 +41,8 @@ export function DisruptionValidity({ disruption, nowMs }: DisruptionValidityProp
         </ListCard>
       ) : (
         <ListCard>
-          <ValidityRow label={strings.validFrom} value={formatDayAndTime(validFrom, nowMs)} />
-          <ValidityRow
+          <FactRow label={strings.validFrom} value={formatDayAndTime(validFrom, nowMs)} />
+          <FactRow
             label={strings.validTo}
             value={validTo ? formatDayAndTime(validTo, nowMs) : strings.furtherNotice}
           />

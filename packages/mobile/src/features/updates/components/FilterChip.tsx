@@ -1,7 +1,7 @@
 import ListFilter from "lucide-react-native/icons/list-filter";
 import { type ReactNode, useState } from "react";
 
-import { BottomSheet, Button, Chip, Row } from "@/components/ui";
+import { BottomSheet, Chip, RadioChips } from "@/components/ui";
 
 interface FilterChipProps {
   title: string;
@@ -22,35 +22,28 @@ export function FilterChip({
   const [isOpen, setIsOpen] = useState(false);
   const choices = [{ value: undefined, label: allLabel }, ...options];
   const label = choices.find((choice) => choice.value === value)?.label ?? title;
-  const buttonProps = {
-    label,
-    "aria-label": `${title}: ${label}`,
-    icon: ListFilter,
-    onPress: () => setIsOpen(true),
-  };
+
   return (
     <>
-      {value === undefined ? (
-        <Chip {...buttonProps} />
-      ) : (
-        <Button {...buttonProps} variant="outline" size="small" />
-      )}
+      <Chip
+        role="button"
+        label={label}
+        aria-label={`${title}: ${label}`}
+        icon={ListFilter}
+        selected={value !== undefined}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <BottomSheet title={title} onClose={() => setIsOpen(false)}>
-          <Row wrap role="radiogroup" aria-label={title}>
-            {choices.map((choice) => (
-              <Chip
-                key={choice.value ?? ""}
-                role="radio"
-                label={choice.label}
-                selected={choice.value === value}
-                onPress={() => {
-                  setIsOpen(false);
-                  onChange(choice.value);
-                }}
-              />
-            ))}
-          </Row>
+          <RadioChips
+            label={title}
+            options={choices}
+            value={value}
+            onChange={(choice) => {
+              setIsOpen(false);
+              onChange(choice);
+            }}
+          />
         </BottomSheet>
       )}
     </>

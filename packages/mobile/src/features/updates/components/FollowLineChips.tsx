@@ -4,7 +4,7 @@ import BellPlus from "lucide-react-native/icons/bell-plus";
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 
-import { Chip, Row, Section } from "@/components/ui";
+import { Chip, ChipGroup, Section } from "@/components/ui";
 import { showToast } from "@/store/toastStore";
 import { useUpdatesStore } from "@/store/updatesStore";
 
@@ -37,7 +37,7 @@ export function FollowLineChips({ lines }: { lines: readonly Line[] }): ReactNod
 
   return (
     <Section title={strings.followForUpdates}>
-      <Row wrap>
+      <ChipGroup>
         {listDistinctLines(lines).map((line) => {
           const isFollowed = followedLineIds.includes(line.lineId);
           return (
@@ -51,7 +51,7 @@ export function FollowLineChips({ lines }: { lines: readonly Line[] }): ReactNod
             />
           );
         })}
-      </Row>
+      </ChipGroup>
     </Section>
   );
 }

@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { LineBadge } from "@/components/transit";
-import { Badge, Column, Row, Text, Touchable } from "@/components/ui";
+import { Badge, Caption, Column, Row, Text, Touchable } from "@/components/ui";
 import { joinDetails } from "@/lib/format";
 import { spacing } from "@/theme";
 
@@ -45,11 +45,7 @@ export function LineRow({ line, onUnfollow }: LineRowProps): ReactNode {
           <LineBadge line={line} />
           {line.operator !== line.line && <Text variant="label">{line.operator}</Text>}
         </Row>
-        {line.description ? (
-          <Text variant="caption" color="textSecondary">
-            {line.description}
-          </Text>
-        ) : null}
+        {line.description ? <Caption>{line.description}</Caption> : null}
       </Column>
       {isFollowed ? (
         <Badge label={strings.following} icon={Check} tone="neutral" />

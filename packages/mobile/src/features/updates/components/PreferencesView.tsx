@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 
 import { Screen } from "@/components/layout";
 import { IconTile, ListCard, ListRow, Section } from "@/components/ui";
-import { showToast } from "@/store/toastStore";
+import { showUndoToast } from "@/store/toastStore";
 import { useUpdatesStore } from "@/store/updatesStore";
 
 import { formatLineName } from "../lib/describeDisruption";
@@ -16,10 +16,7 @@ import { LineRow } from "./LineRow";
 import { LineSuggestions } from "./LineSuggestions";
 
 function offerUndo(line: DescribedLine): void {
-  showToast({
-    message: strings.unfollowed(formatLineName(line)),
-    action: { label: strings.undo, onPress: () => followLines([line]) },
-  });
+  showUndoToast(strings.unfollowed(formatLineName(line)), () => followLines([line]));
 }
 
 export function PreferencesView(): ReactNode {

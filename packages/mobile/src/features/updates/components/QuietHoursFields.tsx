@@ -2,7 +2,7 @@ import Moon from "lucide-react-native/icons/moon";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { Banner, Column, DateTimeField, Row, SwitchRow, Text } from "@/components/ui";
+import { Banner, Caption, Column, DateTimeField, Row, SwitchRow, Text } from "@/components/ui";
 import { changeUpdatesState, useUpdatesStore } from "@/store/updatesStore";
 
 import { strings } from "../strings";
@@ -47,9 +47,7 @@ export function QuietHoursFields(): ReactNode {
           {quietStart === quietEnd ? (
             <Banner tone="warning" message={strings.quietHoursEmpty} />
           ) : (
-            <Text variant="caption" color="textSecondary">
-              {strings.quietHoursZone}
-            </Text>
+            <Caption>{strings.quietHoursZone}</Caption>
           )}
         </Column>
       )}

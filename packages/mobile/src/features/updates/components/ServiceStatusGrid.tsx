@@ -2,14 +2,13 @@ import { SERVICE_TYPES, type ServiceType } from "@thonder/domain";
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 
-import { Card, Icon, Row, Text, Touchable } from "@/components/ui";
-import { createStyleHook, radius, spacing, TONE_COLORS } from "@/theme";
+import { Card, IconLabel, Text, Touchable } from "@/components/ui";
+import { createStyleHook, radius, spacing, TONE_COLORS, useIsTextLarge } from "@/theme";
 
 import { type DisruptionReport, getServiceStatus } from "../lib/getServiceStatus";
 import { STATUS_APPEARANCES } from "../lib/statusAppearance";
 import { strings } from "../strings";
 
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 const MIN_LARGE_NAME_WINDOW_WIDTH = 360;
 
 interface ServiceStatusGridProps {
@@ -27,9 +26,9 @@ export function ServiceStatusGrid({
   onSelect,
 }: ServiceStatusGridProps): ReactNode {
   const styles = useStyles();
-  const { fontScale, width: windowWidth } = useWindowDimensions();
+  const windowWidth = useWindowDimensions().width;
   const nameVariant = windowWidth < MIN_LARGE_NAME_WINDOW_WIDTH ? "label" : "bodyStrong";
-  const width = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? "100%" : "50%";
+  const width = useIsTextLarge() ? "100%" : "50%";
   return (
     <Card role="group" aria-label={strings.serviceStatus} style={styles.grid}>
       {SERVICE_TYPES.map((serviceType) => {
@@ -47,12 +46,7 @@ export function ServiceStatusGrid({
             style={[styles.tile, { width }, isSelected && styles.selectedTile]}
           >
             <Text variant={nameVariant}>{strings.serviceTypes[serviceType]}</Text>
-            <Row gap="xs">
-              <Icon icon={icon} size={14} color={foreground} />
-              <Text variant="small" color={foreground}>
-                {strings.statuses[status]}
-              </Text>
-            </Row>
+            <IconLabel icon={icon} color={foreground} label={strings.statuses[status]} />
           </Touchable>
         );
       })}

@@ -2,13 +2,12 @@ import { FlashList } from "@shopify/flash-list";
 import { SERVICE_TYPES } from "@thonder/domain";
 import { useRouter } from "expo-router";
 import BellPlus from "lucide-react-native/icons/bell-plus";
-import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { LastUpdated } from "@/components/feedback";
+import { LastUpdated, RefreshButton } from "@/components/feedback";
 import { useRefreshControl } from "@/components/layout";
-import { Banner, Button, Column, Section } from "@/components/ui";
+import { Banner, Column, Section } from "@/components/ui";
 import { useNow } from "@/hooks/useNow";
 import { spacing } from "@/theme";
 
@@ -107,13 +106,7 @@ export function UpdateList({ report, staleNotice, onRefresh }: UpdateListProps):
       ListFooterComponent={
         <Column>
           {!staleNotice && <LastUpdated updatedAtMs={report.fetchedAtMs} />}
-          <Button
-            label={strings.refresh}
-            icon={RefreshCw}
-            variant="ghost"
-            size="small"
-            onPress={onRefresh}
-          />
+          <RefreshButton onPress={onRefresh} />
         </Column>
       }
     />

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 
-import { Column, Text } from "@/components/ui";
+import { Caption, Column, Text } from "@/components/ui";
 import { radius, spacing } from "@/theme";
 
 import { useScanMode } from "../hooks/useScanMode";
@@ -35,9 +35,7 @@ export function TicketBarcode({ ticket }: { ticket: Ticket }): ReactNode {
         role="group"
         aria-label={`${strings.detail.reference}: ${[...ticket.orderRef].join(" ")}`}
       >
-        <Text variant="caption" color="textSecondary" align="center">
-          {strings.detail.scanHint}
-        </Text>
+        <Caption align="center">{strings.detail.scanHint}</Caption>
         <Text selectable variant="display" align="center" tabular style={styles.reference}>
           {formatTicketReference(ticket.orderRef)}
         </Text>

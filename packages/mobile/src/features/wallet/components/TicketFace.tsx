@@ -2,7 +2,7 @@ import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
 
-import { Badge, Card, Column, Icon, Text } from "@/components/ui";
+import { Badge, Caption, Card, Column, Icon, Text } from "@/components/ui";
 import { ticketStrings } from "@/lib/ticketStrings";
 import { createStyleHook, radius, spacing, useTheme } from "@/theme";
 
@@ -24,9 +24,7 @@ function NoBarcodeNotice({ state }: { state: keyof typeof strings.detail.notices
       <Text variant="heading" align="center">
         {title}
       </Text>
-      <Text variant="caption" color="textSecondary" align="center">
-        {message}
-      </Text>
+      <Caption align="center">{message}</Caption>
     </Column>
   );
 }

@@ -1,31 +1,11 @@
 import { formatPrice, formatTicketReference } from "@thonder/domain";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
 
-import { ListCard, Row, Text } from "@/components/ui";
-import { spacing } from "@/theme";
+import { FactRow, ListCard } from "@/components/ui";
 
 import { formatDateAndTime } from "../lib/describeWalletItem";
 import type { WalletItem } from "../lib/walletItem";
 import { strings } from "../strings";
-
-function Fact({ label, value }: { label: string; value: string }): ReactNode {
-  return (
-    <Row
-      wrap
-      accessible
-      role="group"
-      aria-label={`${label}: ${value}`}
-      justify="space-between"
-      style={styles.fact}
-    >
-      <Text color="textSecondary">{label}</Text>
-      <Text variant="bodyStrong" tabular>
-        {value}
-      </Text>
-    </Row>
-  );
-}
 
 export function TicketFacts({
   item: { state, details, ticket, isMarkedAsUsed },
@@ -36,19 +16,17 @@ export function TicketFacts({
   return (
     <ListCard>
       {ticket?.usedAt && (
-        <Fact
+        <FactRow
           label={isMarkedAsUsed ? labels.markedAsUsed : labels.collected}
           value={formatDateAndTime(ticket.usedAt)}
         />
       )}
-      <Fact label={labels.validFrom} value={formatDateAndTime(details.validFrom)} />
-      <Fact label={labels.validUntil} value={formatDateAndTime(details.validTo)} />
-      <Fact label={labels.price} value={formatPrice(details.amountMinor)} />
+      <FactRow label={labels.validFrom} value={formatDateAndTime(details.validFrom)} />
+      <FactRow label={labels.validUntil} value={formatDateAndTime(details.validTo)} />
+      <FactRow label={labels.price} value={formatPrice(details.amountMinor)} />
       {ticket && (state === "pending" || state === "refunded") && (
-        <Fact label={labels.reference} value={formatTicketReference(ticket.orderRef)} />
+        <FactRow label={labels.reference} value={formatTicketReference(ticket.orderRef)} />
       )}
     </ListCard>
   );
 }
-
-const styles = StyleSheet.create({ fact: { paddingVertical: spacing.md } });

@@ -1,5 +1,5 @@
 import { getNowMs } from "@/store/clockStore";
-import { showToast } from "@/store/toastStore";
+import { showUndoToast } from "@/store/toastStore";
 import { deleteWalletEntry, getWalletEntry, putWalletEntry } from "@/store/wallet";
 
 import { strings } from "../strings";
@@ -11,8 +11,5 @@ export function removeTicket(id: string): void {
   const item = entry && getWalletItem(entry, getNowMs());
   if (!item || !isRemovable(item)) return;
   void deleteWalletEntry(id);
-  showToast({
-    message: strings.removed,
-    action: { label: strings.undo, onPress: () => void putWalletEntry(entry) },
-  });
+  showUndoToast(strings.removed, () => void putWalletEntry(entry));
 }

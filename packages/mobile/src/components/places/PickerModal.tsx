@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+import { SafeAreaView } from "react-native-safe-area-context";
+
+import { SampleLabelFrame } from "@/components/feedback";
+import { ScreenHeader } from "@/components/layout";
+import { ModalLayer } from "@/components/ui";
+import { createStyleHook } from "@/theme";
+
+interface PickerModalProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** The full-screen frame of a search that returns one choice. */
+export function PickerModal({ title, onClose, children }: PickerModalProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <ModalLayer label={title} onClose={onClose}>
+      <SafeAreaView edges={["bottom"]} style={styles.picker}>
+        <SampleLabelFrame>
+          <ScreenHeader title={title} onBack={onClose} />
+        </SampleLabelFrame>
+        {children}
+      </SafeAreaView>
+    </ModalLayer>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  picker: { flex: 1, backgroundColor: colors.background },
+}));
