@@ -1,6 +1,6 @@
 export { applyLiveCounts, type BikeStation, listBikeStations } from "./bikeStations";
-export { type CarPark, listCarParks } from "./carParks";
-export { findNearbyPlaces, findNearestStops } from "./findNearbyPlaces";
+export { listCarParks } from "./carParks";
+export { findNearbyPlaces } from "./findNearbyPlaces";
 export * from "./placeSections";
 export { findPlaceStopIndexes } from "./placeStops";
 export { resolvePlace } from "./resolvePlace";

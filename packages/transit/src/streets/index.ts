@@ -1,6 +1,5 @@
 export { describeStreetRoute, type StreetPath, toGeometry } from "./describeStreetRoute";
 export {
-  type EdgeTraversal,
   getTraversalMetres,
   interpolatePosition,
   listEdgePoints,
@@ -10,12 +9,7 @@ export {
 export * from "./getBoundsAround";
 export { getOverlandDistanceMetres } from "./overlandPath";
 export { type StopDistance, StopSpatialIndex } from "./StopSpatialIndex";
-export {
-  DETOUR_FACTOR,
-  estimateDurationSeconds,
-  getTravelSeconds,
-  MAX_MOTOR_SPEED_KPH,
-} from "./streetCosts";
+export { DETOUR_FACTOR, getTravelSeconds, MAX_MOTOR_SPEED_KPH } from "./streetCosts";
 export * from "./streetMode";
 export * from "./streetQueries";
 export * from "./StreetRouter";
