@@ -1,7 +1,10 @@
+import { setImmediate } from "node:timers/promises";
+
 import {
   ApiError,
   countDaysUntil,
   DAY_MS,
+  type Fallback,
   MAX_DAYS_AHEAD,
   type MissedDeparture,
   toEpochMs,
@@ -46,7 +49,12 @@ export function createAssistanceHandlers({
     async findFallbacks(request, { nowMs }) {
       assertBoundedSpan(request.missedDepartures);
       const overlay = await getOverlay(nowMs);
-      const fallbacks = findFallbacks(dataset, request, overlay);
+      const fallbacks: Fallback[] = [];
+      for (const fallback of findFallbacks(dataset, request, overlay)) {
+        fallbacks.push(fallback);
+        // Thirty searches in a row would block the instance's other requests.
+        await setImmediate();
+      }
       return { fallbacks, ...dataset.stamp, realtimeStatus: overlay.status };
     },
 

@@ -11,7 +11,7 @@ function findFallbacksAfter(clockTimes, overlay = undefined, stopId = "test:D") 
     stopId,
     departAt: formatInstant(getTestTimeMs(time)),
   }));
-  return findFallbacks(dataset, { ...request, missedDepartures }, overlay);
+  return [...findFallbacks(dataset, { ...request, missedDepartures }, overlay)];
 }
 
 it("finds the next way to the destination after each missed departure", () => {
@@ -25,6 +25,13 @@ it("finds the next way to the destination after each missed departure", () => {
     false,
     true,
   ]);
+});
+
+it("answers departures from one stop, in any order, as it answers each alone", () => {
+  const clockTimes = ["07:00", "07:30", "08:16", "09:11"];
+  expect(findFallbacksAfter(clockTimes.toReversed())).toEqual(
+    clockTimes.flatMap((time) => findFallbacksAfter([time])),
+  );
 });
 
 it("does not fall back on a cancelled trip", () => {

@@ -8,17 +8,19 @@ import type { Journey } from "../routing";
 import { findStopIndex, getStopPlace } from "../timetable";
 import { findBestJourney, summarizeJourney } from "./findBestJourney";
 
-/** Finds the earliest arrival for a traveller who reaches each stop just after its departure. */
-export function findFallbacks(
+/**
+ * Yields the earliest arrival for a traveller who reaches each stop just after its departure.
+ * Each result costs at most one search, and other queries may run between two results.
+ */
+export function* findFallbacks(
   dataset: Dataset,
   { missedDepartures, ...options }: EndpointRequest<"findFallbacks">,
   overlay: RealtimeOverlay = EMPTY_OVERLAY,
-): Fallback[] {
+): Generator<Fallback> {
   // Departures from one stop share its street searches.
-  const stopIds = new Set(missedDepartures.map(({ stopId }) => stopId));
-  return [...stopIds].flatMap((stopId) => {
+  for (const stopId of new Set(missedDepartures.map((departure) => departure.stopId))) {
     const stopIndex = findStopIndex(dataset, stopId);
-    if (stopIndex === -1) return [];
+    if (stopIndex === -1) continue;
     const departures = missedDepartures
       .filter((departure) => departure.stopId === stopId)
       .sort((first, second) => toEpochMs(first.departAt) - toEpochMs(second.departAt));
@@ -30,12 +32,12 @@ export function findFallbacks(
     );
     const variant = createPrimaryVariant(context);
     let journey: Journey | null = null;
-    return departures.map((departure) => {
+    for (const departure of departures) {
       const timeMs = toEpochMs(departure.departAt) + SECOND_MS;
       // The best journey after an earlier departure stays the best for as long as it can be caught.
       if (journey === null || journey.departureMs < timeMs)
         journey = findBestJourney(context, variant, timeMs, timeMs + DAY_MS);
-      return { ...departure, journey: journey && summarizeJourney(dataset, journey) };
-    });
-  });
+      yield { ...departure, journey: journey && summarizeJourney(dataset, journey) };
+    }
+  }
 }

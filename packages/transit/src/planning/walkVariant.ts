@@ -10,8 +10,10 @@ import {
 } from "./planContext";
 import type { SearchVariant, StopConnection, StreetRoute } from "./searchVariant";
 
-/** Returns the shortest walk between an endpoint and each boarding point within the walk limit. */
-export function listWalkConnections(context: PlanContext, field: EndpointField): StopConnection[] {
+/** Several variants of one request start or end with the same walks. */
+const walksByContext = new WeakMap<PlanContext, Partial<Record<EndpointField, StopConnection[]>>>();
+
+function searchWalkConnections(context: PlanContext, field: EndpointField): StopConnection[] {
   const { dataset, rules } = context;
   const { stopIndexes, waypoints } = context[field];
   const walks = new Map<number, { waypoint: Waypoint; distanceMetres: number }>(
@@ -40,6 +42,13 @@ export function listWalkConnections(context: PlanContext, field: EndpointField):
     );
     return { stopIndex, durationSeconds, walkSeconds, buildLegs };
   });
+}
+
+/** Returns the shortest walk between an endpoint and each boarding point within the walk limit. */
+export function listWalkConnections(context: PlanContext, field: EndpointField): StopConnection[] {
+  const walks = walksByContext.get(context) ?? {};
+  walksByContext.set(context, walks);
+  return (walks[field] ??= searchWalkConnections(context, field));
 }
 
 function listDirectWalks({ dataset, rules, from, to }: PlanContext): StreetRoute[] {

@@ -2,6 +2,7 @@ import type { StreetLeg } from "@thonder/domain";
 
 import { type EndpointField, getStopWaypoint, type PlanContext } from "../planContext";
 import type { SearchVariant, StopConnection } from "../searchVariant";
+import type { TravelRules } from "../travelRules";
 import { addLegFields, createPause, findVehicleRoutes, joinRoutes } from "../vehicleRoutes";
 import { listWalkConnections } from "../walkVariant";
 import { allowsBike, createBikeTripFilter } from "./bikeCarriage";
@@ -36,8 +37,12 @@ function listBikeConnections(
 }
 
 /** Adds the stops that are too near to cycle to, where the bike is wheeled. */
-function listConnectionsWithBike(context: PlanContext, field: EndpointField): StopConnection[] {
-  const connections = listBikeConnections(context, field, "onTrain");
+function listConnectionsWithBike(
+  context: PlanContext,
+  field: EndpointField,
+  rules: TravelRules,
+): StopConnection[] {
+  const connections = listBikeConnections({ ...context, rules }, field, "onTrain");
   const walks = listWalkConnections(context, field).filter(
     (walk) => !connections.some(({ stopIndex }) => stopIndex === walk.stopIndex),
   );
@@ -74,17 +79,14 @@ export function createBikeToStopVariant(context: PlanContext): SearchVariant {
 }
 
 /** Returns the variant that takes the bike along. Only trains carry bikes. */
-export function createBikeOnTrainVariant(requestContext: PlanContext): SearchVariant {
-  const { dataset } = requestContext;
-  const context: PlanContext = {
-    ...requestContext,
-    rules: { ...requestContext.rules, modes: ["rail"] },
-  };
+export function createBikeOnTrainVariant(context: PlanContext): SearchVariant {
+  const { dataset } = context;
+  const rules: TravelRules = { ...context.rules, modes: ["rail"] };
   return {
-    rules: context.rules,
+    rules,
     vehicle: "ownBike",
-    access: listConnectionsWithBike(context, "from"),
-    egress: listConnectionsWithBike(context, "to"),
+    access: listConnectionsWithBike(context, "from", rules),
+    egress: listConnectionsWithBike(context, "to", rules),
     directRoutes: [],
     maxStepCount: MAX_TRAIN_STEP_COUNT,
     tripFilter: createBikeTripFilter(dataset),
