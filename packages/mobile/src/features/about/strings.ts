@@ -4,13 +4,12 @@ export const strings = {
   linkSummary: "Privacy, data sources and licences",
   appName: "Thonder",
   version: (version: string): string => `Version ${version}`,
-  tagline:
-    "The Ulster word for “over there”. Bus, coach and rail journeys across Northern Ireland.",
+  tagline: "The Ulster word for “over there”.\nBus, coach and rail in Northern\u00A0Ireland.",
   privacy: "Privacy",
   privacyTopics: {
     device: {
       title: "No account, no adverts",
-      text: "Favourites, saved places, searches and settings stay on this phone and in its own backup. Our server knows the phone only by random IDs.",
+      text: "Favourites, saved places, recent searches and settings are kept only on this phone and in its own backup. Our server knows the phone only by random IDs.",
     },
     location: {
       title: "Location and searches",
