@@ -8,7 +8,7 @@ const STOP_TIMEOUT_MS = 30_000;
 const START_TIMEOUT_MS = 300_000;
 const POLL_INTERVAL_MS = 200;
 
-function signalProcessGroup({ pid }: ResultPromise, signal: NodeJS.Signals): void {
+export function signalProcessGroup({ pid }: { pid?: number }, signal: NodeJS.Signals): void {
   try {
     if (pid !== undefined) process.kill(-pid, signal);
   } catch {

@@ -2,9 +2,9 @@ import { existsSync } from "node:fs";
 import { copyFile, readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 
-import { EMULATOR_PORTS, PROJECT_ID } from "../emulatorConfig";
+import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from "../emulatorConfig";
 import { resolveProjectPath } from "./resolveProjectPath";
-import type { Supervisor } from "./Supervisor";
+import { signalProcessGroup, type Supervisor } from "./Supervisor";
 
 export interface EmulatorOptions {
   /** Holds the bundle in `functions/`, and receives the configuration and logs. */
@@ -47,6 +47,9 @@ export async function startEmulators(
   const logPath = join(runDirectory, "emulators.log");
   await writeFile(logPath, "");
   const logFile = { file: logPath, append: true };
+  // The CLI detaches the Firestore emulator, which would outlive a crash of the CLI.
+  let firestoreProcess: { pid?: number } = {};
+  supervisor.onStop(() => signalProcessGroup(firestoreProcess, "SIGKILL"));
   supervisor.startProcess(
     "firebase",
     commandArguments,
@@ -66,4 +69,6 @@ export async function startEmulators(
     async () => (await readFile(logPath, "utf8")).includes("All emulators ready"),
     "The Firebase emulators",
   );
+  const hubResponse = await fetch(`http://${LOOPBACK_HOST}:${EMULATOR_PORTS.hub}/emulators`);
+  firestoreProcess = ((await hubResponse.json()) as { firestore: { pid: number } }).firestore;
 }

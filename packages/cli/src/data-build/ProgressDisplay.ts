@@ -3,8 +3,10 @@ import ora from "ora";
 
 /** Shows the running step on standard error, and leaves one line for each finished step. */
 export class ProgressDisplay {
+  // ora loops for ever on a terminal that reports a width of 0, as a new pseudo-terminal does.
+  private readonly isAnimated = process.stderr.columns > 0;
   // Discarding input puts the terminal in raw mode, where Ctrl-C waits for a synchronous stage.
-  private readonly spinner = ora({ discardStdin: false });
+  private readonly spinner = ora({ discardStdin: false, isEnabled: this.isAnimated });
   private step: string | undefined;
   private stepStartMs = 0;
 
@@ -13,7 +15,7 @@ export class ProgressDisplay {
       this.finishStep("succeed");
       this.step = step;
       this.stepStartMs = performance.now();
-      if (process.stderr.isTTY) this.spinner.start(step);
+      if (this.isAnimated) this.spinner.start(step);
     }
     this.spinner.text = detail === undefined ? step : `${step}: ${detail}`;
   }
