@@ -1,6 +1,4 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
-import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { focusManager, onlineManager, QueryClient } from "@tanstack/react-query";
 import {
   PersistQueryClientProvider,
@@ -8,26 +6,22 @@ import {
 } from "@tanstack/react-query-persist-client";
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from "react";
 
-import { getStorageKey } from "@/store/persistence/storedRecord";
-
-import { deserializeQueryCache, MAX_CACHE_AGE_MS, serializeQueryCache } from "./queryCacheFormat";
+import { createCachePersister } from "./createCachePersister";
+import { MAX_CACHE_AGE_MS } from "./queryCacheFormat";
 
 // NetInfo's reachability test would call a third-party host; failed requests give the same signal.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-const persistOptions: PersistQueryClientProviderProps["persistOptions"] = {
-  persister: createAsyncStoragePersister({
-    storage: AsyncStorage,
-    key: getStorageKey("queryCache"),
-    serialize: serializeQueryCache,
-    deserialize: deserializeQueryCache,
-  }),
-  // The default predicate would drop a query's last response as soon as a refresh fails.
-  dehydrateOptions: {
-    shouldDehydrateQuery: ({ meta, state }) => meta?.persist === true && state.data !== undefined,
-  },
-  hydrateOptions: { defaultOptions: { queries: { gcTime: MAX_CACHE_AGE_MS } } },
-};
+function createPersistOptions(): PersistQueryClientProviderProps["persistOptions"] {
+  return {
+    persister: createCachePersister(),
+    // The default predicate would drop a query's last response as soon as a refresh fails.
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ meta, state }) => meta?.persist === true && state.data !== undefined,
+    },
+    hydrateOptions: { defaultOptions: { queries: { gcTime: MAX_CACHE_AGE_MS } } },
+  };
+}
 
 function createQueryClient(): QueryClient {
   // With `networkMode: "always"` an offline request fails at once and is shown, not paused.
@@ -41,6 +35,7 @@ function createQueryClient(): QueryClient {
 
 export function QueryProvider({ children }: PropsWithChildren): ReactNode {
   const [queryClient] = useState(createQueryClient);
+  const [persistOptions] = useState(createPersistOptions);
 
   useEffect(
     () =>

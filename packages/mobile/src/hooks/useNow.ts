@@ -1,14 +1,23 @@
-import { SECOND_MS } from "@thonder/domain";
-import { useEffect, useState } from "react";
+import { MINUTE_MS } from "@thonder/domain";
+import { useEffect, useEffectEvent, useState } from "react";
 
 import { getNowMs, useClockStore } from "@/store/clockStore";
 
 import { useIsScreenActive } from "./useIsScreenActive";
 
-const DEFAULT_INTERVAL_MS = 10 * SECOND_MS;
+function getTickDelayMs(lastTickMs: number, intervalMs: number, deadlineMs: number): number {
+  const nextMultipleMs = (Math.floor(lastTickMs / intervalMs) + 1) * intervalMs;
+  const nextTickMs =
+    deadlineMs > lastTickMs ? Math.min(deadlineMs, nextMultipleMs) : nextMultipleMs;
+  // The upper limit applies after the device clock was set back.
+  return Math.min(Math.max(nextTickMs - getNowMs(), 0), intervalMs);
+}
 
-/** Returns the server-corrected epoch time, refreshed every `intervalMs` while the screen is active. */
-export function useNow(intervalMs = DEFAULT_INTERVAL_MS): number {
+/**
+ * Returns the server-corrected epoch time. While the screen is active, it is refreshed at each
+ * multiple of `intervalMs`, and at `deadlineMs`.
+ */
+export function useNow(intervalMs = MINUTE_MS, deadlineMs = Infinity): number {
   const isActive = useIsScreenActive();
   const [nowMs, setNowMs] = useState(getNowMs);
   const [wasActive, setWasActive] = useState(isActive);
@@ -19,16 +28,23 @@ export function useNow(intervalMs = DEFAULT_INTERVAL_MS): number {
     if (isActive) setNowMs(getNowMs);
   }
 
+  const getRenderedTimeMs = useEffectEvent(() => nowMs);
   useEffect(() => {
     if (!isActive) return undefined;
-    const refreshNow = (): void => setNowMs(getNowMs());
-    const timer = setInterval(refreshNow, intervalMs);
+    let timer: ReturnType<typeof setTimeout>;
+    const refreshNow = (): void => {
+      const tickMs = getNowMs();
+      setNowMs(tickMs);
+      clearTimeout(timer);
+      timer = setTimeout(refreshNow, getTickDelayMs(tickMs, intervalMs, deadlineMs));
+    };
+    timer = setTimeout(refreshNow, getTickDelayMs(getRenderedTimeMs(), intervalMs, deadlineMs));
     const unsubscribeFromClock = useClockStore.subscribe(refreshNow);
     return () => {
-      clearInterval(timer);
+      clearTimeout(timer);
       unsubscribeFromClock();
     };
-  }, [isActive, intervalMs]);
+  }, [isActive, intervalMs, deadlineMs]);
 
   return nowMs;
 }

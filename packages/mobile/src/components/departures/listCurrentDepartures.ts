@@ -1,30 +1,23 @@
-import { type Departure, isLiveDataExpired } from "@thonder/domain";
+import type { Departure } from "@thonder/domain";
 
+import type { LiveDataAge } from "@/hooks/useLiveDataAge";
 import { countMinutesBetween } from "@/lib/format";
 
 export function getDepartureTime({ expected, scheduled }: Departure): string {
   return expected ?? scheduled;
 }
 
-/** Returns the departures of a response from `updatedAtMs`, without predictions that have expired. */
-export function removeExpiredPredictions(
+export function omitExpiredPredictions(
   departures: Departure[],
-  updatedAtMs: number,
-  nowMs: number,
+  { isExpired }: LiveDataAge,
 ): Departure[] {
-  return isLiveDataExpired(updatedAtMs, nowMs)
-    ? departures.map((departure) => ({ ...departure, expected: null }))
-    : departures;
+  return isExpired ? departures.map((departure) => ({ ...departure, expected: null })) : departures;
 }
 
-/** Ages a response: a departure stays to the end of its minute, and a prediction until it expires. */
-export function listCurrentDepartures(
-  departures: Departure[],
-  updatedAtMs: number,
-  nowMs: number,
-): Departure[] {
+/** A departure stays to the end of its minute, and a prediction until it expires. */
+export function listCurrentDepartures(departures: Departure[], age: LiveDataAge): Departure[] {
   const upcoming = departures.filter(
-    (departure) => countMinutesBetween(nowMs, getDepartureTime(departure)) >= 0,
+    (departure) => countMinutesBetween(age.nowMs, getDepartureTime(departure)) >= 0,
   );
-  return removeExpiredPredictions(upcoming, updatedAtMs, nowMs);
+  return omitExpiredPredictions(upcoming, age);
 }

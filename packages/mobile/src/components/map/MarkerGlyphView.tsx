@@ -1,5 +1,5 @@
 import MapPin from "lucide-react-native/icons/map-pin";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { MODE_ICONS } from "@/components/transit";
@@ -98,8 +98,7 @@ function StaticGlyph({ glyph }: { glyph: Exclude<MarkerGlyph, { type: "vehicle" 
   }
 }
 
-/** Draws a marker for either map view, centred on its position inside a full-size target. */
-export function MarkerGlyphView({ glyph }: { glyph: MarkerGlyph }): ReactNode {
+function GlyphTarget({ glyph }: { glyph: MarkerGlyph }): ReactNode {
   const styles = useStyles();
   if (glyph.type === "vehicle") return <VehicleGlyph glyph={glyph} />;
   return (
@@ -109,6 +108,15 @@ export function MarkerGlyphView({ glyph }: { glyph: MarkerGlyph }): ReactNode {
     </View>
   );
 }
+
+/**
+ * Draws a marker for either map view, centred on its position inside a full-size target. Each pan
+ * and refresh builds new glyph objects, so they are compared by value.
+ */
+export const MarkerGlyphView = memo(
+  GlyphTarget,
+  (previous, next) => JSON.stringify(previous.glyph) === JSON.stringify(next.glyph),
+);
 
 const CENTRED = { alignItems: "center", justifyContent: "center" } as const;
 

@@ -4,7 +4,6 @@ import {
   type Itinerary,
   type Leg,
   listTightChanges,
-  MINUTE_MS,
   type PlanRequest,
   toEpochMs,
 } from "@thonder/domain";
@@ -43,7 +42,7 @@ export function TightChangeNotice({
   itinerary,
   leg,
 }: Omit<ChangeBannerProps, "change"> & { leg: Leg }): ReactNode {
-  const nowMs = useNow(MINUTE_MS);
+  const nowMs = useNow();
   const change = listTightChanges(itinerary.legs, request.extraChangeMinutes).find(
     ({ legIndex }) => itinerary.legs[legIndex - 1] === leg,
   );

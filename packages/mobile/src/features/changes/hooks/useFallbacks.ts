@@ -31,7 +31,7 @@ export function useFallbacks(
   itinerary: Itinerary,
   itineraries: Itinerary[],
 ): Fallbacks {
-  const nowMs = useNow(MINUTE_MS);
+  const nowMs = useNow();
   const { from, ...options } = getRideOptions(request, itinerary);
   // A bike gives an itinerary its own destination and modes.
   const batch = usesBike(itinerary) ? [itinerary] : itineraries.filter((other) => !usesBike(other));

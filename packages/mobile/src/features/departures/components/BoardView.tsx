@@ -39,7 +39,7 @@ export function BoardView({
   const router = useRouter();
   const nowMs = useNow();
   const [mode, setMode] = useState<TransitMode | null>(null);
-  const { board, dataUpdatedAt, query } = useBoard(stopId, mode, nowMs);
+  const { board, dataUpdatedAt, query } = useBoard(stopId, mode);
   const resolution = useStopResolution(stopId, query.error, ({ id }) =>
     router.setParams({ stopId: id }),
   );

@@ -3,7 +3,6 @@ import {
   type EndpointRequest,
   formatRegionalTime,
   getRegionalDate,
-  isLiveDataExpired,
   type Trip,
 } from "@thonder/domain";
 import { useRouter } from "expo-router";
@@ -16,10 +15,9 @@ import { useApiQuery } from "@/api/useApiQuery";
 import { ErrorState } from "@/components/feedback";
 import { Screen } from "@/components/layout";
 import { Banner, Button, SkeletonList } from "@/components/ui";
-import { useNow } from "@/hooks/useNow";
+import { useLiveDataAge } from "@/hooks/useLiveDataAge";
 import { getVehicleHref } from "@/lib/departureLinks";
 import { formatDay } from "@/lib/format";
-import { correctDeviceTime } from "@/store/clockStore";
 
 import { buildTripTimeline } from "../lib/buildTripTimeline";
 import { tripStrings as strings } from "../strings";
@@ -36,10 +34,10 @@ interface TripViewProps {
 
 export function TripView({ request, renderNotices }: TripViewProps): ReactNode {
   const router = useRouter();
-  const nowMs = useNow();
   const { data, dataUpdatedAt, error, refetch } = useApiQuery("trip", request, {
     pollIntervalMs: BOARD_REFRESH_INTERVAL_MS,
   });
+  const { nowMs, isExpired } = useLiveDataAge(dataUpdatedAt);
 
   if (request === null || getErrorCode(error) === "trip_not_found") {
     return (
@@ -62,8 +60,7 @@ export function TripView({ request, renderNotices }: TripViewProps): ReactNode {
 
   const { trip, realtimeStatus } = data;
   const { vehicleId } = trip;
-  const isLive = !isLiveDataExpired(correctDeviceTime(dataUpdatedAt), nowMs);
-  const timeline = buildTripTimeline(trip, request, { nowMs, isLive });
+  const timeline = buildTripTimeline(trip, request, { nowMs, isLive: !isExpired });
   const { name, scheduled } = timeline.stops.find((stop) => stop.isSelected) ?? timeline.stops[0];
   return (
     <Screen

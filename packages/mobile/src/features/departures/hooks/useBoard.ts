@@ -3,10 +3,10 @@ import type { Departure, EndpointResponse, TransitMode } from "@thonder/domain";
 import type { ApiQueryResult } from "@/api/useApiQuery";
 import {
   listCurrentDepartures,
-  removeExpiredPredictions,
+  omitExpiredPredictions,
   useBoardQuery,
 } from "@/components/departures";
-import { correctDeviceTime } from "@/store/clockStore";
+import { useLiveDataAge } from "@/hooks/useLiveDataAge";
 
 export type Board = EndpointResponse<"departures">;
 
@@ -19,22 +19,22 @@ interface BoardResult {
 }
 
 /** A board whose departures have all left stays readable until it can be refreshed. */
-function ageDepartures(departures: Departure[], updatedAtMs: number, nowMs: number): Departure[] {
-  const current = listCurrentDepartures(departures, updatedAtMs, nowMs);
-  return current.length > 0 ? current : removeExpiredPredictions(departures, updatedAtMs, nowMs);
+function listBoardDepartures(departures: Departure[], age: LiveDataAge): Departure[] {
+  const current = listCurrentDepartures(departures, age);
+  return current.length > 0 ? current : omitExpiredPredictions(departures, age);
 }
 
 /** Until the board of `mode` arrives, and offline, its rows come from the unfiltered board. */
-export function useBoard(stopId: string, mode: TransitMode | null, nowMs: number): BoardResult {
+export function useBoard(stopId: string, mode: TransitMode | null): BoardResult {
   const unfilteredQuery = useBoardQuery({ stopId }, { isPolling: mode === null });
   const filteredQuery = useBoardQuery(mode && { stopId, mode });
   const { data, dataUpdatedAt } = filteredQuery.data ? filteredQuery : unfilteredQuery;
+  const age = useLiveDataAge(dataUpdatedAt);
   const board = data && {
     ...data,
-    departures: ageDepartures(
+    departures: listBoardDepartures(
       data.departures.filter((departure) => mode === null || departure.mode === mode),
-      correctDeviceTime(dataUpdatedAt),
-      nowMs,
+      age,
     ),
   };
   return { board, dataUpdatedAt, query: mode === null ? unfilteredQuery : filteredQuery };

@@ -15,9 +15,9 @@ import {
 import { describePlace, PlaceIcon } from "@/components/places";
 import { LiveStatus } from "@/components/transit";
 import { Column, ListRow, Skeleton } from "@/components/ui";
+import { useLiveDataAge } from "@/hooks/useLiveDataAge";
 import { getStopHref } from "@/lib/departureLinks";
 import { formatDayMarker, formatPlatform, joinDetails } from "@/lib/format";
-import { correctDeviceTime } from "@/store/clockStore";
 import { spacing, useIsTextLarge } from "@/theme";
 
 import { strings } from "../strings";
@@ -32,17 +32,15 @@ function summarizeDeparture(departure: Departure, nowMs: number): string {
   ]);
 }
 
-export function FavouriteRow({ place, nowMs }: { place: Place; nowMs: number }): ReactNode {
+export function FavouriteRow({ place }: { place: Place }): ReactNode {
   const router = useRouter();
   const isStacked = useIsTextLarge();
-  const { data, dataUpdatedAt, error, isPending } = useBoardQuery({ stopId: place.id });
+  const { data, dataUpdatedAt, error, isLoading } = useBoardQuery({ stopId: place.id });
   const isRemoved = useStopResolution(place.id, error) === "removed";
+  const age = useLiveDataAge(dataUpdatedAt);
+  const { nowMs } = age;
   const departures = data && !isRemoved ? data.departures : [];
-  const nextDeparture = listCurrentDepartures(
-    departures,
-    correctDeviceTime(dataUpdatedAt),
-    nowMs,
-  ).find(({ cancelled }) => !cancelled);
+  const nextDeparture = listCurrentDepartures(departures, age).find(({ cancelled }) => !cancelled);
 
   function getSubtitle(): string {
     if (nextDeparture) return summarizeDeparture(nextDeparture, nowMs);
@@ -65,7 +63,7 @@ export function FavouriteRow({ place, nowMs }: { place: Place; nowMs: number }):
               <LiveStatus scheduled={nextDeparture.scheduled} expected={nextDeparture.expected} />
             </Column>
           ) : (
-            isPending && <Skeleton width={56} height={24} />
+            isLoading && <Skeleton width={56} height={24} />
           )
         }
         onPress={() => router.push(getStopHref(place.id))}

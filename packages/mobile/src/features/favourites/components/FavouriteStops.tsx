@@ -2,7 +2,6 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
 import { ListCard, Section } from "@/components/ui";
-import { useNow } from "@/hooks/useNow";
 import { useFavouritesStore } from "@/store/favouritesStore";
 
 import { strings } from "../strings";
@@ -12,7 +11,6 @@ import { FavouritesAge } from "./FavouritesAge";
 /** The favourite stops with their next departures; draws nothing when there are none. */
 export function FavouriteStops(): ReactNode {
   const router = useRouter();
-  const nowMs = useNow();
   const { favourites } = useFavouritesStore();
   if (favourites.length === 0) return null;
   return (
@@ -26,7 +24,7 @@ export function FavouriteStops(): ReactNode {
     >
       <ListCard>
         {favourites.map(({ placeId, place }) => (
-          <FavouriteRow key={placeId} place={place} nowMs={nowMs} />
+          <FavouriteRow key={placeId} place={place} />
         ))}
       </ListCard>
       <FavouritesAge favourite={favourites[0]} />

@@ -1,4 +1,4 @@
-import type { Place } from "@thonder/domain";
+import { type Place, SECOND_MS } from "@thonder/domain";
 import type { ReactNode } from "react";
 
 import { Caption, Column, Row, Text } from "@/components/ui";
@@ -30,7 +30,7 @@ function CountTile({ label, count }: { label: string; count: number | null }): R
 }
 
 export function BikeStationSheet({ station, onChoose, onClose }: BikeStationSheetProps): ReactNode {
-  const nowMs = useNow();
+  const nowMs = useNow(10 * SECOND_MS);
   const { freeBikes = null, emptyDocks = null, updatedAt = null } = station.bikeAvailability ?? {};
   const bundledNote = freeBikes === null ? strings.bikes.unknown : strings.bikes.notLive;
   return (

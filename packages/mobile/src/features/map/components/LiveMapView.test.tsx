@@ -87,6 +87,7 @@ describe("LiveMapView on the phone's map", () => {
   });
 
   it("greys out a vehicle at 120 s and ends tracking at 300 s, even with no connection", async () => {
+    jest.useFakeTimers({ now: Date.parse("2027-01-13T08:00:00Z") });
     await renderMap({
       getVehicles: () => [buildCurrentVehicle()],
       vehicleId: buildVehicle().vehicleId,

@@ -1,3 +1,4 @@
+import { SECOND_MS } from "@thonder/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -58,7 +59,7 @@ function MapItemRow({
 }
 
 export function MapItemList({ title, items, onSelect, onClose }: MapItemListProps): ReactNode {
-  const nowMs = useNow();
+  const nowMs = useNow(10 * SECOND_MS);
   return (
     <BottomSheet title={title} onClose={onClose}>
       <View>

@@ -2,7 +2,7 @@ import { formatInstant, type Itinerary, omitLiveData, type PlanRequest } from "@
 import { useState } from "react";
 
 import type { ApiQueryResult } from "@/api/useApiQuery";
-import { useIsLiveDataExpired } from "@/hooks/useIsLiveDataExpired";
+import { useLiveDataAge } from "@/hooks/useLiveDataAge";
 import { usePlanRequest } from "@/hooks/usePlanRequest";
 import type { PlanSearch } from "@/lib/planLink";
 import { getNowMs } from "@/store/clockStore";
@@ -27,7 +27,7 @@ export function useItinerary(search: PlanSearch, itineraryId: string): Itinerary
   const [lastSeen, setLastSeen] = useState({ itinerary: latest, dataUpdatedAt });
   if (latest && (latest !== lastSeen.itinerary || dataUpdatedAt !== lastSeen.dataUpdatedAt))
     setLastSeen({ itinerary: latest, dataUpdatedAt });
-  const isExpired = useIsLiveDataExpired(lastSeen.dataUpdatedAt);
+  const { isExpired } = useLiveDataAge(lastSeen.dataUpdatedAt);
   const itinerary =
     lastSeen.itinerary && isExpired ? omitLiveData(lastSeen.itinerary) : lastSeen.itinerary;
   return { request, query, itinerary, isMissing: query.data !== undefined && !latest };

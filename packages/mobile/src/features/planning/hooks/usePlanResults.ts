@@ -8,7 +8,7 @@ import {
 import { useEffect, useState } from "react";
 
 import type { RequestError } from "@/api/RequestError";
-import { useIsLiveDataExpired } from "@/hooks/useIsLiveDataExpired";
+import { useLiveDataAge } from "@/hooks/useLiveDataAge";
 import { usePlanRequest } from "@/hooks/usePlanRequest";
 import { countMinutesBetween } from "@/lib/format";
 import type { PlanSearch } from "@/lib/planLink";
@@ -51,7 +51,7 @@ export function usePlanResults(search: PlanSearch): PlanResultsState {
     setResults({ request, response: data, updatedAtMs: dataUpdatedAt });
   }
 
-  const isExpired = useIsLiveDataExpired(results?.updatedAtMs ?? 0);
+  const { isExpired } = useLiveDataAge(results?.updatedAtMs ?? 0);
 
   // On a first launch from a link, the response itself is what corrects a wrong device clock.
   useEffect(

@@ -1,4 +1,3 @@
-import { MINUTE_MS } from "@thonder/domain";
 import { type ReactNode, useEffect } from "react";
 
 import { useNow } from "@/hooks/useNow";
@@ -57,7 +56,7 @@ function listReminderIds(journeys: readonly SavedJourney[]): string[] {
 export function SavedJourneySync(): ReactNode {
   const { notifications } = useServices();
   const { journeys } = useSavedJourneysStore();
-  const nowMs = useNow(MINUTE_MS);
+  const nowMs = useNow();
 
   useEffect(
     () =>

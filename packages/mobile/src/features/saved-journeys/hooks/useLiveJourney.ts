@@ -2,6 +2,7 @@ import {
   BOARD_REFRESH_INTERVAL_MS,
   HOUR_MS,
   isTransitLeg,
+  LIVE_DATA_EXPIRY_MS,
   MINUTE_MS,
   toEpochMs,
   toRideReference,
@@ -26,7 +27,7 @@ interface LiveJourney extends JourneyState {
 
 /** Refreshes the rides of `journey` while the screen is active, and stores each response. */
 export function useLiveJourney(journey: SavedJourney): LiveJourney {
-  const nowMs = useNow();
+  const nowMs = useNow(MINUTE_MS, journey.updatedAtMs + LIVE_DATA_EXPIRY_MS);
   const { id, legs, departAt } = journey.itinerary;
   const isNear = toEpochMs(departAt) - nowMs < LIVE_WINDOW_MS;
   const query = useApiQuery(

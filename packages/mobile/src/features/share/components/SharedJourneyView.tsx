@@ -6,7 +6,7 @@ import { useApiQuery } from "@/api/useApiQuery";
 import { ErrorState, InvalidLinkRedirect, StaleDataBanner } from "@/components/feedback";
 import { Screen } from "@/components/layout";
 import { ItinerarySkeleton } from "@/components/transit";
-import { useIsLiveDataExpired } from "@/hooks/useIsLiveDataExpired";
+import { useLiveDataAge } from "@/hooks/useLiveDataAge";
 import { useNow } from "@/hooks/useNow";
 import { usePlanRequest } from "@/hooks/usePlanRequest";
 import type { DetailRenderer } from "@/lib/DetailRenderer";
@@ -33,7 +33,7 @@ function ResolvedJourney({
     { pollIntervalMs: BOARD_REFRESH_INTERVAL_MS },
   );
 
-  const isExpired = useIsLiveDataExpired(dataUpdatedAt);
+  const { isExpired } = useLiveDataAge(dataUpdatedAt);
 
   if (data?.itinerary === null) return <Redirect href={getReplacementHref(search, nowMs)} />;
   if (data?.itinerary) {

@@ -1,4 +1,4 @@
-import { affectsAnyLine, type Disruption, hasPeriodEnded, MINUTE_MS } from "@thonder/domain";
+import { affectsAnyLine, type Disruption, hasPeriodEnded } from "@thonder/domain";
 
 import { useNow } from "@/hooks/useNow";
 import { useUpdatesStore } from "@/store/updatesStore";
@@ -8,7 +8,7 @@ import { useFollowedLineIds } from "./useFollowedLineIds";
 
 /** Returns the disruptions on followed lines that were not opened since they appeared or escalated. */
 export function useUnreadDisruptions(): Disruption[] {
-  const nowMs = useNow(MINUTE_MS);
+  const nowMs = useNow();
   const lineIds = useFollowedLineIds();
   const readAlertIds = useUpdatesStore((state) => state.readAlertIds);
   const { data } = useDisruptions(lineIds.length > 0);

@@ -36,7 +36,7 @@ export function useWayBack(
   itinerary: Itinerary,
 ): { advice: WayBackAdvice | null; planReturn: () => void } {
   const router = useRouter();
-  const nowMs = useNow(MINUTE_MS);
+  const nowMs = useNow();
   const home = useSavedPlacesStore((places) => places.home);
   const openedReturnKey = useOpenedReturnStore(({ key }) => key);
 
