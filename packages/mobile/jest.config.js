@@ -14,6 +14,12 @@ const ENTRY_POINT_TEST = "<rootDir>/index.test.tsx";
 
 function createProject(platform, testMatch) {
   const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, { caller }] = transform["\\.[jt]sx?$"];
+  // The full suite runs on the React Compiler's output, as the app does.
+  const babelTransform = [
+    transformer,
+    { caller: { ...caller, supportsReactCompiler: platform === "ios" } },
+  ];
   return {
     preset: `jest-expo/${platform}`,
     testMatch,
@@ -24,7 +30,7 @@ function createProject(platform, testMatch) {
         "react-native-gesture-handler/src/components/ReanimatedSwipeable",
     },
     setupFilesAfterEnv: ["<rootDir>/../../test/app/setupJest.ts"],
-    transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
+    transform: { "\\.[jt]sx?$": babelTransform, "\\.mjs$": babelTransform },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace("(?!(", `(?!(${ES_MODULE_PACKAGES.join("|")}|`),
     ),

@@ -111,7 +111,7 @@ describe("LiveMapView on the phone's map", () => {
       vehicleId: buildVehicle().vehicleId,
     });
     expect(screen.getByText("Estimated from the timetable")).toBeOnTheScreen();
-    expect(screen.getByText("Timetable 08:03")).toBeOnTheScreen();
+    expect(screen.getByText("Timetabled 08:03")).toBeOnTheScreen();
     expect(screen.queryByText(/live/i)).toBeNull();
   });
 
