@@ -6,7 +6,7 @@ import {
   omitExpiredPredictions,
   useBoardQuery,
 } from "@/components/departures";
-import { useLiveDataAge } from "@/hooks/useLiveDataAge";
+import { type LiveDataAge, useLiveDataAge } from "@/hooks/useLiveDataAge";
 
 export type Board = EndpointResponse<"departures">;
 
