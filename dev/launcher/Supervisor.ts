@@ -30,13 +30,14 @@ export class Supervisor {
   /**
    * Starts `command` in its own process group. It then gets exactly one SIGINT, from `stopAll`:
    * on a second one the Firebase CLI exits without stopping the Firestore emulator.
+   * Returns a signal that is aborted when the process exits.
    */
   startProcess(
     command: string,
     commandArguments: string[],
     options: Options,
     exitMessage: string,
-  ): void {
+  ): AbortSignal {
     this.signal.throwIfAborted();
     const subprocess: ResultPromise = execa(command, commandArguments, {
       stdin: "ignore",
@@ -45,21 +46,30 @@ export class Supervisor {
       reject: false,
       buffer: false,
     });
-    const exit = subprocess.then(() => this.controller.abort(new LauncherError(exitMessage)));
+    const exitController = new AbortController();
+    const exit = subprocess.then(() => {
+      for (const controller of [exitController, this.controller])
+        controller.abort(new LauncherError(exitMessage));
+    });
     this.onStop(async () => {
       signalProcessGroup(subprocess, "SIGINT");
       await Promise.race([exit, delay(STOP_TIMEOUT_MS, undefined, { ref: false })]);
       signalProcessGroup(subprocess, "SIGKILL");
     });
+    return exitController.signal;
   }
 
-  async waitUntil(isReady: () => Promise<boolean>, serviceName: string): Promise<void> {
+  async waitUntil(
+    isReady: () => Promise<boolean>,
+    serviceName: string,
+    signal: AbortSignal = this.signal,
+  ): Promise<void> {
     const deadlineMs = Date.now() + START_TIMEOUT_MS;
     while (!(await isReady().catch(() => false))) {
       if (Date.now() > deadlineMs)
         throw new LauncherError(`${serviceName} did not start within ${START_TIMEOUT_MS} ms.`);
       await delay(POLL_INTERVAL_MS);
-      this.signal.throwIfAborted();
+      signal.throwIfAborted();
     }
   }
 

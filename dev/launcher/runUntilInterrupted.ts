@@ -11,6 +11,7 @@ export async function runUntilInterrupted(
   let isInterrupted = false;
   for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) {
     process.on(signal, () => {
+      if (!isInterrupted && signal === "SIGINT") console.error("\nStopping");
       isInterrupted = true;
       supervisor.requestStop();
     });

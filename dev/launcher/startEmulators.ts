@@ -50,7 +50,7 @@ export async function startEmulators(
   // The CLI detaches the Firestore emulator, which would outlive a crash of the CLI.
   let firestoreProcess: { pid?: number } = {};
   supervisor.onStop(() => signalProcessGroup(firestoreProcess, "SIGKILL"));
-  supervisor.startProcess(
+  const exitSignal = supervisor.startProcess(
     "firebase",
     commandArguments,
     {
@@ -65,10 +65,13 @@ export async function startEmulators(
     },
     `The Firebase emulators stopped. See ${logPath}.`,
   );
+  // A stop request waits for the start: interrupted earlier, the CLI leaves Firestore running.
   await supervisor.waitUntil(
     async () => (await readFile(logPath, "utf8")).includes("All emulators ready"),
     "The Firebase emulators",
+    exitSignal,
   );
   const hubResponse = await fetch(`http://${LOOPBACK_HOST}:${EMULATOR_PORTS.hub}/emulators`);
   firestoreProcess = ((await hubResponse.json()) as { firestore: { pid: number } }).firestore;
+  supervisor.signal.throwIfAborted();
 }
