@@ -20,3 +20,8 @@ body * {
     filter: brightness(0.96);
   }
 }
+
+/* An inactive tab is only covered, which would leave its controls in the tab order. */
+[aria-hidden="true"]:has([tabindex="0"]) {
+  visibility: hidden;
+}

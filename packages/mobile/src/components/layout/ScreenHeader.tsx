@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Column, IconButton, Row, Text } from "@/components/ui";
-import { MAX_COLUMN_WIDTH, MAX_FIXED_FONT_SCALE, spacing } from "@/theme";
+import { MAX_COLUMN_WIDTH, MAX_FIXED_FONT_SCALE, spacing, type TextVariant } from "@/theme";
 
 import { strings } from "./strings";
 
@@ -21,11 +21,18 @@ export interface ScreenHeaderProps {
   onBack?: () => void;
 }
 
+/** A long title gets smaller, since the header does not scroll and a place name is never cut off. */
+function getTitleVariant(title: string, width: number): TextVariant {
+  const lineCount = (title.length * TITLE_CHARACTER_WIDTH) / width;
+  if (lineCount <= 1) return "title";
+  return lineCount <= 3 ? "heading" : "label";
+}
+
 export function ScreenHeader({ title, eyebrow, action, onBack }: ScreenHeaderProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const titleWidth =
     Math.min(useWindowDimensions().width, MAX_COLUMN_WIDTH) - BUTTON_WIDTH * (action ? 2 : 1);
-  const stackedVariant = title.length * TITLE_CHARACTER_WIDTH > titleWidth ? "heading" : "title";
+
   return (
     <Row style={[styles.header, onBack && styles.withBack, { paddingTop: top + spacing.lg }]}>
       {onBack && (
@@ -38,7 +45,7 @@ export function ScreenHeader({ title, eyebrow, action, onBack }: ScreenHeaderPro
           </Text>
         ) : null}
         <Text
-          variant={onBack ? stackedVariant : "display"}
+          variant={onBack ? getTitleVariant(title, titleWidth) : "display"}
           role="heading"
 
           maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}

@@ -12,7 +12,7 @@ export function ChoiceField<Value extends string | number>({
   return (
     <Column gap="md">
       <TitleBlock title={chipsProps.label} subtitle={hint} />
-      <RadioChips {...chipsProps} />
+      <RadioChips {...chipsProps} fill={chipsProps.options.length > 1} />
     </Column>
   );
 }

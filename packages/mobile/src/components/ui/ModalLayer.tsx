@@ -29,8 +29,9 @@ export function ModalLayer({
 }: ModalLayerProps): ReactNode {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
-  // Android shows a modal's window before it is focusable.
-  const [isWindowFocused, setIsWindowFocused] = useState(Platform.OS !== "android");
+  // Android shows a modal's window before it is focusable, and a browser has first to record
+  // the control that regains focus on closing.
+  const [isWindowFocused, setIsWindowFocused] = useState(Platform.OS === "ios");
   return (
     <Modal
       transparent

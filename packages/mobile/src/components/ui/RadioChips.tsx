@@ -7,6 +7,7 @@ export interface RadioChipsProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
+  fill?: boolean;
   onChange: (value: Value) => void;
 }
 
@@ -14,6 +15,7 @@ export function RadioChips<Value>({
   label,
   options,
   value,
+  fill,
   onChange,
 }: RadioChipsProps<Value>): ReactNode {
   return (
@@ -22,6 +24,7 @@ export function RadioChips<Value>({
         <Chip
           key={String(option.value)}
           role="radio"
+          fill={fill}
           label={option.label}
           selected={option.value === value}
           onPress={() => onChange(option.value)}

@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from "react-native";
 
-import { MIN_TARGET_SIZE } from "@/theme";
+import { MIN_TARGET_SIZE, radius } from "@/theme";
 
 export interface TouchableProps extends Omit<PressableProps, "style" | "children"> {
   style?: StyleProp<ViewStyle>;
@@ -32,7 +32,7 @@ export function Touchable({ style, disabled, ...pressableProps }: TouchableProps
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE },
+  target: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, borderRadius: radius.tile },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.5 },
 });

@@ -9,6 +9,7 @@ export const strings = {
     title: "Tickets aren't on sale here yet",
     message: "You can buy your ticket at the station.",
   },
+  planJourney: "Plan a journey",
   noFareForPair: "There's no fare between these stations in the app. Ask at the station.",
   selectionErrors: {
     same_station: "Choose two different stations.",

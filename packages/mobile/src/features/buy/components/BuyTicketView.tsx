@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { EmptyState, ErrorState } from "@/components/feedback";
 import { Screen } from "@/components/layout";
 import { Banner, Column, SkeletonList } from "@/components/ui";
+import { useGoHome } from "@/hooks/useGoHome";
 import { useServices } from "@/services/ServicesContext";
 import { getNowMs } from "@/store/clockStore";
 
@@ -70,6 +71,7 @@ function TicketForm({ stations, initialSelection, isAdditional }: TicketFormProp
 }
 
 export function BuyTicketView({ params }: { params: Record<string, unknown> }): ReactNode {
+  const goHome = useGoHome();
   const { data, error, refetch } = useFareStations();
   if (data?.stations.length) {
     return (
@@ -83,7 +85,13 @@ export function BuyTicketView({ params }: { params: Record<string, unknown> }): 
   }
   return (
     <Screen {...HEADER_PROPS}>
-      {data && <EmptyState icon={TicketX} {...strings.noFares} />}
+      {data && (
+        <EmptyState
+          icon={TicketX}
+          {...strings.noFares}
+          action={{ label: strings.planJourney, onPress: goHome }}
+        />
+      )}
       {!data && (error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonList />)}
     </Screen>
   );

@@ -2,11 +2,16 @@ import { PLAN_MODES, type PlanMode } from "@thonder/domain";
 import type { ReactNode } from "react";
 
 import { MODE_ICONS } from "@/components/transit";
-import { Chip, ChipGroup } from "@/components/ui";
+import { Chip, ChipGroup, Column } from "@/components/ui";
 import { updatePlanDraft, usePlanDraftStore } from "@/store/planDraftStore";
 import { showToast } from "@/store/toastStore";
 
 import { strings } from "../strings";
+
+const MODE_ROWS: PlanMode[][] = [
+  ["bus", "coach", "rail"],
+  ["parkAndRide", "bike"],
+];
 
 export function ModeChips(): ReactNode {
   const modes = usePlanDraftStore((draft) => draft.modes);
@@ -18,17 +23,21 @@ export function ModeChips(): ReactNode {
   }
 
   return (
-    <ChipGroup role="group" aria-label={strings.modesLabel}>
-      {PLAN_MODES.map((mode) => (
-        <Chip
-          key={mode}
-          fill
-          label={strings.modes[mode]}
-          icon={MODE_ICONS[mode]}
-          selected={modes.includes(mode)}
-          onPress={() => toggleMode(mode)}
-        />
+    <Column role="group" aria-label={strings.modesLabel} gap="sm">
+      {MODE_ROWS.map((rowModes) => (
+        <ChipGroup key={rowModes[0]}>
+          {rowModes.map((mode) => (
+            <Chip
+              key={mode}
+              fill
+              label={strings.modes[mode]}
+              icon={MODE_ICONS[mode]}
+              selected={modes.includes(mode)}
+              onPress={() => toggleMode(mode)}
+            />
+          ))}
+        </ChipGroup>
       ))}
-    </ChipGroup>
+    </Column>
   );
 }

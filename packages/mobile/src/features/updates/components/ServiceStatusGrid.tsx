@@ -26,8 +26,7 @@ export function ServiceStatusGrid({
   onSelect,
 }: ServiceStatusGridProps): ReactNode {
   const styles = useStyles();
-  const windowWidth = useWindowDimensions().width;
-  const nameVariant = windowWidth < MIN_LARGE_NAME_WINDOW_WIDTH ? "label" : "bodyStrong";
+  const isNarrow = useWindowDimensions().width < MIN_LARGE_NAME_WINDOW_WIDTH;
   const width = useIsTextLarge() ? "100%" : "50%";
   return (
     <Card role="group" aria-label={strings.serviceStatus} style={styles.grid}>
@@ -43,9 +42,16 @@ export function ServiceStatusGrid({
             aria-checked={isSelected}
             aria-label={`${strings.serviceTypes[serviceType]}: ${strings.statuses[status]}`}
             onPress={() => onSelect(isSelected ? undefined : serviceType)}
-            style={[styles.tile, { width }, isSelected && styles.selectedTile]}
+            style={[
+              styles.tile,
+              { width },
+              isNarrow && styles.narrowTile,
+              isSelected && styles.selectedTile,
+            ]}
           >
-            <Text variant={nameVariant}>{strings.serviceTypes[serviceType]}</Text>
+            <Text variant={isNarrow ? "label" : "bodyStrong"}>
+              {strings.serviceTypes[serviceType]}
+            </Text>
             <IconLabel icon={icon} color={foreground} label={strings.statuses[status]} />
           </Touchable>
         );
@@ -64,5 +70,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.card,
   },
+  narrowTile: { paddingLeft: 7 },
   selectedTile: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
 }));
