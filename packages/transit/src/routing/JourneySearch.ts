@@ -9,7 +9,7 @@ import type { Journey, JourneyQuery, StopAccess } from "./journeyQuery";
 import { PathSearch } from "./PathSearch";
 import { reverseBounds, RoundSearch, type SearchBounds } from "./RoundSearch";
 import type { Directed, Schedule } from "./scheduleView";
-import { createSearchDirection, type SearchDirection } from "./searchDirection";
+import { createSearchDirection, hasSourceDeparture, type SearchDirection } from "./searchDirection";
 import { MAX_RIDE_COUNT, UNREACHED } from "./StopLabels";
 import { createStopFilter, getTransferTables } from "./transferTable";
 
@@ -109,14 +109,18 @@ export class JourneySearch<Access extends StopAccess> {
   }
 
   private findNewEnds(): SearchBounds[] {
-    const { horizonSeconds, maxTimeLossSeconds = Infinity } = this.query;
+    const { windowSeconds, horizonSeconds, maxTimeLossSeconds = Infinity } = this.query;
+    const direction = this.getDirection(this.sign);
+    // Saves a whole search whose journeys would all start after the window.
+    if (!hasSourceDeparture(direction, this.startSeconds, this.querySeconds + windowSeconds))
+      return [];
     const { outward, auxiliary } = getRoundSearches(this.dataset);
     const bounds = {
       startSeconds: this.startSeconds,
       endSeconds: this.querySeconds + horizonSeconds,
       rideCount: this.maxRideCount,
     };
-    const results = outward.findArrivals(this.getDirection(this.sign), bounds, {
+    const results = outward.findArrivals(direction, bounds, {
       searchOpposite: (oppositeBounds) => {
         auxiliary.findArrivals(this.getDirection(-this.sign), oppositeBounds);
         return auxiliary;
