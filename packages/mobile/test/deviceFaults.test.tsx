@@ -196,6 +196,8 @@ describe("location", () => {
     delayFix(delayMs);
     await launchApp("/");
     await pressText("Bangor");
+    await advanceTime(1000);
+    expect(hasText(/^Finding where you are/)).toBe(true);
     await advanceTime(FIX_TIMEOUT_MS);
     expect([hasText(expectedText), countLoadingIndicators()]).toEqual([true, 0]);
   });

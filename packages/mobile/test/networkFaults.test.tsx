@@ -27,34 +27,22 @@ const RECOVERY_INTERVAL_MS = 15_000;
 const NETWORK_ERROR = new TypeError("Network request failed");
 const respondWith = (status, text) => backend.respond.mockResolvedValue({ status, text });
 
-/** Each fault with the words that explain it. */
+/** Each fault with its title. Neighbours have different titles, so that a change is observable. */
 const FAULTS = [
   ["no connection", "You're offline", () => backend.respond.mockRejectedValue(NETWORK_ERROR)],
-  [
-    "a connection lost in mid-response",
-    "You're offline",
-    () => respondWith(200, () => Promise.reject(NETWORK_ERROR)),
-  ],
-  [
-    "a failed sign-in",
-    "You're offline",
-    () => backend.getIdToken.mockRejectedValue(new Error("auth/internal-error")),
-  ],
-  ["a timeout", "That took too long", () => respondWith(200, () => new Promise(() => {}))],
-  ["a 503", "Something went wrong", () => respondWith(503, async () => "Service Unavailable")],
-  [
-    "a Wi-Fi login page",
-    "Can't reach Thonder",
-    () => respondWith(200, async () => "<h1>Log in</h1>"),
-  ],
+  ["503", "Something went wrong", () => respondWith(503, async () => "Service Unavailable")],
+  ["cut response", "You're offline", () => respondWith(200, () => Promise.reject(NETWORK_ERROR))],
+  ["Wi-Fi login page", "Can't reach Thonder", () => respondWith(200, async () => "<p>Log in</p>")],
+  ["failed sign-in", "You're offline", () => backend.getIdToken.mockRejectedValue(new Error())],
+  ["timeout", "That took too long", () => respondWith(200, () => new Promise(() => {}))],
 ];
 
-async function openWithTicket(path) {
+async function openWithTicket(path, fields = {}) {
   await loadWallet();
   await putWalletEntry({
     kind: "ticket",
     id: ticket.id,
-    ticket,
+    ticket: { ...ticket, ...fields },
     updatedAtMs: Date.now(),
     markedUsedAt: null,
   });
@@ -76,7 +64,7 @@ const OFFLINE_SCREENS = {
       await launchApp("/");
     },
   },
-  savedJourneyCard: { content: /^Leave (in|now)/, open: () => openWithSavedJourney(() => "/") },
+  savedJourneyCard: { content: "Botanic to Bangor", open: () => openWithSavedJourney(() => "/") },
   savedJourney: {
     content: "Buy rail ticket",
     open: () => openWithSavedJourney((id) => `/itinerary?saved=${id}`),
@@ -86,6 +74,9 @@ const OFFLINE_SCREENS = {
 };
 
 const LOADED = { hasContent: true, offersRetry: false, indicatorCount: 0 };
+const STALE = { hasContent: true, offersRetry: true };
+const LAST_UPDATED = /^Last updated 08:\d\d/;
+const FAILED = { hasContent: false, offersRetry: true, indicatorCount: 0 };
 
 function getScreenState(content) {
   return {
@@ -96,17 +87,27 @@ function getScreenState(content) {
 }
 
 /** Stops after the longest poll interval and a timeout. */
-async function advanceUntilRetry() {
-  for (let step = 0; step < 5 && !hasText("Retry"); step++) await advanceTime(15_000);
+async function advanceUntil(isDone) {
+  for (let step = 0; step < 16 && !isDone(); step++) await advanceTime(5000);
 }
 
-async function expectStaleContentAndRecovery(content) {
-  await advanceUntilRetry();
-  expect(getScreenState(content)).toMatchObject({ hasContent: true, offersRetry: true });
-  expect(hasText(/^Last updated 08:0\d/)).toBe(true);
+/** Injects each fault in turn, and expects `expectedState` once the screen has retried by itself. */
+async function expectEachFault(content, expectedState) {
+  for (const [fault, title, injectFault] of FAULTS) {
+    restoreBackend();
+    injectFault();
+    await advanceUntil(() => hasText(title));
+    expect({ fault, hasTitle: hasText(title), ...getScreenState(content) }).toMatchObject({
+      fault,
+      hasTitle: true,
+      ...expectedState,
+    });
+  }
+}
 
+async function expectRecovery(content) {
   restoreBackend();
-  await advanceTime(2 * RECOVERY_INTERVAL_MS);
+  await advanceTime(REQUEST_TIMEOUT_MS + 2 * RECOVERY_INTERVAL_MS);
   expect(getScreenState(content)).toEqual(LOADED);
 }
 
@@ -127,20 +128,16 @@ beforeEach(async () => {
 });
 
 describe.each(Object.entries(SCREENS))("%s", (_name, { open, content, polls }) => {
-  it.each(FAULTS)("explains %s and recovers by itself", async (_fault, title, injectFault) => {
-    injectFault();
+  it("explains each fault, recovers by itself and then keeps its data", async () => {
+    backend.respond.mockRejectedValue(NETWORK_ERROR);
     await open();
-    await advanceTime(REQUEST_TIMEOUT_MS);
-    expect(getScreenState(content)).toEqual({ ...LOADED, hasContent: false, offersRetry: true });
-    expect(hasText(title)).toBe(true);
-
-    restoreBackend();
-    await advanceTime(RECOVERY_INTERVAL_MS);
-    expect(getScreenState(content)).toEqual(LOADED);
+    await expectEachFault(content, FAILED);
+    await expectRecovery(content);
 
     if (!polls) return;
-    injectFault();
-    await expectStaleContentAndRecovery(content);
+    await expectEachFault(content, STALE);
+    expect(hasText(LAST_UPDATED)).toBe(true);
+    await expectRecovery(content);
   });
 
   it("loads on Retry, and replaces an expired token on the way", async () => {
@@ -156,17 +153,23 @@ describe.each(Object.entries(SCREENS))("%s", (_name, { open, content, polls }) =
   });
 });
 
-describe.each(Object.entries(OFFLINE_SCREENS))("%s", (_name, { open, content }) => {
-  it.each(FAULTS)(
-    "opens despite %s and recovers by itself",
-    async (_fault, _title, injectFault) => {
+it.each(Object.entries(OFFLINE_SCREENS))(
+  "%s opens offline, and survives each fault",
+  async (_name, { open, content }) => {
+    backend.respond.mockRejectedValue(NETWORK_ERROR);
+    await open();
+    for (const [fault, , injectFault] of FAULTS) {
       injectFault();
-      await open();
-      expect(hasText(content)).toBe(true);
-      await expectStaleContentAndRecovery(content);
-    },
-  );
-});
+      await advanceUntil(() => hasText("Retry"));
+      expect({ fault, isDated: hasText(LAST_UPDATED), ...getScreenState(content) }).toMatchObject({
+        fault,
+        isDated: true,
+        ...STALE,
+      });
+      await expectRecovery(content);
+    }
+  },
+);
 
 it.each(["results", "itinerary", "board", "tracking", "updates", "buy"])(
   "%s reports a dropped connection before any request fails",
@@ -180,13 +183,32 @@ it.each(["results", "itinerary", "board", "tracking", "updates", "buy"])(
   },
 );
 
+it("stops the spinner of a pending ticket while offline, and confirms it later", async () => {
+  backend.respond.mockRejectedValue(NETWORK_ERROR);
+  await openWithTicket(`/ticket/${ticket.id}`, { status: "pending", barcodePayload: "" });
+  expect(getScreenState("Mark as used")).toEqual(FAILED);
+  restoreBackend();
+  await advanceTime(RECOVERY_INTERVAL_MS);
+  expect(getScreenState("Mark as used")).toEqual(LOADED);
+});
+
+it("opens a result offline, long after a failed search for later ones", async () => {
+  await SCREENS.results.open();
+  backend.respond.mockRejectedValue(NETWORK_ERROR);
+  await pressText("Later");
+  await act(() => jest.advanceTimersByTimeAsync(10 * MINUTE_MS));
+  await pressText(SCREENS.results.content);
+  expect(hasText("Save to recents")).toBe(true);
+});
+
 it("keeps the results after a failed Refresh, and then plans from the new time", async () => {
   await SCREENS.results.open();
   backend.respond.mockRejectedValue(NETWORK_ERROR);
   await advanceTime(2 * MINUTE_MS);
   fireEvent.press(screen.getByLabelText("Refresh"));
   await waitUntilIdle();
-  await expectStaleContentAndRecovery(SCREENS.results.content);
+  expect(getScreenState(SCREENS.results.content)).toMatchObject(STALE);
+  await expectRecovery(SCREENS.results.content);
   expect(hasText("Today, departing 08:02")).toBe(true);
 });
 
@@ -201,7 +223,7 @@ it.each(["results", "itinerary", "sharedJourney", "board", "trip"])(
     expect(hasText(/On time/)).toBe(true);
 
     backend.respond.mockRejectedValue(NETWORK_ERROR);
-    await advanceTime(LIVE_DATA_EXPIRY_MS + 10_000);
+    await act(() => jest.advanceTimersByTimeAsync(LIVE_DATA_EXPIRY_MS));
     expect([hasText(/On time/), hasText(SCREENS[name].content)]).toEqual([false, true]);
   },
 );

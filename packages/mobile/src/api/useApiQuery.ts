@@ -22,6 +22,8 @@ interface ApiQueryOptions {
   /** Returns the response for the previous `input` while the next one loads. */
   keepPreviousData?: boolean;
   staleTimeMs?: number;
+  /** How long a response stays in memory after its last use. */
+  gcTimeMs?: number;
 }
 
 export type ApiQueryResult<Name extends EndpointName> = UseQueryResult<
@@ -44,6 +46,7 @@ export function useApiQuery<Name extends EndpointName>(
     staleTime: options.staleTimeMs ?? DEFAULT_STALE_TIME_MS,
     placeholderData: options.keepPreviousData ? keepPreviousData : undefined,
     refetchInterval: ({ state }) => getRefetchIntervalMs(state.error, options.pollIntervalMs),
+    ...(options.gcTimeMs !== undefined && { gcTime: options.gcTimeMs }),
     ...(options.persist && { gcTime: MAX_CACHE_AGE_MS, meta: { persist: true } }),
   });
 }

@@ -4,6 +4,7 @@ import { useNavigation, useRouter } from "expo-router";
 import { createCurrentLocationPlace, isCurrentLocation } from "@/lib/currentLocation";
 import { countMinutesBetween } from "@/lib/format";
 import { getResultsHref, type PlanSearch } from "@/lib/planLink";
+import { strings } from "@/lib/strings";
 import { getNowMs } from "@/store/clockStore";
 import { isLocationUsable, requestLocation, useLocationStore } from "@/store/locationStore";
 import {
@@ -14,13 +15,14 @@ import {
 } from "@/store/planDraftStore";
 import { addRecentSearch } from "@/store/recentsStore";
 import { useSettingsStore } from "@/store/settingsStore";
+import { showProgressToast } from "@/store/toastStore";
 
 import { useGoHome } from "./useGoHome";
 
 /** Replaces an empty end, or an earlier "Current location", with the device's present position. */
 async function resolveJourneyEnd(place: Place | null): Promise<Place | null> {
   if (place && !isCurrentLocation(place)) return place;
-  const { position } = await requestLocation();
+  const { position } = await showProgressToast(strings.locating, requestLocation());
   return position && createCurrentLocationPlace(position);
 }
 

@@ -1,10 +1,15 @@
+import type { TransitMode } from "@thonder/domain";
+
 export const strings = {
   currentLocation: "Current location",
+  locating: "Finding where you are…",
   savedPlaces: { home: "Home", work: "Work" },
   yesterday: "Yesterday",
   today: "Today",
   tomorrow: "Tomorrow",
   platform: "Platform",
   stand: "Stand",
+  noTimetable: (modes: TransitMode[]): string =>
+    `No ${modes.map((mode) => `${mode} `).join("or ")}timetable for this date yet`,
   undo: "Undo",
 } as const;

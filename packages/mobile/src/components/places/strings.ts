@@ -1,5 +1,7 @@
 import type { Place, PlaceCategory } from "@thonder/domain";
 
+import { strings as sharedStrings } from "@/lib/strings";
+
 export const strings = {
   from: "From",
   to: "To",
@@ -18,7 +20,7 @@ export const strings = {
   locationHint: {
     undetermined: "Use where you are now",
     available: "Use where you are now",
-    locating: "Finding where you are…",
+    locating: sharedStrings.locating,
     outsideRegion: "You seem to be outside the area we cover",
     unavailable: "Couldn't find you. Check that location is switched on.",
   },

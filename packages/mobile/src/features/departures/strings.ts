@@ -21,8 +21,6 @@ export const strings = {
   modeFilter: "Show departures by",
   allModes: "All",
   modes: { bus: "Bus", coach: "Coach", rail: "Rail" } satisfies Record<TransitMode, string>,
-  noTimetable: (modes: TransitMode[]): string =>
-    `No ${modes.join(" or ")} timetable for this date yet`,
   noDeparturesTitle: "No departures in the next 7 days",
   noDeparturesMessage: "Try another stop nearby, or plan a journey from here.",
   stopRemovedTitle: "We can't find that stop",

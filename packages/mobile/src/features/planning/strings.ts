@@ -1,9 +1,4 @@
-import {
-  ACCESSIBLE_MAX_WALK_METRES,
-  type DirectionStep,
-  MAX_DAYS_AHEAD,
-  type TransitMode,
-} from "@thonder/domain";
+import { ACCESSIBLE_MAX_WALK_METRES, type DirectionStep, MAX_DAYS_AHEAD } from "@thonder/domain";
 
 import { formatCount, formatDistance, formatDuration, formatMass } from "@/lib/format";
 
@@ -29,8 +24,6 @@ export const strings = {
   spokenTimes: (departure: string, arrival: string): string =>
     `Depart ${departure}, arrive ${arrival}`,
   spokenLegSeparator: ", then ",
-  noTimetable: (modes: TransitMode[]): string =>
-    `No ${modes.map((mode) => `${mode} `).join("or ")}timetable for this date yet`,
   noTimetableDetail: "These journeys use the other services only.",
   noMoreThatDay: "No more journeys that day",
   noMoreToday: "No more journeys today",

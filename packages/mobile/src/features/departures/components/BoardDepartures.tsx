@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import type { ApiQueryResult } from "@/api/useApiQuery";
 import { RefreshButton } from "@/components/feedback";
 import { Banner, SkeletonList } from "@/components/ui";
+import { strings as sharedStrings } from "@/lib/strings";
 
 import type { Board } from "../hooks/useBoard";
 import { strings } from "../strings";
@@ -19,7 +20,7 @@ interface BoardDeparturesProps {
 export function BoardDepartures({ board, query, nowMs }: BoardDeparturesProps): ReactNode {
   const { departures, modesWithoutTimetable } = board;
   const timetableNotice =
-    modesWithoutTimetable.length > 0 ? strings.noTimetable(modesWithoutTimetable) : null;
+    modesWithoutTimetable.length > 0 ? sharedStrings.noTimetable(modesWithoutTimetable) : null;
 
   if (departures.length === 0) {
     if (!query.data) return query.isPending && <SkeletonList />;

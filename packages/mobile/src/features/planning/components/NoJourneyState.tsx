@@ -5,11 +5,12 @@ import type { ReactNode } from "react";
 import { EmptyState } from "@/components/feedback";
 import { Banner, Button } from "@/components/ui";
 import { getResultsHref, type PlanSearch } from "@/lib/planLink";
+import { strings as sharedStrings } from "@/lib/strings";
 
 import { useEditSearch } from "../hooks/useEditSearch";
 import type { PlanResults } from "../hooks/usePlanResults";
 import { explainNoJourney } from "../lib/explainNoJourney";
-import { noJourneyStrings, strings } from "../strings";
+import { noJourneyStrings } from "../strings";
 
 interface NoJourneyStateProps {
   search: PlanSearch;
@@ -29,7 +30,10 @@ export function NoJourneyState({
   return (
     <>
       {response.reason !== "no_timetable" && response.modesWithoutTimetable.length > 0 && (
-        <Banner tone="warning" message={strings.noTimetable(response.modesWithoutTimetable)} />
+        <Banner
+          tone="warning"
+          message={sharedStrings.noTimetable(response.modesWithoutTimetable)}
+        />
       )}
       <EmptyState icon={RouteOff} title={title} message={message}>
         {suggestions.map(({ label, changes }, suggestionIndex) => (

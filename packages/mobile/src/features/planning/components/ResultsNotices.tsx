@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { LiveUnavailableBanner } from "@/components/feedback";
 import { Banner } from "@/components/ui";
 import { countMinutesBetween, formatTimeWithDay } from "@/lib/format";
+import { strings as sharedStrings } from "@/lib/strings";
 
 import type { PlanResults } from "../hooks/usePlanResults";
 import { strings } from "../strings";
@@ -37,7 +38,7 @@ export function ResultsNotices({
       {modesWithoutTimetable.length > 0 && (
         <Banner
           tone="warning"
-          message={strings.noTimetable(modesWithoutTimetable)}
+          message={sharedStrings.noTimetable(modesWithoutTimetable)}
           detail={strings.noTimetableDetail}
         />
       )}

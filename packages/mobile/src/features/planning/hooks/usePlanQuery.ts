@@ -1,4 +1,4 @@
-import { type PlanRequest, SECOND_MS } from "@thonder/domain";
+import { HOUR_MS, type PlanRequest, SECOND_MS } from "@thonder/domain";
 
 import { type ApiQueryResult, useApiQuery } from "@/api/useApiQuery";
 
@@ -9,5 +9,7 @@ export function usePlanQuery(request: PlanRequest): ApiQueryResult<"plan"> {
   return useApiQuery("plan", request, {
     pollIntervalMs: LIVE_REFRESH_INTERVAL_MS,
     staleTimeMs: LIVE_REFRESH_INTERVAL_MS,
+    // After a failed search for another time, the results on screen must still open offline.
+    gcTimeMs: HOUR_MS,
   });
 }

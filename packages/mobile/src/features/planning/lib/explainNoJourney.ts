@@ -8,8 +8,9 @@ import {
 import { joinDetails } from "@/lib/format";
 import { omitParkAndRide } from "@/lib/getReturnSearch";
 import type { PlanSearch } from "@/lib/planLink";
+import { strings as sharedStrings } from "@/lib/strings";
 
-import { noJourneyStrings as text, strings } from "../strings";
+import { noJourneyStrings as text } from "../strings";
 
 /** Streets are longer than the straight line that `nearestStop` reports. */
 const DETOUR_ALLOWANCE = 1.5;
@@ -95,7 +96,7 @@ export function explainNoJourney(search: FailedSearch, result: PlanResult): NoJo
     nearestStop?.distanceMetres !== undefined &&
     text.nearestStop(nearestStop.name, nearestStop.distanceMetres);
   return {
-    title: reason === "no_timetable" ? strings.noTimetable(modesWithoutTimetable) : title,
+    title: reason === "no_timetable" ? sharedStrings.noTimetable(modesWithoutTimetable) : title,
     message: joinDetails(
       [message(reasonField ? search[reasonField].name : text.unnamedPlace), nearestStopNote],
       " ",

@@ -60,7 +60,7 @@ function TicketDetail({ item, entry }: { item: WalletItem; entry: WalletEntry })
     >
       <UnsavedWalletBanner />
       {error && isUnconfirmed && <ErrorBanner error={error} onRetry={refetch} />}
-      <TicketFace item={item} />
+      <TicketFace item={item} hasError={error !== null} />
       <TicketFacts item={item} />
       <TicketActions item={item} />
       {entry.kind === "ticket" && (

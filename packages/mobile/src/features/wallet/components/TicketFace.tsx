@@ -1,3 +1,4 @@
+import Hourglass from "lucide-react-native/icons/hourglass";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
@@ -10,14 +11,20 @@ import type { WalletItem } from "../lib/walletItem";
 import { strings } from "../strings";
 import { TicketBarcode } from "./TicketBarcode";
 
-function NoBarcodeNotice({ state }: { state: keyof typeof strings.detail.notices }): ReactNode {
+function NoBarcodeNotice({
+  state,
+  hasError,
+}: {
+  state: keyof typeof strings.detail.notices;
+  hasError: boolean;
+}): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const { title, message } = strings.detail.notices[state];
   return (
     <Column role="status" aria-live="polite" align="center" gap="sm" style={styles.notice}>
-      {state === "refunded" ? (
-        <Icon icon={Undo2} size={32} color="textSecondary" />
+      {state === "refunded" || hasError ? (
+        <Icon icon={state === "refunded" ? Undo2 : Hourglass} size={32} color="textSecondary" />
       ) : (
         <ActivityIndicator aria-hidden size="large" color={colors.primary} />
       )}
@@ -29,7 +36,16 @@ function NoBarcodeNotice({ state }: { state: keyof typeof strings.detail.notices
   );
 }
 
-export function TicketFace({ item: { state, details, ticket } }: { item: WalletItem }): ReactNode {
+interface TicketFaceProps {
+  item: WalletItem;
+  /** True when the latest request for the ticket failed. */
+  hasError: boolean;
+}
+
+export function TicketFace({
+  item: { state, details, ticket },
+  hasError,
+}: TicketFaceProps): ReactNode {
   const styles = useStyles();
   return (
     <Card style={styles.card}>
@@ -38,7 +54,7 @@ export function TicketFace({ item: { state, details, ticket } }: { item: WalletI
       </Text>
       {details.sample && <Badge tone="warning" label={strings.sampleTicket} />}
       {state === "checking" || state === "pending" || state === "refunded" ? (
-        <NoBarcodeNotice state={state} />
+        <NoBarcodeNotice state={state} hasError={hasError} />
       ) : (
         ticket && <TicketBarcode ticket={ticket} />
       )}
