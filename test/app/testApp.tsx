@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { act, fireEvent, getMockContext, renderRouter, screen } from "expo-router/testing-library";
 import { ActivityIndicator } from "react-native";
 
 import { GoogleMapView } from "@/adapters/google-map/GoogleMapView";
@@ -110,6 +110,9 @@ export function countLoadingIndicators() {
 export function setUpTestApp() {
   beforeAll(() => {
     functions = startSampleFunctions();
+    // With a cold cache, transforming the routes takes longer than one test may.
+    const routes = getMockContext("app");
+    routes.keys().forEach(routes);
   }, 300_000);
   afterAll(() => functions.stop());
   beforeEach(async () => {

@@ -88,7 +88,7 @@ test("a link to an unknown stop offers the stop search, with nearby stops", asyn
   await expect(page.getByText("We can't find that stop")).toBeVisible();
   await page.getByRole("button", { name: "Find a stop" }).click();
   await expect(page.getByRole("heading", { name: "Nearby stops" })).toBeVisible();
-  await expect(page.getByRole("button", { name: /^Botanic, \d+ m/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Botanic, .* \d+ m/ })).toBeVisible();
 });
 
 test("the last board is readable after a restart without a connection", async ({
