@@ -20,7 +20,7 @@ async function captureStableScreenshot(page) {
     const previousScreenshot = screenshot;
     screenshot = (await page.screenshot()).toString("base64");
     expect(screenshot === previousScreenshot).toBe(true);
-  }).toPass({ intervals: [400] });
+  }).toPass({ intervals: [(await page.locator("canvas:visible").count()) > 0 ? 4000 : 400] });
   return screenshot;
 }
 
