@@ -19,6 +19,9 @@ import type { Journey } from "../routing";
 import { listModesWithoutTimetable } from "../timetable";
 import { findBestJourney, type JourneyOutline, summarizeJourney } from "./findBestJourney";
 
+/** The rivals of a last journey are at the head of a plan, so the rest is not searched. */
+const HEAD_CANDIDATE_COUNT = 3;
+
 /** Checks hourly, from just after `last` departs until `endMs`, that a comparable journey follows. */
 function continuesAllNight(
   context: PlanContext,
@@ -44,7 +47,11 @@ function findSelectedJourney(
   last: JourneyOutline,
 ): JourneyOutline {
   if (last.changeCount === 0) return last;
-  const selection = findCandidates({ ...context, timeMs: last.arrivalMs }, variant);
+  const selection = findCandidates(
+    { ...context, timeMs: last.arrivalMs },
+    variant,
+    HEAD_CANDIDATE_COUNT,
+  );
   const isListed = selection.some(
     ({ departureMs, arrivalMs }) =>
       departureMs === last.departureMs && arrivalMs === last.arrivalMs,
