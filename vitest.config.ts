@@ -14,9 +14,12 @@ export default defineConfig({
         test: {
           name: "unit",
           include: ["{packages,dev,bench,data,test}/**/*.test.ts"],
-          exclude: ["**/node_modules/**", "test/{integration,bundle}/**"],
+          exclude: ["**/node_modules/**", "test/{integration,bundle}/**", "packages/mobile/**"],
+          // These tests mock no module, so each worker loads the packages once.
+          isolate: false,
         },
       },
+      { extends: true, test: { name: "mobile", include: ["packages/mobile/**/*.test.ts"] } },
       {
         extends: true,
         test: {
