@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from "react";
+import { type ReactNode, type Ref, use } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -7,6 +7,7 @@ import { useIsInsideTabs } from "@/hooks/useIsInsideTabs";
 import { createStyleHook, spacing } from "@/theme";
 
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
+import { ScreenOffsetContext } from "./ScreenOffsetContext";
 import { useGoBack } from "./useGoBack";
 import { useRefreshControl } from "./useRefreshControl";
 
@@ -34,13 +35,18 @@ export function Screen({
   const styles = useStyles();
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
+  const topOffset = use(ScreenOffsetContext);
   const isAboveTabBar = useIsInsideTabs();
   const bottomPadding = { paddingBottom: spacing.lg + (isAboveTabBar ? 0 : insets.bottom) };
   const refreshControl = useRefreshControl(onRefresh);
 
   // An edge-to-edge Android window is not resized for the keyboard, so both platforms need padding.
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={topOffset}
+      style={styles.screen}
+    >
       <ScreenHeader {...headerProps} onBack={showBack ? goBack : undefined} />
       {scrollable ? (
         <ScrollView
