@@ -35,7 +35,7 @@ export function TransitLegRows({ leg, rail, children }: TransitLegRowsProps): Re
             <Banner message={strings.stayOnBoard} detail={strings.stayOnBoardDetail(leg.line)} />
           )}
           <Row wrap style={styles.wrappingRow}>
-            <LineBadge line={leg} isBesideDestination />
+            <LineBadge line={leg} />
             <Caption>{strings.headsign(leg.headsign)}</Caption>
           </Row>
           <Row wrap>
