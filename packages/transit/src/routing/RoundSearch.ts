@@ -70,6 +70,7 @@ export class RoundSearch {
       // Sources are never pruned: a search that met in the middle may lack its tied last arrivals.
       this.queuePatterns(
         direction,
+        scanner.limitSeconds,
         rideCount > 1 ? opposite?.arrivals : undefined,
         remainingRideCount,
       );
@@ -128,12 +129,14 @@ export class RoundSearch {
 
   private queuePatterns(
     { view }: SearchDirection,
+    limitSeconds: number,
     oppositeLabels: StopLabels | undefined,
     oppositeRound: number,
   ): void {
     const { entryStopIndexes, seconds, roundStart, entryCount } = this.boardings;
     for (let entryIndex = roundStart; entryIndex < entryCount; entryIndex++) {
       const stopIndex = entryStopIndexes[entryIndex];
+      if (seconds[stopIndex] > limitSeconds) continue;
       if (
         oppositeLabels &&
         oppositeLabels.getSlackSeconds(stopIndex, seconds[stopIndex], oppositeRound) < 0
@@ -155,6 +158,7 @@ export class RoundSearch {
     for (let entryIndex = arrivals.roundStart; entryIndex < arrivals.entryCount; entryIndex++) {
       const stopIndex = arrivals.entryStopIndexes[entryIndex];
       const arrivalSeconds = arrivals.seconds[stopIndex];
+      if (arrivalSeconds > limitSeconds) continue;
       if (
         oppositeLabels &&
         oppositeLabels.getSlackSeconds(stopIndex, arrivalSeconds, oppositeRound) < 0

@@ -5,8 +5,7 @@ export const MAX_RIDE_COUNT = 6;
 
 /**
  * The earliest time per stop, with a log that has one entry per stop and round that improved it.
- * The log lists the stops of each round, restores the times of earlier rounds, and lets `reset`
- * touch only the stops that were reached.
+ * The log lists the stops of each round, and restores the times of earlier rounds.
  */
 export class StopLabels {
   readonly seconds: Int32Array;
@@ -35,11 +34,8 @@ export class StopLabels {
 
   /** Removes every label and starts round 0. */
   reset(): void {
-    const { seconds, lastEntryIndexes, entryStopIndexes, entryCount } = this;
-    for (let entryIndex = 0; entryIndex < entryCount; entryIndex++) {
-      seconds[entryStopIndexes[entryIndex]] = UNREACHED;
-      lastEntryIndexes[entryStopIndexes[entryIndex]] = -1;
-    }
+    this.seconds.fill(UNREACHED);
+    this.lastEntryIndexes.fill(-1);
     this.round = this.roundStart = this.entryCount = 0;
   }
 
