@@ -15,8 +15,14 @@ const HORIZONTAL_INSET = 4 * spacing.lg;
 /** Scanners need 4 blank modules. The signature alone makes a symbol at least 41 modules wide. */
 const QUIET_ZONE_RATIO = 4 / 41;
 
+interface TicketBarcodeProps {
+  ticket: Ticket;
+  /** False for a used or expired ticket, which a machine would refuse. */
+  showsScanHint: boolean;
+}
+
 /** Black on white in both themes, since scanners expect that. */
-export function TicketBarcode({ ticket }: { ticket: Ticket }): ReactNode {
+export function TicketBarcode({ ticket, showsScanHint }: TicketBarcodeProps): ReactNode {
   useScanMode();
   const size = Math.min(MAX_SIZE, useWindowDimensions().width - HORIZONTAL_INSET);
   return (
@@ -35,7 +41,9 @@ export function TicketBarcode({ ticket }: { ticket: Ticket }): ReactNode {
         role="group"
         aria-label={`${strings.detail.reference}: ${[...ticket.orderRef].join(" ")}`}
       >
-        <Caption align="center">{strings.detail.scanHint}</Caption>
+        <Caption align="center">
+          {showsScanHint ? strings.detail.scanHint : strings.detail.reference}
+        </Caption>
         <Text selectable variant="display" align="center" tabular style={styles.reference}>
           {formatTicketReference(ticket.orderRef)}
         </Text>

@@ -56,7 +56,9 @@ export function TicketFace({
       {state === "checking" || state === "pending" || state === "refunded" ? (
         <NoBarcodeNotice state={state} hasError={hasError} />
       ) : (
-        ticket && <TicketBarcode ticket={ticket} />
+        ticket && (
+          <TicketBarcode ticket={ticket} showsScanHint={state !== "used" && state !== "expired"} />
+        )
       )}
     </Card>
   );
