@@ -1,28 +1,19 @@
 import { SECOND_MS } from "@thonder/domain";
 
-import { type Dataset, memoizePerDataset } from "../dataset";
+import type { Dataset } from "../dataset";
 import type { RealtimeOverlay } from "../realtime/realtimeOverlay";
-import { stopsSection, tripPatternsSection } from "../timetable";
+import { stopsSection } from "../timetable";
 import { buildJourney } from "./buildJourney";
+import { findEarliestEnds, type JourneyEnd } from "./findEarliestEnds";
+import { getRoundSearches } from "./getRoundSearches";
 import { getSchedule } from "./getSchedule";
 import type { Journey, JourneyQuery, StopAccess } from "./journeyQuery";
 import { PathSearch } from "./PathSearch";
-import { reverseBounds, RoundSearch, type SearchBounds } from "./RoundSearch";
 import type { Directed, Schedule } from "./scheduleView";
+import { reverseBounds, type SearchBounds } from "./searchBounds";
 import { createSearchDirection, hasSourceDeparture, type SearchDirection } from "./searchDirection";
 import { MAX_RIDE_COUNT, UNREACHED } from "./StopLabels";
 import { createStopFilter, getTransferTables } from "./transferTable";
-
-/** All queries share these buffers; no call leaves state in them that a later call reads. */
-const getRoundSearches = memoizePerDataset((dataset) => {
-  const stopCount = dataset.getSection(stopsSection).lats.length;
-  const patternCount = dataset.getSection(tripPatternsSection).lineIndexes.length;
-  const [outward, inward, auxiliary] = Array.from(
-    { length: 3 },
-    () => new RoundSearch(stopCount, patternCount),
-  );
-  return { outward, inward, auxiliary };
-});
 
 /**
  * Enumerates the journeys that are optimal on departure, arrival and changes, moving outward from
@@ -84,15 +75,13 @@ export class JourneySearch<Access extends StopAccess> {
   /** Runs one step and returns the journeys that it adds. The first step has the earliest end. */
   findNextJourneys(): Journey<Access>[] {
     if (this.isFinished) return [];
-    const { outward, inward } = getRoundSearches(this.dataset);
+    const { inward } = getRoundSearches(this.dataset);
+    const direction = this.getDirection(-this.sign);
     const journeys: Journey<Access>[] = [];
-    for (const bounds of this.findNewEnds()) {
-      const [inwardBounds] = inward.findArrivals(
-        this.getDirection(-this.sign),
-        reverseBounds(bounds),
-        { opposite: outward },
-      );
-      const optimum = reverseBounds(inwardBounds);
+    for (const { endSeconds, rounds } of this.findNewEnds()) {
+      inward.startAtSources(direction, 0 - endSeconds);
+      const startSeconds = 0 - inward.searchWithinRounds(direction, rounds, 0 - this.startSeconds);
+      const optimum = { startSeconds, endSeconds, rideCount: rounds.length };
       this.pending.push(optimum);
       if (this.isInWindow(optimum.startSeconds)) journeys.push(this.traceJourney(optimum));
     }
@@ -108,31 +97,27 @@ export class JourneySearch<Access extends StopAccess> {
     return startSeconds - this.querySeconds <= this.query.windowSeconds;
   }
 
-  private findNewEnds(): SearchBounds[] {
+  private findNewEnds(): JourneyEnd[] {
     const { windowSeconds, horizonSeconds, maxTimeLossSeconds = Infinity } = this.query;
     const direction = this.getDirection(this.sign);
     // Saves a whole search whose journeys would all start after the window.
     if (!hasSourceDeparture(direction, this.startSeconds, this.querySeconds + windowSeconds))
       return [];
-    const { outward, auxiliary } = getRoundSearches(this.dataset);
-    const bounds = {
-      startSeconds: this.startSeconds,
-      endSeconds: this.querySeconds + horizonSeconds,
-      rideCount: this.maxRideCount,
-    };
-    const results = outward.findArrivals(direction, bounds, {
-      searchOpposite: (oppositeBounds) => {
-        auxiliary.findArrivals(this.getDirection(-this.sign), oppositeBounds);
-        return auxiliary;
-      },
-    });
-    const firstEndSeconds = Math.min(
-      ...[...results, ...this.pending].map(({ endSeconds }) => endSeconds),
+    const pendingEndSeconds = Math.min(...this.pending.map(({ endSeconds }) => endSeconds));
+    const maxEndSeconds = Math.min(
+      this.querySeconds + horizonSeconds,
+      pendingEndSeconds + maxTimeLossSeconds,
     );
-    return results.filter(
-      ({ endSeconds, rideCount }) =>
+    const ends = findEarliestEnds(this.dataset, [direction, this.getDirection(-this.sign)], {
+      startSeconds: this.startSeconds,
+      endSeconds: Math.floor(maxEndSeconds) | 0,
+      rideCount: this.maxRideCount,
+    });
+    const firstEndSeconds = Math.min(pendingEndSeconds, ends.at(-1)?.endSeconds ?? Infinity);
+    return ends.filter(
+      ({ endSeconds, rounds }) =>
         endSeconds - firstEndSeconds <= maxTimeLossSeconds &&
-        !this.pending.some((known) => known.rideCount === rideCount),
+        !this.pending.some(({ rideCount }) => rideCount === rounds.length),
     );
   }
 
@@ -140,8 +125,14 @@ export class JourneySearch<Access extends StopAccess> {
   private traceJourney(optimum: SearchBounds): Journey<Access> {
     const { inward, auxiliary } = getRoundSearches(this.dataset);
     const { isStation, parentIndexes } = this.dataset.getSection(stopsSection);
-    if (this.sign === -1)
-      auxiliary.findArrivals(this.directions.reversed, optimum, { opposite: inward });
+    if (this.sign === -1) {
+      auxiliary.startAtSources(this.directions.reversed, optimum.startSeconds);
+      auxiliary.searchWithinRounds(
+        this.directions.reversed,
+        inward.listRounds(),
+        optimum.endSeconds,
+      );
+    }
     const search = new PathSearch(
       this.directions.forward,
       this.sign === 1 ? optimum : reverseBounds(optimum),

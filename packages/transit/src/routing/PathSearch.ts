@@ -1,6 +1,7 @@
 import type { StopAccess } from "./journeyQuery";
-import type { RoundSearch, SearchBounds } from "./RoundSearch";
+import type { RoundSearch } from "./RoundSearch";
 import { findEarliestRunIndex, getRunArrivalSeconds, getRunDepartureSeconds } from "./scheduleView";
+import type { SearchBounds } from "./searchBounds";
 import type { SearchDirection } from "./searchDirection";
 
 // Paths with equal departure, arrival and changes are ranked by these costs.

@@ -4,7 +4,7 @@ import type { StopLabels } from "./StopLabels";
 /** The ride phase of a round: turns the times to board at stops into arrival times further on. */
 export class RideScanner {
   /** Later arrivals cannot lead to a better journey. */
-  limitSeconds: number;
+  private readonly limitSeconds: number;
   private readonly view: ScheduleView;
   private readonly boardings: StopLabels;
   private readonly arrivals: StopLabels;

@@ -4,23 +4,10 @@ import type { SearchDirection } from "./searchDirection";
 import { StopLabels, UNREACHED } from "./StopLabels";
 import { createTimeMask } from "./timeMask";
 
-/** A time span in the seconds of one `ScheduleView`, and a number of vehicles boarded. */
-export interface SearchBounds {
-  startSeconds: number;
-  endSeconds: number;
-  rideCount: number;
-}
-
-/** Limits a search to the labels that a search in the other direction can complete to a journey. */
-interface Pruning {
-  /** A finished search whose bounds include those of this one. */
-  opposite?: RoundSearch;
-  /** Runs such a search on demand. */
-  searchOpposite?(bounds: SearchBounds): RoundSearch;
-}
-
-export function reverseBounds({ startSeconds, endSeconds, rideCount }: SearchBounds): SearchBounds {
-  return { startSeconds: 0 - endSeconds, endSeconds: 0 - startSeconds, rideCount };
+/** One ride of a search, from its boardings of round `index` to its arrivals of the next. */
+export interface SearchRound {
+  search: RoundSearch;
+  index: number;
 }
 
 /** RAPTOR from one start time: round `k` finds the earliest arrivals with `k` rides. */
@@ -30,6 +17,7 @@ export class RoundSearch {
   /** Per stop: the earliest arrival on a vehicle. */
   readonly arrivals: StopLabels;
   private readonly queue: PatternQueue;
+  private hasRelaxedTransfers = false;
 
   constructor(stopCount: number, patternCount: number) {
     this.boardings = new StopLabels(stopCount);
@@ -37,77 +25,22 @@ export class RoundSearch {
     this.queue = new PatternQueue(patternCount);
   }
 
-  /** Returns `bounds` narrowed to each ride count that arrives earlier than fewer rides do. */
-  findArrivals(
-    direction: SearchDirection,
-    bounds: SearchBounds,
-    pruning: Pruning = {},
-  ): SearchBounds[] {
-    const { boardings, arrivals } = this;
-    const { startSeconds } = bounds;
-    const limitSeconds = bounds.endSeconds - direction.minTargetSeconds;
-    const scanner = new RideScanner(direction.view, boardings, arrivals, limitSeconds);
-    const results: SearchBounds[] = [];
-    let { opposite } = pruning;
-    this.addSources(direction, startSeconds);
-
-    for (let rideCount = 1; boardings.roundEntryCount > 0; rideCount++) {
-      const remainingRideCount = bounds.rideCount - rideCount + 1;
-      arrivals.startRound();
-      if (opposite === undefined) {
-        const knownEndSeconds = this.scanTargetPatterns(direction, scanner);
-        // Rounds grow steeply, so past the middle the rest is cheaper to search from the far end.
-        if (knownEndSeconds <= bounds.endSeconds && remainingRideCount < rideCount) {
-          opposite = pruning.searchOpposite?.(
-            reverseBounds({
-              startSeconds,
-              endSeconds: knownEndSeconds - 1,
-              rideCount: remainingRideCount,
-            }),
-          );
-        }
-      }
-      // Sources are never pruned: a search that met in the middle may lack its tied last arrivals.
-      this.queuePatterns(
-        direction,
-        scanner.limitSeconds,
-        rideCount > 1 ? opposite?.arrivals : undefined,
-        remainingRideCount,
-      );
-      this.queue.scanPatterns(
-        direction.view,
-        scanner,
-        createTimeMask(startSeconds, scanner.limitSeconds),
-      );
-
-      const endSeconds = this.tightenLimit(direction, scanner);
-      if (endSeconds < (results.at(-1)?.endSeconds ?? bounds.endSeconds + 1))
-        results.push({ startSeconds, endSeconds, rideCount });
-      if (remainingRideCount === 1) break;
-      boardings.startRound();
-      this.relaxTransfers(
-        direction,
-        scanner.limitSeconds,
-        opposite?.boardings,
-        remainingRideCount - 1,
-      );
-    }
-    return results;
+  get rideCount(): number {
+    return this.arrivals.round;
   }
 
-  /** Tightens the limit ahead of a large round, and returns the earliest arrival so far. */
-  private scanTargetPatterns(direction: SearchDirection, scanner: RideScanner): number {
-    const { targetPatternIndexes, view } = direction;
-    if (targetPatternIndexes.length <= this.boardings.roundEntryCount) {
-      for (const patternIndex of targetPatternIndexes)
-        scanner.scanPattern(patternIndex, 0, view.patterns.stopCounts[patternIndex] - 1);
-    }
-    return this.tightenLimit(direction, scanner);
+  listRounds(): SearchRound[] {
+    return Array.from({ length: this.rideCount }, (_value, index) => ({ search: this, index }));
   }
 
-  private addSources({ sources }: SearchDirection, startSeconds: number): void {
+  reset(): void {
     this.arrivals.reset();
     this.boardings.reset();
+    this.hasRelaxedTransfers = false;
+  }
+
+  startAtSources({ sources }: SearchDirection, startSeconds: number): void {
+    this.reset();
     for (const { stopIndex, durationSeconds } of sources) {
       const seconds = startSeconds + durationSeconds;
       if (seconds < this.boardings.seconds[stopIndex])
@@ -115,43 +48,65 @@ export class RoundSearch {
     }
   }
 
-  /** Returns the earliest arrival at the destination. Labels that can tie with it stay in the limit. */
-  private tightenLimit(
-    { targets, minTargetSeconds }: SearchDirection,
-    scanner: RideScanner,
+  /**
+   * Runs one round for each of `oppositeRounds`, last first, from only the labels that those rounds
+   * can complete. Returns the earliest end, which must be at most `maxEndSeconds`.
+   */
+  searchWithinRounds(
+    direction: SearchDirection,
+    oppositeRounds: readonly SearchRound[],
+    maxEndSeconds: number,
   ): number {
+    const limitSeconds = maxEndSeconds - direction.minTargetSeconds;
+    for (let index = oppositeRounds.length - 1; index >= 0; index--) {
+      this.rideVehicles(direction, limitSeconds, oppositeRounds[index]);
+      if (index > 0) this.relaxTransfers(direction, limitSeconds, oppositeRounds[index]);
+    }
+    return this.getEndSeconds(direction);
+  }
+
+  /** Returns the earliest arrival at the destination so far, or `UNREACHED`. */
+  getEndSeconds({ targets }: SearchDirection): number {
     let endSeconds = UNREACHED;
     for (const { stopIndex, durationSeconds } of targets)
       endSeconds = Math.min(endSeconds, this.arrivals.seconds[stopIndex] + durationSeconds);
-    scanner.limitSeconds = Math.min(scanner.limitSeconds, endSeconds - minTargetSeconds);
     return endSeconds;
   }
 
-  private queuePatterns(
-    { view }: SearchDirection,
-    limitSeconds: number,
-    oppositeLabels: StopLabels | undefined,
-    oppositeRound: number,
-  ): void {
-    const { entryStopIndexes, seconds, roundStart, entryCount } = this.boardings;
+  /** Starts a round, and rides on from the boardings that the previous one has improved. */
+  rideVehicles({ view }: SearchDirection, limitSeconds: number, opposite?: SearchRound): void {
+    const { arrivals, boardings, queue } = this;
+    const { entryStopIndexes, seconds, roundStart, entryCount, minRoundSeconds } = boardings;
     for (let entryIndex = roundStart; entryIndex < entryCount; entryIndex++) {
       const stopIndex = entryStopIndexes[entryIndex];
       if (seconds[stopIndex] > limitSeconds) continue;
       if (
-        oppositeLabels &&
-        oppositeLabels.getSlackSeconds(stopIndex, seconds[stopIndex], oppositeRound) < 0
+        opposite &&
+        opposite.search.arrivals.getSlackSeconds(
+          stopIndex,
+          seconds[stopIndex],
+          opposite.index + 1,
+        ) < 0
       )
         continue;
-      this.queue.addStop(view.patterns, stopIndex);
+      queue.addStop(view.patterns, stopIndex);
     }
+    arrivals.startRound();
+    boardings.startRound();
+    this.hasRelaxedTransfers = false;
+    if (minRoundSeconds > limitSeconds) return;
+    const scanner = new RideScanner(view, boardings, arrivals, limitSeconds);
+    queue.scanPatterns(view, scanner, createTimeMask(minRoundSeconds, limitSeconds));
   }
 
-  private relaxTransfers(
+  /** Turns this round's arrivals into boardings. A second call in one round does nothing. */
+  relaxTransfers(
     { transfers }: SearchDirection,
     limitSeconds: number,
-    oppositeLabels: StopLabels | undefined,
-    oppositeRound: number,
+    opposite?: SearchRound,
   ): void {
+    if (this.hasRelaxedTransfers) return;
+    this.hasRelaxedTransfers = true;
     const { offsets, toStopIndexes, durationsSeconds } = transfers;
     const { arrivals, boardings } = this;
     const boardingSeconds = boardings.seconds;
@@ -160,8 +115,8 @@ export class RoundSearch {
       const arrivalSeconds = arrivals.seconds[stopIndex];
       if (arrivalSeconds > limitSeconds) continue;
       if (
-        oppositeLabels &&
-        oppositeLabels.getSlackSeconds(stopIndex, arrivalSeconds, oppositeRound) < 0
+        opposite &&
+        opposite.search.boardings.getSlackSeconds(stopIndex, arrivalSeconds, opposite.index) < 0
       )
         continue;
       const end = offsets[stopIndex + 1];

@@ -13,11 +13,13 @@ export class StopLabels {
   /** The entries of the current round lie from `roundStart` up to `entryCount`. */
   roundStart = 0;
   entryCount = 0;
+  round = 0;
+  /** The earliest time that the current round has set. */
+  minRoundSeconds = UNREACHED;
   private readonly lastEntryIndexes: Int32Array;
   private readonly replacedSeconds: Int32Array;
   private readonly replacedEntryIndexes: Int32Array;
   private readonly roundEnds = new Int32Array(MAX_RIDE_COUNT + 1);
-  private round = 0;
 
   constructor(stopCount: number) {
     const maxEntryCount = stopCount * MAX_RIDE_COUNT;
@@ -28,19 +30,17 @@ export class StopLabels {
     this.replacedEntryIndexes = new Int32Array(maxEntryCount);
   }
 
-  get roundEntryCount(): number {
-    return this.entryCount - this.roundStart;
-  }
-
   /** Removes every label and starts round 0. */
   reset(): void {
     this.seconds.fill(UNREACHED);
     this.lastEntryIndexes.fill(-1);
     this.round = this.roundStart = this.entryCount = 0;
+    this.minRoundSeconds = UNREACHED;
   }
 
   startRound(): void {
     this.roundEnds[this.round++] = this.roundStart = this.entryCount;
+    this.minRoundSeconds = UNREACHED;
   }
 
   /** `seconds` must be less than the stop's current time. */
@@ -54,6 +54,27 @@ export class StopLabels {
       this.lastEntryIndexes[stopIndex] = entryIndex;
     }
     this.seconds[stopIndex] = seconds;
+    if (seconds < this.minRoundSeconds) this.minRoundSeconds = seconds;
+  }
+
+  /** Counts the stops of the current round whose time is at most `limitSeconds`. */
+  countRoundStops(limitSeconds: number): number {
+    const { entryStopIndexes, seconds, entryCount } = this;
+    let count = 0;
+    for (let entryIndex = this.roundStart; entryIndex < entryCount; entryIndex++)
+      if (seconds[entryStopIndexes[entryIndex]] <= limitSeconds) count++;
+    return count;
+  }
+
+  /** Returns the stops of the current round that are reached in time for their `opposite` label. */
+  listMeetingStops(opposite: StopLabels): number[] {
+    const { entryStopIndexes, seconds, entryCount } = this;
+    const stopIndexes: number[] = [];
+    for (let entryIndex = this.roundStart; entryIndex < entryCount; entryIndex++) {
+      const stopIndex = entryStopIndexes[entryIndex];
+      if (seconds[stopIndex] + opposite.seconds[stopIndex] <= 0) stopIndexes.push(stopIndex);
+    }
+    return stopIndexes;
   }
 
   /**

@@ -9,8 +9,6 @@ export interface SearchDirection<Access extends StopAccess = StopAccess> {
   transfers: TransferTable;
   sources: readonly Access[];
   targets: readonly Access[];
-  /** The patterns that visit a target. */
-  targetPatternIndexes: number[];
   minTargetSeconds: number;
 }
 
@@ -20,22 +18,11 @@ export function createSearchDirection<Access extends StopAccess>(
   sources: readonly Access[],
   targets: readonly Access[],
 ): SearchDirection<Access> {
-  const { visitOffsets, visitPatternIndexes } = view.patterns;
-  const patternIndexes = new Set<number>();
-  let minTargetSeconds = UNREACHED;
-  for (const { stopIndex, durationSeconds } of targets) {
-    minTargetSeconds = Math.min(minTargetSeconds, durationSeconds);
-    for (let index = visitOffsets[stopIndex]; index < visitOffsets[stopIndex + 1]; index++)
-      patternIndexes.add(visitPatternIndexes[index]);
-  }
-  return {
-    view,
-    transfers,
-    sources,
-    targets,
-    targetPatternIndexes: [...patternIndexes],
-    minTargetSeconds,
-  };
+  const minTargetSeconds = targets.reduce(
+    (min, { durationSeconds }) => Math.min(min, durationSeconds),
+    UNREACHED,
+  );
+  return { view, transfers, sources, targets, minTargetSeconds };
 }
 
 function hasVisitDeparture(
