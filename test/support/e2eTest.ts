@@ -1,6 +1,7 @@
 import { test as base, expect } from "@playwright/test";
 
 import { advanceToNextTestDay, serverClock } from "./serverClock";
+import { trackFetches } from "./trackFetches";
 
 export { expect };
 
@@ -10,9 +11,12 @@ export const test = base.extend({
     async ({ context }, use) => {
       const startMs = await advanceToNextTestDay();
       await context.clock.install({ time: startMs });
+      const waitForFetches = await trackFetches(context);
       await use({
         startMs,
         async advanceBy(durationMs) {
+          // A request in flight would time out in the jump, or absorb the poll that falls due.
+          await waitForFetches();
           await serverClock.advanceBy(durationMs);
           await context.clock.fastForward(durationMs);
         },
