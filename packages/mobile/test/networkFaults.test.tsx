@@ -171,6 +171,17 @@ it.each(Object.entries(OFFLINE_SCREENS))(
   },
 );
 
+it.each(Object.entries(OFFLINE_SCREENS))(
+  "%s stays dated while a retry hangs",
+  async (_name, { open }) => {
+    backend.respond.mockRejectedValue(NETWORK_ERROR);
+    await open();
+    respondWith(200, () => new Promise(() => {}));
+    await pressText("Retry");
+    expect(hasText(LAST_UPDATED)).toBe(true);
+  },
+);
+
 it.each(["results", "itinerary", "board", "tracking", "updates", "buy"])(
   "%s reports a dropped connection before any request fails",
   async (name) => {

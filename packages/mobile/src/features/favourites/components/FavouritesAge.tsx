@@ -3,6 +3,7 @@ import { toEpochMs } from "@thonder/domain";
 import type { ReactNode } from "react";
 
 import { isTransientError } from "@/api/RequestError";
+import { useSettledError } from "@/api/useSettledError";
 import { useBoardQuery } from "@/components/departures";
 import { LastUpdated } from "@/components/feedback";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -13,10 +14,9 @@ import type { Favourite } from "@/store/favouritesStore";
 export function FavouritesAge({ favourite }: { favourite: Favourite }): ReactNode {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  const { data, dataUpdatedAt, error } = useBoardQuery(
-    { stopId: favourite.placeId },
-    { isPolling: false },
-  );
+  const query = useBoardQuery({ stopId: favourite.placeId }, { isPolling: false });
+  const { data, dataUpdatedAt } = query;
+  const error = useSettledError(query);
   if (isOnline && !(error && isTransientError(error))) return null;
   return (
     <LastUpdated

@@ -36,7 +36,7 @@ export function SavedJourneyCard({
   isCompact: boolean;
 }): ReactNode {
   const router = useRouter();
-  const { itinerary, problem, progress, nowMs, query } = useLiveJourney(journey);
+  const { itinerary, problem, progress, nowMs, error, refresh } = useLiveJourney(journey);
   const { request, remindAtMs, updatedAtMs } = journey;
   const description = progress && describeProgress(itinerary, progress, nowMs);
   const liveTimes = progress && findNextEventTimes(itinerary, progress);
@@ -66,9 +66,7 @@ export function SavedJourneyCard({
       notes={
         <>
           <JourneyAlerts journey={journey} problem={problem} nowMs={nowMs} />
-          {query.error && !isCompact && (
-            <LastUpdated updatedAtMs={updatedAtMs} onRetry={query.refetch} />
-          )}
+          {error && !isCompact && <LastUpdated updatedAtMs={updatedAtMs} onRetry={refresh} />}
         </>
       }
     >

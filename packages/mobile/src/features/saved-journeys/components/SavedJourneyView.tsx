@@ -23,14 +23,14 @@ function LiveJourneyDetail({
   journey: SavedJourney;
   renderDetail: DetailRenderer;
 }): ReactNode {
-  const { itinerary, problem, progress, nowMs, query } = useLiveJourney(journey);
+  const { itinerary, problem, progress, nowMs, error, refresh } = useLiveJourney(journey);
   const clockOffsetMs = useClockStore(({ offsetMs }) => offsetMs);
   const notices = (
     <>
       <StaleDataBanner
-        error={query.error}
+        error={error}
         updatedAtMs={journey.updatedAtMs - clockOffsetMs}
-        onRetry={query.refetch}
+        onRetry={refresh}
       />
       <JourneyAlerts journey={journey} problem={problem} nowMs={nowMs} />
       {progress && (

@@ -9,7 +9,8 @@ import {
 } from "@thonder/domain";
 import { useEffect } from "react";
 
-import { type ApiQueryResult, useApiQuery } from "@/api/useApiQuery";
+import { useApiQuery } from "@/api/useApiQuery";
+import { useSettledError } from "@/api/useSettledError";
 import { useNow } from "@/hooks/useNow";
 import { correctDeviceTime } from "@/store/clockStore";
 import { type SavedJourney, updateSavedJourney } from "@/store/savedJourneysStore";
@@ -22,7 +23,8 @@ const DISTANT_REFRESH_INTERVAL_MS = 10 * MINUTE_MS;
 
 interface LiveJourney extends JourneyState {
   nowMs: number;
-  query: ApiQueryResult<"refreshRides">;
+  error: Error | null;
+  refresh: () => void;
 }
 
 /** Refreshes the rides of `journey` while the screen is active, and stores each response. */
@@ -35,13 +37,14 @@ export function useLiveJourney(journey: SavedJourney): LiveJourney {
     { rides: legs.filter(isTransitLeg).map(toRideReference) },
     { pollIntervalMs: isNear ? BOARD_REFRESH_INTERVAL_MS : DISTANT_REFRESH_INTERVAL_MS },
   );
+  const error = useSettledError(query);
 
-  const { data, dataUpdatedAt } = query;
+  const { data, dataUpdatedAt, refetch } = query;
   useEffect(() => {
     if (!data) return;
     const updatedAtMs = correctDeviceTime(dataUpdatedAt);
     updateSavedJourney(id, { updates: data.updates, updatedAtMs }, { silent: true });
   }, [id, data, dataUpdatedAt]);
 
-  return { ...getJourneyState(journey, nowMs), nowMs, query };
+  return { ...getJourneyState(journey, nowMs), nowMs, error, refresh: refetch };
 }
