@@ -4,8 +4,10 @@ import * as Location from "expo-location";
 import favouritesFixture from "@/store/fixtures/favourites.v1.json";
 import walletFixture from "@/store/fixtures/wallet.v1.json";
 import { useLocationStore } from "@/store/locationStore";
+import { STORAGE_TIMEOUT_MS } from "@/store/persistence/deviceStorage";
 import { usePlanDraftStore } from "@/store/planDraftStore";
 import { useRecentsStore } from "@/store/recentsStore";
+import { putWalletEntry, useWalletStore } from "@/store/wallet";
 
 import {
   advanceTime,
@@ -17,13 +19,15 @@ import {
   ticket,
 } from "../../../test/app/testApp";
 import { findPlace, SCREENS } from "../../../test/app/testScreens";
+import { buildTestQuote } from "../../../test/tickets/buildTestTicket";
 
 // Reads fail from the start, since each store reads its key as soon as it is imported.
 jest.mock("@react-native-async-storage/async-storage", () => {
   const storage = require("@react-native-async-storage/async-storage/jest/async-storage-mock");
-  const faultyStorage = { ...storage, failingMethods: ["getItem", "getAllKeys"] };
+  const faultyStorage = { ...storage, failingMethods: ["getItem", "getAllKeys"], isHanging: false };
   for (const method of ["getItem", "getAllKeys", "setItem"]) {
     faultyStorage[method] = async (...args) => {
+      if (faultyStorage.isHanging) await new Promise(() => {});
       if (faultyStorage.failingMethods.includes(method)) throw new Error(`${method} failed`);
       return storage[method](...args);
     };
@@ -92,16 +96,27 @@ describe("storage", () => {
     ]),
   );
 
-  describe("that cannot be read", () => {
-    // TanStack Query logs the failed read of its cache.
-    let consoleSpies;
-    beforeAll(() => {
-      consoleSpies = ["error", "warn"].map((level) =>
-        jest.spyOn(console, level).mockImplementation(),
-      );
+  describe("that hangs", () => {
+    beforeEach(() => {
+      AsyncStorage.isHanging = true;
     });
-    afterAll(() => consoleSpies.forEach((spy) => spy.mockRestore()));
+    afterEach(async () => {
+      AsyncStorage.isHanging = false;
+      await advanceTime(STORAGE_TIMEOUT_MS);
+    });
 
+    it.each([
+      ["/stop/sample:bangor", SCREENS.board.content],
+      ["/wallet", "Couldn't open your wallet"],
+    ])("delays %s by one timeout", async (path, expectedText) => {
+      await launchApp(path);
+      expect(hasText(expectedText)).toBe(false);
+      await advanceTime(STORAGE_TIMEOUT_MS);
+      expect([hasText(expectedText), countLoadingIndicators()]).toEqual([true, 0]);
+    });
+  });
+
+  describe("that cannot be read", () => {
     it.each(ALL_SCREENS)("leaves %s working", expectScreenToOpen);
 
     it.each([
@@ -149,6 +164,25 @@ describe("storage", () => {
         .flatMap(([key]) => /^quarantine:(.*):\d+$/.exec(key)?.[1] ?? []);
       expect(quarantinedKeys.sort()).toEqual([...CORRUPT_KEYS].sort());
     });
+  });
+
+  it("warns of an unresolved payment that could not be read at launch", async () => {
+    const quote = buildTestQuote();
+    await putWalletEntry({
+      kind: "purchase",
+      id: quote.quoteId,
+      quote,
+      status: "checking",
+      startedAtMs: Date.now(),
+    });
+    useWalletStore.setState(useWalletStore.getInitialState());
+    AsyncStorage.failingMethods = ["getAllKeys"];
+    await buy.open();
+    expect(hasText("Checking payment")).toBe(false);
+
+    AsyncStorage.failingMethods = [];
+    await pressText(buy.content);
+    expect(hasText("Pay again anyway")).toBe(true);
   });
 });
 

@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { type FirebaseOptions, initializeApp } from "firebase/app";
 import {
   type Auth,
@@ -8,6 +7,8 @@ import {
   type ReactNativeAsyncStorage,
 } from "firebase/auth";
 
+import { deviceStorage } from "@/store/persistence/deviceStorage";
+
 // The React Native build of firebase/auth exports this function, but its published types omit it.
 declare module "firebase/auth" {
   export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
@@ -16,6 +17,6 @@ declare module "firebase/auth" {
 /** Returns an `Auth` whose anonymous user survives a restart. */
 export function createDeviceAuth(options: FirebaseOptions): Auth {
   return initializeAuth(initializeApp(options), {
-    persistence: getReactNativePersistence(AsyncStorage),
+    persistence: getReactNativePersistence(deviceStorage),
   });
 }

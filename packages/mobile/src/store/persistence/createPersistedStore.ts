@@ -1,8 +1,8 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create, type StoreApi, type UseBoundStore } from "zustand";
 
 import { showToast } from "../toastStore";
 import { decodeStoreState, type StoreFormat } from "./decodeStoreState";
+import { deviceStorage } from "./deviceStorage";
 import { encodeRecord } from "./recordFormat";
 import { getStorageKey, quarantineRecord } from "./storedRecord";
 import { strings } from "./strings";
@@ -46,14 +46,14 @@ export function createPersistedStore<State extends object>({
   let hasUnsavedChange = false;
 
   async function readState(): Promise<State> {
-    const text = await AsyncStorage.getItem(key);
+    const text = await deviceStorage.getItem(key);
     if (text === null) return format.initialState;
     const { state, isComplete } = decodeStoreState(format, text);
     if (!isComplete) {
       // The valid part opens even when a full disk refuses the copy.
       applyLoadedState(state);
       await quarantineRecord(key, text);
-      await AsyncStorage.setItem(key, encodeRecord(format, state));
+      await deviceStorage.setItem(key, encodeRecord(format, state));
     }
     return state;
   }
@@ -80,7 +80,7 @@ export function createPersistedStore<State extends object>({
 
   async function writeState(): Promise<boolean> {
     try {
-      await AsyncStorage.setItem(key, encodeRecord(format, store.getState()));
+      await deviceStorage.setItem(key, encodeRecord(format, store.getState()));
       return true;
     } catch {
       return false;

@@ -1,4 +1,4 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
+import { deviceStorage } from "./deviceStorage";
 
 export function getStorageKey(name: string): string {
   return `thonder:${name}`;
@@ -6,5 +6,5 @@ export function getStorageKey(name: string): string {
 
 /** Copies unreadable `text` to a key that is never overwritten, so that `key` can be reused. */
 export async function quarantineRecord(key: string, text: string): Promise<void> {
-  await AsyncStorage.setItem(`quarantine:${key}:${Date.now()}`, text);
+  await deviceStorage.setItem(`quarantine:${key}:${Date.now()}`, text);
 }

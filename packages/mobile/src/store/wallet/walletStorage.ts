@@ -1,5 +1,4 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
-
+import { deviceStorage } from "../persistence/deviceStorage";
 import { decodeRecord, encodeRecord } from "../persistence/recordFormat";
 import { getStorageKey, quarantineRecord } from "../persistence/storedRecord";
 import { type WalletEntry, walletEntrySchema } from "./walletEntry";
@@ -11,8 +10,8 @@ const FORMAT = { formatVersion: 1, schema: walletEntrySchema };
 /** Stores `entry` under `id`, or deletes `id` when `entry` is undefined. */
 export function writeEntry(id: string, entry: WalletEntry | undefined): Promise<void> {
   return entry
-    ? AsyncStorage.setItem(KEY_PREFIX + id, encodeRecord(FORMAT, entry))
-    : AsyncStorage.removeItem(KEY_PREFIX + id);
+    ? deviceStorage.setItem(KEY_PREFIX + id, encodeRecord(FORMAT, entry))
+    : deviceStorage.removeItem(KEY_PREFIX + id);
 }
 
 async function quarantineEntry(key: string, text: string): Promise<WalletEntry> {
@@ -25,8 +24,8 @@ async function quarantineEntry(key: string, text: string): Promise<WalletEntry> 
 }
 
 export async function readEntries(): Promise<WalletEntry[]> {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
-  const records = await AsyncStorage.multiGet(keys);
+  const keys = (await deviceStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  const records = await deviceStorage.multiGet(keys);
   return Promise.all(
     records.map(
       ([key, text]) => decodeRecord(FORMAT, text ?? "") ?? quarantineEntry(key, text ?? ""),
