@@ -1,5 +1,8 @@
+import { existsSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+
 import { execa } from "execa";
-import { compileModsAsync } from "expo/config-plugins.js";
+import { AndroidConfig, compileModsAsync } from "expo/config-plugins.js";
 import { afterEach, expect, it, vi } from "vitest";
 
 import { createTemporaryDirectory } from "../../test/support/createTemporaryDirectory";
@@ -13,28 +16,75 @@ async function introspectProject(projectDirectory) {
     env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
   })`expo config --type introspect --json`;
   const { ios, android } = JSON.parse(stdout)._internal.modResults;
-  return { infoPlist: ios.infoPlist, manifest: android.manifest.manifest };
+  return { ...ios, manifest: android.manifest.manifest };
 }
+
+/** Reads the manifests in npm packages. Those of Maven artifacts are not available offline. */
+async function readLibraryManifests() {
+  const { packages } = JSON.parse(readFileSync("package-lock.json", "utf8"));
+  const manifestFiles = await Promise.all(
+    Object.keys(packages)
+      .map((directory) => join(directory, "android/src/main/AndroidManifest.xml"))
+      .filter((path) => existsSync(path))
+      .map((path) => AndroidConfig.Manifest.readAndroidManifestAsync(path)),
+  );
+  return manifestFiles.map(({ manifest }) => manifest);
+}
+
+/** Returns the permissions that remain when Gradle merges `manifests`. */
+function listMergedPermissions(manifests) {
+  const permissions = manifests.flatMap((manifest) => manifest["uses-permission"] ?? []);
+  const names = new Set(permissions.map(({ $ }) => $["android:name"]));
+  for (const { $ } of permissions)
+    if ($["tools:node"] === "remove") names.delete($["android:name"]);
+  return [...names].map((name) => name.replace("android.permission.", "")).sort();
+}
+
+/** What firebase-messaging and androidx.work declare beyond the npm packages. */
+const MAVEN_MANIFEST = {
+  "uses-permission": [
+    "android.permission.FOREGROUND_SERVICE",
+    "android.permission.WAKE_LOCK",
+    "com.google.android.c2dm.permission.RECEIVE",
+  ].map((name) => ({ $: { "android:name": name } })),
+};
+
+const [release, development] = await Promise.all(
+  ["packages/mobile", "dev/native"].map(introspectProject),
+);
 
 afterEach(() => vi.unstubAllEnvs());
 
-it("asks for the same few permissions in both builds, and allows cleartext only in development", async () => {
-  const [release, development] = await Promise.all(
-    ["packages/mobile", "dev/native"].map(introspectProject),
-  );
-  const permissions = release.manifest["uses-permission"]
-    .filter(({ $ }) => $["tools:node"] !== "remove")
-    .map(({ $ }) => $["android:name"].replace("android.permission.", ""));
-  expect(permissions.sort()).toEqual([
+it("keeps only the Android permissions that the app uses, in both builds", async () => {
+  const libraryManifests = [...(await readLibraryManifests()), MAVEN_MANIFEST];
+  expect(listMergedPermissions([release.manifest, ...libraryManifests])).toEqual([
     "ACCESS_COARSE_LOCATION",
     "ACCESS_FINE_LOCATION",
+    "ACCESS_NETWORK_STATE",
     "INTERNET",
+    "POST_NOTIFICATIONS",
+    "RECEIVE_BOOT_COMPLETED",
     "SCHEDULE_EXACT_ALARM",
     "VIBRATE",
   ]);
   expect(development.manifest["uses-permission"]).toEqual(release.manifest["uses-permission"]);
-  expect(Object.keys(release.infoPlist).join()).not.toMatch(/LocationAlways|UIBackgroundModes/);
+});
 
+it("gives iOS two purpose texts, no entitlement and no background mode", () => {
+  // A build phase of the dev launcher deletes its own text from every non-Debug build.
+  const purposeKeys = Object.keys(release.infoPlist).filter(
+    (key) =>
+      key.endsWith("UsageDescription") && !release.infoPlist[key].includes("Expo Dev Launcher"),
+  );
+  expect(purposeKeys.sort()).toEqual([
+    "NSLocationWhenInUseUsageDescription",
+    "NSMotionUsageDescription",
+  ]);
+  expect(release.infoPlist).not.toHaveProperty("UIBackgroundModes");
+  expect([release.entitlements, development.entitlements]).toEqual([{}, {}]);
+});
+
+it("allows cleartext only in development", () => {
   expect(release.manifest.application[0].$).not.toHaveProperty("android:usesCleartextTraffic");
   expect(release.infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: false });
   expect(development.infoPlist.NSAppTransportSecurity.NSAllowsLocalNetworking).toBe(true);

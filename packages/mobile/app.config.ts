@@ -1,5 +1,5 @@
 import type { ConfigContext, ExpoConfig } from "expo/config";
-import { withDangerousMod } from "expo/config-plugins";
+import { withDangerousMod, withEntitlementsPlist } from "expo/config-plugins";
 
 import packageManifest from "./package.json";
 import privacyManifests from "./privacyManifest.json";
@@ -19,6 +19,8 @@ const BLOCKED_PERMISSIONS = [
   "android.permission.WRITE_EXTERNAL_STORAGE",
   "android.permission.WRITE_SETTINGS",
   "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
+  // From WorkManager, which react-native-maps uses only for cached tile overlays.
+  "android.permission.FOREGROUND_SERVICE",
   // Launcher badge counts, from the ShortcutBadger dependency of expo-notifications.
   "android.permission.READ_APP_BADGE",
   "com.anddoes.launcher.permission.UPDATE_COUNT",
@@ -37,6 +39,28 @@ const BLOCKED_PERMISSIONS = [
   "me.everything.badger.permission.BADGE_COUNT_READ",
   "me.everything.badger.permission.BADGE_COUNT_WRITE",
 ];
+
+/** Firebase Messaging declares these. It does not start without `android.googleServicesFile`. */
+const REMOTE_PUSH_PERMISSIONS = [
+  "android.permission.WAKE_LOCK",
+  "com.google.android.c2dm.permission.RECEIVE",
+];
+
+/** Removes what expo-notifications adds for remote push. Local notifications need none of it. */
+function withoutRemotePush(config: ExpoConfig): ExpoConfig {
+  const blockedPermissions = [
+    ...(config.android?.blockedPermissions ?? []),
+    ...REMOTE_PUSH_PERMISSIONS,
+  ];
+  // Mods run in reverse order of registration, so this one follows those of `config.plugins`.
+  return withEntitlementsPlist(
+    { ...config, android: { ...config.android, blockedPermissions } },
+    (modConfig) => {
+      delete modConfig.modResults["aps-environment"];
+      return modConfig;
+    },
+  );
+}
 
 /** The check is a mod, so it runs in the prebuild of every native build, but not in an export. */
 function withRequiredVariables(config: ExpoConfig, variableNames: string[]): ExpoConfig {
@@ -88,7 +112,8 @@ function listPlugins(assetsDirectory: string): NonNullable<ExpoConfig["plugins"]
           "Thonder uses your location to plan journeys from where you are and to show nearby stops.",
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        // expo-location links Core Motion, so App Store Connect refuses a build without this text.
+        // expo-location always links CMMotionActivityManager, so App Store Connect refuses a build
+        // without this text (ITMS-90683).
         motionUsagePermission: "Thonder does not read your motion or fitness activity.",
       },
     ],
@@ -145,7 +170,7 @@ export function createPhoneConfig(
     plugins: [...listPlugins(assetsDirectory), ...(config.plugins ?? [])],
     experiments: { ...config.experiments, reactCompiler: true },
   };
-  return withRequiredVariables(phoneConfig, requiredVariableNames);
+  return withRequiredVariables(withoutRemotePush(phoneConfig), requiredVariableNames);
 }
 
 export default function createProductionConfig({ config }: ConfigContext): ExpoConfig {
