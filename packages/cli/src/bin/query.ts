@@ -29,5 +29,5 @@ const program = new Command("npm run query --")
   .option("--realtime <file...>", "a GTFS-Realtime message, or a GBFS station_status.json")
   .action((options) => pipeline(answerQueries(options), process.stdout));
 
-// `npm run query` runs this file as a CommonJS bundle, which has no top-level await.
+// query.sh runs this file as a CommonJS bundle, which has no top-level await.
 void runProgram(program);
