@@ -10,15 +10,19 @@ import {
   revokeClientAccount,
 } from "./clientAccounts";
 
+/** A path is appended to a base URL, so it has no query or fragment. */
+const baseUrlSchema = z.url({ protocol: /^https?$/ }).regex(/^[^?#]*$/);
+
 /** Uses Application Default Credentials. */
 function connectAdminAuth(projectId: string): Auth {
   return getAuth(initializeApp({ projectId }));
 }
 
 function parseBaseUrl(text: string): string {
-  if (!z.url({ protocol: /^https?$/ }).safeParse(text).success)
-    throw new InvalidArgumentError("Expected an HTTP or HTTPS URL.");
-  return text.replace(/\/$/, "");
+  const { data: url } = baseUrlSchema.safeParse(text);
+  if (url === undefined)
+    throw new InvalidArgumentError("Expected an HTTP or HTTPS URL with no query or fragment.");
+  return url.replace(/\/+$/, "");
 }
 
 export const createClientCommand = new Command("create-client")

@@ -2,12 +2,16 @@ import { mkdtemp, readFile, rm, stat, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
-import { createSigningIssuer } from "@thonder/backend/handlers";
+import { createErrorResult, createSigningIssuer, invokeHandler } from "@thonder/backend/handlers";
 import { getRegionalDate } from "@thonder/domain";
-import { afterAll, beforeAll, expect, it, vi } from "vitest";
+import { afterAll, beforeAll, expect, it, onTestFinished, vi } from "vitest";
 
 import { buildTestTicket } from "../../../../test/tickets/buildTestTicket";
-import { createSigningKeyCommand, verifyTicketCommand } from "./ticketCommands";
+import {
+  createSigningKeyCommand,
+  redeemTicketCommand,
+  verifyTicketCommand,
+} from "./ticketCommands";
 
 const directory = await mkdtemp(join(tmpdir(), "ticket-keys-"));
 const [privatePath, publicPath] = ["private.pem", "public.pem"].map((name) =>
@@ -21,6 +25,23 @@ const verifyTicket = (barcode) =>
 async function issueBarcode(travelDate) {
   const privateKey = await readFile(privatePath, "utf8");
   return createSigningIssuer(() => privateKey).issueBarcode(buildTestTicket({ travelDate }));
+}
+
+/** Runs `redeem-ticket` against the function's own request validation, followed by `handler`. */
+function redeemTicket(text, handler) {
+  const fetchSpy = vi.spyOn(globalThis, "fetch").mockImplementation(async (url, request) => {
+    if (!url.endsWith("/redeemTicket")) return Response.json({ id_token: "id", expires_in: 3600 });
+    const { status, body } = await invokeHandler(
+      "redeemTicket",
+      handler,
+      JSON.parse(request.body),
+      {},
+    ).catch(createErrorResult);
+    return Response.json(body, { status });
+  });
+  onTestFinished(() => fetchSpy.mockRestore());
+  const commandArguments = [text, "--credentials", "test/fixtures/credentials.v1.json"];
+  return redeemTicketCommand.parseAsync(commandArguments, { from: "user" });
 }
 
 beforeAll(async () => {
@@ -48,4 +69,34 @@ it("refuses an altered barcode and an expired one", async () => {
   const barcode = await issueBarcode("2020-01-01");
   await expect(verifyTicket(barcode.replace("|A|", "|C|"))).rejects.toThrow("signature");
   await expect(verifyTicket(barcode)).rejects.toThrow("ticket is valid only from 2020-01-01");
+});
+
+it.each(["7K2M01XD", " 7k2m 01xd\n", "7K2M-OLXD", "7 K 2 M o i X D"])(
+  "redeems the reference that %j stands for",
+  async (text) => {
+    const handler = vi.fn(() => buildTestTicket({ orderRef: "7K2M01XD" }));
+    await redeemTicket(text, handler);
+    expect(handler.mock.lastCall[0]).toEqual({ reference: "7K2M01XD" });
+    expect(console.log).toHaveBeenLastCalledWith(
+      "Collected 7K2M01XD: adult dayReturn, Botanic to Bangor, 2027-01-13, £12.00",
+    );
+  },
+);
+
+it.each(["7K2M9QX", "7K2M 9QXDD", "7K2M9QXU", ""])(
+  "refuses the mistyped reference %j as a reference, not as a barcode",
+  async (text) => {
+    const handler = vi.fn();
+    await expect(redeemTicket(text, handler)).rejects.toThrow(
+      /400: .*reference.* 8 Crockford base-32 characters/,
+    );
+    expect(handler).not.toHaveBeenCalled();
+  },
+);
+
+it("redeems a scanned barcode without its line ending", async () => {
+  const barcodePayload = await issueBarcode("2027-01-13");
+  const handler = vi.fn(() => buildTestTicket());
+  await redeemTicket(`${barcodePayload}\r\n`, handler);
+  expect(handler.mock.lastCall[0]).toEqual({ barcodePayload });
 });
