@@ -9,6 +9,7 @@ import Flatbush from "flatbush";
 import { accumulateRowLengths } from "../columns/flattenRows";
 import { buildStreetNames } from "./buildStreetNames";
 import { restrictSnapsToConnectedEdges } from "./restrictSnapsToConnectedEdges";
+import { sortEdgesByCell } from "./sortEdgesByCell";
 import { type EdgeColumns, splitWaysIntoEdges } from "./splitWaysIntoEdges";
 import type { StreetWayTable } from "./StreetWayTable";
 
@@ -54,7 +55,7 @@ function buildSpatialIndex({ edgePointOffsets, pointLats, pointLons }: EdgeColum
 
 /** Joins the ways of all sources into one graph. Returns null without any way. */
 export function buildStreets(tables: readonly StreetWayTable[]): Streets | null {
-  const edges = splitWaysIntoEdges(tables);
+  const edges = sortEdgesByCell(splitWaysIntoEdges(tables));
   const { edgeAttributes, nodeCount, ...columns } = edges;
   if (nodeCount === 0) return null;
   const graph: StreetGraph = {

@@ -127,11 +127,7 @@ export class JourneySearch<Access extends StopAccess> {
     const { isStation, parentIndexes } = this.dataset.getSection(stopsSection);
     if (this.sign === -1) {
       auxiliary.startAtSources(this.directions.reversed, optimum.startSeconds);
-      auxiliary.searchWithinRounds(
-        this.directions.reversed,
-        inward.listRounds(),
-        optimum.endSeconds,
-      );
+      auxiliary.searchWithinRounds(this.directions.reversed, inward.rounds, optimum.endSeconds);
     }
     const search = new PathSearch(
       this.directions.forward,

@@ -1,5 +1,6 @@
 import type { RideScanner } from "./RideScanner";
 import type { PatternView, ScheduleView } from "./scheduleView";
+import type { SearchRound } from "./searchLabels";
 import { canOverlap } from "./timeMask";
 
 /** One bit of a mask stands for 4 consecutive stops, and the last bit for all remaining stops. */
@@ -27,13 +28,14 @@ export class PatternQueue {
   }
 
   /**
-   * Empties the queue and scans the patterns that run within `timeMask`. Index order reads every
-   * column of the schedule sequentially.
+   * Empties the queue and scans the patterns that run within `timeMask` and that any `opposite`
+   * round has ridden. Index order reads every column of the schedule sequentially.
    */
   scanPatterns(
     { patterns, timeMasks }: ScheduleView,
     scanner: RideScanner,
     timeMask: number,
+    opposite: SearchRound | undefined,
   ): void {
     const { stopCounts } = patterns;
     const { stopMasks } = this;
@@ -42,6 +44,11 @@ export class PatternQueue {
       if (mask === 0) continue;
       stopMasks[patternIndex] = 0;
       if (!canOverlap(timeMasks[patternIndex], timeMask)) continue;
+      if (
+        opposite &&
+        (opposite.labels.patternRoundMasks[patternIndex] & (1 << opposite.round)) === 0
+      )
+        continue;
       const firstBit = LAST_BIT - Math.clz32(mask & -mask);
       const lastBit = LAST_BIT - Math.clz32(mask);
       const stopCount = stopCounts[patternIndex];

@@ -1,4 +1,5 @@
 import { findEarliestRunIndex, getRunDepartureSeconds, type ScheduleView } from "./scheduleView";
+import type { SearchLabels } from "./searchLabels";
 import type { StopLabels } from "./StopLabels";
 
 /** The ride phase of a round: turns the times to board at stops into arrival times further on. */
@@ -8,20 +9,17 @@ export class RideScanner {
   private readonly view: ScheduleView;
   private readonly boardings: StopLabels;
   private readonly arrivals: StopLabels;
+  private readonly patternRoundMasks: Uint8Array;
   /** Per group: the first run from which on all continuations have been followed. */
   private readonly firstContinuedRunIndexes: Int32Array;
   /** Per group: the earliest run that has been scanned as a continuation. */
   private readonly firstEnteredRunIndexes: Int32Array;
 
-  constructor(
-    view: ScheduleView,
-    boardings: StopLabels,
-    arrivals: StopLabels,
-    limitSeconds: number,
-  ) {
+  constructor(view: ScheduleView, labels: SearchLabels, limitSeconds: number) {
     this.view = view;
-    this.boardings = boardings;
-    this.arrivals = arrivals;
+    this.boardings = labels.boardings;
+    this.arrivals = labels.arrivals;
+    this.patternRoundMasks = labels.patternRoundMasks;
     this.limitSeconds = limitSeconds;
     const groupCount = view.nextRunIndexes.length === 0 ? 0 : view.endRunIndexes.length;
     this.firstContinuedRunIndexes = view.endRunIndexes.slice(0, groupCount);
@@ -78,10 +76,13 @@ export class RideScanner {
     const { stopIndexes, stopTimeFlags, alightFlag, profileSeconds, stopStarts } = view.patterns;
     const arrivalSeconds = arrivals.seconds;
     const groupIndex = view.groupIndexes[runIndex];
-    const stopStart = stopStarts[view.patternIndexes[groupIndex]];
+    const patternIndex = view.patternIndexes[groupIndex];
+    const stopStart = stopStarts[patternIndex];
     const flagStart = view.flagStarts[groupIndex];
     const baseSeconds = view.baseSeconds[runIndex];
     const profileStart = view.arrivalProfileStarts[runIndex];
+    if (baseSeconds + profileSeconds[profileStart + fromIndex] > limitSeconds) return;
+    this.patternRoundMasks[patternIndex] |= 1 << arrivals.round;
 
     for (let index = fromIndex + 1; index <= toIndex; index++) {
       const seconds = baseSeconds + profileSeconds[profileStart + index];

@@ -1,41 +1,31 @@
 import { PatternQueue } from "./PatternQueue";
 import { RideScanner } from "./RideScanner";
 import type { SearchDirection } from "./searchDirection";
+import type { SearchLabels, SearchRound } from "./searchLabels";
 import { StopLabels, UNREACHED } from "./StopLabels";
 import { createTimeMask } from "./timeMask";
 
-/** One ride of a search, from its boardings of round `index` to its arrivals of the next. */
-export interface SearchRound {
-  search: RoundSearch;
-  index: number;
-}
-
 /** RAPTOR from one start time: round `k` finds the earliest arrivals with `k` rides. */
-export class RoundSearch {
-  /** Per stop: the earliest time at which a vehicle can be boarded. */
+export class RoundSearch implements SearchLabels {
   readonly boardings: StopLabels;
-  /** Per stop: the earliest arrival on a vehicle. */
   readonly arrivals: StopLabels;
+  readonly patternRoundMasks: Uint8Array;
+  rounds: readonly SearchRound[] = [];
   private readonly queue: PatternQueue;
   private hasRelaxedTransfers = false;
 
   constructor(stopCount: number, patternCount: number) {
     this.boardings = new StopLabels(stopCount);
     this.arrivals = new StopLabels(stopCount);
+    this.patternRoundMasks = new Uint8Array(patternCount);
     this.queue = new PatternQueue(patternCount);
-  }
-
-  get rideCount(): number {
-    return this.arrivals.round;
-  }
-
-  listRounds(): SearchRound[] {
-    return Array.from({ length: this.rideCount }, (_value, index) => ({ search: this, index }));
   }
 
   reset(): void {
     this.arrivals.reset();
     this.boardings.reset();
+    this.patternRoundMasks.fill(0);
+    this.rounds = [];
     this.hasRelaxedTransfers = false;
   }
 
@@ -79,24 +69,22 @@ export class RoundSearch {
     const { entryStopIndexes, seconds, roundStart, entryCount, minRoundSeconds } = boardings;
     for (let entryIndex = roundStart; entryIndex < entryCount; entryIndex++) {
       const stopIndex = entryStopIndexes[entryIndex];
-      if (seconds[stopIndex] > limitSeconds) continue;
+      const readySeconds = seconds[stopIndex];
+      if (readySeconds > limitSeconds) continue;
       if (
         opposite &&
-        opposite.search.arrivals.getSlackSeconds(
-          stopIndex,
-          seconds[stopIndex],
-          opposite.index + 1,
-        ) < 0
+        opposite.labels.arrivals.getSlackSeconds(stopIndex, readySeconds, opposite.round) < 0
       )
         continue;
       queue.addStop(view.patterns, stopIndex);
     }
     arrivals.startRound();
     boardings.startRound();
+    this.rounds = [...this.rounds, { labels: this, round: arrivals.round }];
     this.hasRelaxedTransfers = false;
     if (minRoundSeconds > limitSeconds) return;
-    const scanner = new RideScanner(view, boardings, arrivals, limitSeconds);
-    queue.scanPatterns(view, scanner, createTimeMask(minRoundSeconds, limitSeconds));
+    const scanner = new RideScanner(view, this, limitSeconds);
+    queue.scanPatterns(view, scanner, createTimeMask(minRoundSeconds, limitSeconds), opposite);
   }
 
   /** Turns this round's arrivals into boardings. A second call in one round does nothing. */
@@ -116,7 +104,7 @@ export class RoundSearch {
       if (arrivalSeconds > limitSeconds) continue;
       if (
         opposite &&
-        opposite.search.boardings.getSlackSeconds(stopIndex, arrivalSeconds, opposite.index) < 0
+        opposite.labels.boardings.getSlackSeconds(stopIndex, arrivalSeconds, opposite.round - 1) < 0
       )
         continue;
       const end = offsets[stopIndex + 1];

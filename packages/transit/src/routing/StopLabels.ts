@@ -3,6 +3,9 @@ export const UNREACHED = 2 ** 29;
 
 export const MAX_RIDE_COUNT = 6;
 
+/** Above this share of the stops, filling a whole column is faster than following the log. */
+const MAX_SPARSE_RESET_SHARE = 0.1;
+
 /**
  * The earliest time per stop, with a log that has one entry per stop and round that improved it.
  * The log lists the stops of each round, and restores the times of earlier rounds.
@@ -32,8 +35,16 @@ export class StopLabels {
 
   /** Removes every label and starts round 0. */
   reset(): void {
-    this.seconds.fill(UNREACHED);
-    this.lastEntryIndexes.fill(-1);
+    const { seconds, lastEntryIndexes, entryStopIndexes, entryCount } = this;
+    if (entryCount > seconds.length * MAX_SPARSE_RESET_SHARE) {
+      seconds.fill(UNREACHED);
+      lastEntryIndexes.fill(-1);
+    } else {
+      for (let entryIndex = 0; entryIndex < entryCount; entryIndex++) {
+        seconds[entryStopIndexes[entryIndex]] = UNREACHED;
+        lastEntryIndexes[entryStopIndexes[entryIndex]] = -1;
+      }
+    }
     this.round = this.roundStart = this.entryCount = 0;
     this.minRoundSeconds = UNREACHED;
   }

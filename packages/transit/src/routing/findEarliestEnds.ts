@@ -1,14 +1,15 @@
 import type { Dataset } from "../dataset";
 import { getRoundSearches } from "./getRoundSearches";
-import type { RoundSearch, SearchRound } from "./RoundSearch";
+import type { RoundSearch } from "./RoundSearch";
 import type { SearchBounds } from "./searchBounds";
 import type { SearchDirection } from "./searchDirection";
+import type { SearchRound } from "./searchLabels";
 
 /** The earliest end for one ride count. */
 export interface JourneyEnd {
   endSeconds: number;
   /** Per ride: outward labels that include those of every journey with this end. */
-  rounds: SearchRound[];
+  rounds: readonly SearchRound[];
 }
 
 interface SearchSide {
@@ -52,7 +53,7 @@ function expandUntilMeeting(
       corridor.relaxTransfers(outward.direction, getLimitSeconds(inward));
       return true;
     }
-    if (outward.search.rideCount + inward.search.rideCount >= maxRideCount) return false;
+    if (outward.search.rounds.length + inward.search.rounds.length >= maxRideCount) return false;
     side.search.rideVehicles(side.direction, limitSeconds);
   }
 }
@@ -76,7 +77,7 @@ export function findEarliestEnds(
   outward.search.rideVehicles(outwardDirection, bounds.endSeconds);
   const directEndSeconds = outward.search.getEndSeconds(outwardDirection);
   if (directEndSeconds <= bounds.endSeconds)
-    ends.push({ endSeconds: directEndSeconds, rounds: outward.search.listRounds() });
+    ends.push({ endSeconds: directEndSeconds, rounds: outward.search.rounds });
 
   while ((ends.at(-1)?.rounds.length ?? 1) < bounds.rideCount) {
     const deadlineSeconds = (ends.at(-1)?.endSeconds ?? bounds.endSeconds + 1) - 1;
@@ -84,9 +85,12 @@ export function findEarliestEnds(
     inward.search.rideVehicles(inwardDirection, getLimitSeconds(outward));
     const corridor = searches.corridors[ends.length];
     if (!expandUntilMeeting(outward, inward, corridor, bounds.rideCount)) break;
-    const inwardRounds = inward.search.listRounds();
-    const endSeconds = corridor.searchWithinRounds(outwardDirection, inwardRounds, deadlineSeconds);
-    ends.push({ endSeconds, rounds: [...outward.search.listRounds(), ...corridor.listRounds()] });
+    const endSeconds = corridor.searchWithinRounds(
+      outwardDirection,
+      inward.search.rounds,
+      deadlineSeconds,
+    );
+    ends.push({ endSeconds, rounds: [...outward.search.rounds, ...corridor.rounds] });
   }
   return ends;
 }

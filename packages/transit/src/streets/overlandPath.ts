@@ -18,10 +18,11 @@ function listShorePaths(
   to: Position,
 ): Position[][] {
   const points = isCircular ? [...shore, ...shore] : shore;
+  const isEndVisible = shore.map((point) => !crossesPolyline(point, to, barrier));
   return shore.flatMap((start, startIndex) => {
     if (crossesPolyline(from, start, barrier)) return [];
     const endIndex = points.findIndex(
-      (point, index) => index >= startIndex && !crossesPolyline(point, to, barrier),
+      (_point, index) => index >= startIndex && isEndVisible[index % shore.length],
     );
     return endIndex === -1 ? [] : [[from, ...points.slice(startIndex, endIndex + 1), to]];
   });

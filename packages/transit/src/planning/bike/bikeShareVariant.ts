@@ -12,6 +12,7 @@ import {
   getDirectDistanceMetres,
   joinRoutes,
   listConnectionsVia,
+  type SiteRoute,
 } from "../vehicleRoutes";
 import { listWalkConnections } from "../walkVariant";
 import { justifiesTransit } from "./justifiesTransit";
@@ -27,11 +28,7 @@ const MAX_DOCK_COUNT_PER_END = 3;
 /** Counts say little about a hire that starts longer than this after them. */
 const MAX_FORECAST_MS = 30 * MINUTE_MS;
 
-/** A way from one end of the journey as far as `dock`. */
-interface DockRoute {
-  dock: BikeStation;
-  route: StreetRoute;
-}
+type DockRoute = SiteRoute<BikeStation>;
 
 /** A hire needs a bike at its "from" end and a space at its "to" end. An unknown count passes. */
 function listUsableDocks({ dataset, overlay }: PlanContext, field: EndpointField): BikeStation[] {
@@ -89,7 +86,7 @@ function listDockWalks(context: PlanContext, field: EndpointField): DockRoute[] 
       const route = createWalkRoute(dataset, rules, walk.distanceMetres, () =>
         field === "from" ? [waypoint, dock] : [dock, waypoint],
       );
-      return [{ dock: docks[index], route }];
+      return [{ site: docks[index], route }];
     })
     .sort((first, second) => first.route.durationSeconds - second.route.durationSeconds)
     .slice(0, MAX_DOCK_COUNT_PER_END);
@@ -99,7 +96,7 @@ function listDockWalks(context: PlanContext, field: EndpointField): DockRoute[] 
 function listHires(
   context: PlanContext,
   field: EndpointField,
-  { dock, route: walk }: DockRoute,
+  { site: dock, route: walk }: DockRoute,
   otherDocks: readonly BikeStation[],
 ): DockRoute[] {
   const docking = createPause(DOCKING_SECONDS);
@@ -118,7 +115,7 @@ function listHires(
     const [pickUp, dropOff] = field === "from" ? [dock, otherDock] : [otherDock, dock];
     return [
       {
-        dock: otherDock,
+        site: otherDock,
         route: joinRoutes(field, [
           walk,
           docking,
@@ -137,10 +134,10 @@ function listDirectHires(
   lastWalks: readonly DockRoute[],
 ): StreetRoute[] {
   const maxSeconds = getDirectDistanceMetres(context) / context.rules.walkMetresPerSecond;
-  const dropOffs = lastWalks.map(({ dock }) => dock);
+  const dropOffs = lastWalks.map(({ site }) => site);
   return firstWalks
     .flatMap((walk) => listHires(context, "from", walk, dropOffs))
-    .map(({ dock, route }) => joinRoutes("from", [route, lastWalks[dropOffs.indexOf(dock)].route]))
+    .map(({ site, route }) => joinRoutes("from", [route, lastWalks[dropOffs.indexOf(site)].route]))
     .filter(({ durationSeconds }) => durationSeconds < maxSeconds)
     .sort((first, second) => first.durationSeconds - second.durationSeconds)
     .slice(0, 1);
@@ -152,7 +149,7 @@ function listHireConnections(
   walk: DockRoute,
 ): StopConnection[] {
   const otherDocks = listUsableDocks(context, field === "from" ? "to" : "from").filter(
-    (dock) => getDistanceMetres(dock, walk.dock) <= MAX_CONNECTING_HIRE_METRES,
+    (dock) => getDistanceMetres(dock, walk.site) <= MAX_CONNECTING_HIRE_METRES,
   );
   const walkSeconds = new Map(
     listWalkConnections(context, field).map(({ stopIndex, durationSeconds }) => [
@@ -160,14 +157,10 @@ function listHireConnections(
       durationSeconds,
     ]),
   );
-  return listHires(context, field, walk, otherDocks)
-    .flatMap(({ dock, route }) =>
-      listConnectionsVia(context, field, route, dock, MAX_DOCK_TO_STOP_METRES),
-    )
-    .filter(
-      ({ stopIndex, durationSeconds }) =>
-        durationSeconds < (walkSeconds.get(stopIndex) ?? Infinity),
-    );
+  const hires = listHires(context, field, walk, otherDocks);
+  return listConnectionsVia(context, field, hires, MAX_DOCK_TO_STOP_METRES).filter(
+    ({ stopIndex, durationSeconds }) => durationSeconds < (walkSeconds.get(stopIndex) ?? Infinity),
+  );
 }
 
 /** Hires a bike for the whole way when both ends have docks, or else between one end and transit. */

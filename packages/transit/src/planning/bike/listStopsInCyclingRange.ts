@@ -1,7 +1,7 @@
 import { findStopsNear, type StopDistance } from "../../streets";
 import { getStationIndex, stopsSection, tripPatternsSection } from "../../timetable";
 import { createUsableStopFilter } from "../createUsableStopFilter";
-import type { EndpointField, PlanContext } from "../planContext";
+import type { EndpointField, PlanContext, Waypoint } from "../planContext";
 
 // Distances are straight lines.
 const MIN_RIDE_METRES = 300;
@@ -9,12 +9,17 @@ const MAX_RIDE_METRES = 7500;
 /** Counting stops, not metres, gives a wide range in the country and a cheap search in a city. */
 const NEARBY_STOP_COUNT = 250;
 
+/** Both own-bike variants of one request start from the same waypoint. */
+const stopsByWaypoint = new WeakMap<Waypoint, StopDistance[]>();
+
 /** Returns the usable stops among the nearest ones, and those of the nearest station. */
 function listCandidates(context: PlanContext, field: EndpointField): StopDistance[] {
   const { dataset, rules } = context;
   const { isStation } = dataset.getSection(stopsSection);
   const isUsable = createUsableStopFilter(dataset, rules);
-  const stops = findStopsNear(dataset, context[field].waypoints[0], MAX_RIDE_METRES);
+  const [waypoint] = context[field].waypoints;
+  const stops = stopsByWaypoint.get(waypoint) ?? findStopsNear(dataset, waypoint, MAX_RIDE_METRES);
+  stopsByWaypoint.set(waypoint, stops);
   const stationStop = stops.find(
     ({ stopIndex }) => isUsable(stopIndex) && isStation[getStationIndex(dataset, stopIndex)] === 1,
   );

@@ -10,9 +10,10 @@ import {
   findVehicleRoutes,
   joinRoutes,
   listConnectionsVia,
+  type SiteRoute,
 } from "../vehicleRoutes";
 import { listWalkConnections } from "../walkVariant";
-import { findEligibleDrives, justifiesDrive } from "./findEligibleDrives";
+import { type Drive, findEligibleDrives, justifiesDrive } from "./findEligibleDrives";
 
 const PARKING_SECONDS = 5 * 60;
 const COLLECTION_SECONDS = 2 * 60;
@@ -29,6 +30,11 @@ function withTransitModes(context: PlanContext): PlanContext {
   return context.rules.modes.length > 0
     ? context
     : { ...context, rules: { ...context.rules, modes: TRANSIT_MODES } };
+}
+
+function addParking({ carPark, route }: Drive): SiteRoute {
+  const parts = [addLegFields(route, () => ({ carPark })), createPause(PARKING_SECONDS)];
+  return { site: carPark, route: joinRoutes("from", parts) };
 }
 
 /**
@@ -52,13 +58,7 @@ export function listOutwardVariants(requestContext: PlanContext): SearchVariant[
   return [localDrives, drives.slice(localDrives.length)].map((group) => ({
     rules,
     vehicle: "car",
-    access: group.flatMap(({ carPark, route }) => {
-      const drive = joinRoutes("from", [
-        addLegFields(route, () => ({ carPark })),
-        createPause(PARKING_SECONDS),
-      ]);
-      return listConnectionsVia(context, "from", drive, carPark, MAX_SITE_WALK_METRES);
-    }),
+    access: listConnectionsVia(context, "from", group.map(addParking), MAX_SITE_WALK_METRES),
     egress,
     directRoutes: [],
     acceptsJourney: ({ rides }) => justifiesDrive(context, rides),
@@ -87,6 +87,11 @@ export function createReturnVariant(requestContext: PlanContext, carPark: Place)
   ]);
   return {
     ...variant,
-    egress: listConnectionsVia(context, "to", drive, carPark, rules.maxWalkMetres),
+    egress: listConnectionsVia(
+      context,
+      "to",
+      [{ site: carPark, route: drive }],
+      rules.maxWalkMetres,
+    ),
   };
 }
