@@ -37,6 +37,7 @@ export function findNextDepartures(
   let cutoffMs = nowMs + BOARD_LOOKAHEAD_DAYS * DAY_MS;
 
   function scanVisit(visit: BoardingVisit, serviceDay: number, dayStartMs: number): void {
+    if ((visit.serviceDay ?? serviceDay) !== serviceDay) return;
     const { patternStopIndex, firstTripIndex, endTripIndex } = visit;
     for (let tripIndex = firstTripIndex; tripIndex < endTripIndex; tripIndex++) {
       let seconds = getDepartureSeconds(dataset, tripIndex, patternStopIndex);

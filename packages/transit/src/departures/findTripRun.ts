@@ -8,6 +8,7 @@ import {
   findTripIndex,
   getDepartureSeconds,
   getServiceDayStartMs,
+  getStationIndex,
   isTripActive,
 } from "../timetable";
 import { listBoardingVisits } from "./listBoardingVisits";
@@ -33,7 +34,8 @@ export function findTripRun(
   const lineIndex = findLineIndex(dataset, lineId);
   const seconds = (toEpochMs(scheduled) - getServiceDayStartMs(dataset, serviceDay)) / SECOND_MS;
   const tripIndexes: number[] = [];
-  for (const visit of listBoardingVisits(dataset, stopIndex)) {
+  // After a platform change, `stopId` is not the platform of the timetable.
+  for (const visit of listBoardingVisits(dataset, getStationIndex(dataset, stopIndex))) {
     if (visit.lineIndex !== lineIndex) continue;
     for (let tripIndex = visit.firstTripIndex; tripIndex < visit.endTripIndex; tripIndex++) {
       if (

@@ -2,25 +2,23 @@ import {
   type Departure,
   type DepartureBoard,
   type EndpointRequest,
-  formatEpochDay,
   TRANSIT_MODES,
 } from "@thonder/domain";
 
 import type { Dataset } from "../dataset";
+import { describeTripRun } from "../realtime/describeTripRun";
 import { type RealtimeOverlay, StopTimeState } from "../realtime/realtimeOverlay";
-import { getStopEventInstants } from "../realtime/tripRun";
+import { getLiveStopIndexes, getStopEventInstants } from "../realtime/tripRun";
 import {
   findStopIndex,
-  getLine,
   getServiceDay,
   getStopId,
   getStopPlace,
   getStopPlatform,
-  getTripHeadsign,
-  getTripId,
   listModesWithoutTimetable,
 } from "../timetable";
 import { type DepartureEvent, findNextDepartures } from "./findNextDepartures";
+import { listAssignedVisits } from "./listAssignedVisits";
 import { listBoardingVisits } from "./listBoardingVisits";
 
 function describeDeparture(
@@ -29,21 +27,19 @@ function describeDeparture(
   event: DepartureEvent,
 ): Departure {
   const { tripIndex, serviceDay } = event;
-  const { stopIndex, patternStopIndex, lineIndex, mode } = event.visit;
+  const { patternStopIndex } = event.visit;
   const prediction = overlay.findPrediction(tripIndex, serviceDay);
+  const stopIndex = getLiveStopIndexes(dataset, tripIndex, prediction)[patternStopIndex];
+  const { headsign, ...fields } = describeTripRun(dataset, overlay, event);
   return {
     stopId: getStopId(dataset, stopIndex),
-    mode,
-    destination: getTripHeadsign(dataset, tripIndex),
+    destination: headsign,
     cancelled:
       prediction !== undefined &&
       (prediction.cancelled ||
         prediction.stopTimeStates[patternStopIndex] === StopTimeState.skipped),
     platform: getStopPlatform(dataset, stopIndex),
-    tripId: getTripId(dataset, tripIndex),
-    serviceDate: formatEpochDay(serviceDay),
-    vehicleId: overlay.findVehicleId(tripIndex, serviceDay),
-    ...getLine(dataset, lineIndex),
+    ...fields,
     ...getStopEventInstants(dataset, event, prediction, patternStopIndex, "departure"),
   };
 }
@@ -57,7 +53,10 @@ export function getDepartureBoard(
 ): DepartureBoard | null {
   const stopIndex = findStopIndex(dataset, request.stopId);
   if (stopIndex === -1) return null;
-  const visits = listBoardingVisits(dataset, stopIndex);
+  const visits = [
+    ...listBoardingVisits(dataset, stopIndex),
+    ...listAssignedVisits(dataset, overlay, stopIndex),
+  ];
   const modes = TRANSIT_MODES.filter((mode) => visits.some((visit) => visit.mode === mode));
   const selectedVisits = visits.filter(({ mode }) => mode === (request.mode ?? mode));
   return {

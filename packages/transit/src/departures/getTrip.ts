@@ -2,12 +2,11 @@ import type { EndpointRequest, Trip, TripStop } from "@thonder/domain";
 
 import type { Dataset } from "../dataset";
 import type { LiveOverlay } from "../realtime/buildLiveOverlay";
+import { describeTripRun } from "../realtime/describeTripRun";
 import { StopTimeState, type TripPrediction } from "../realtime/realtimeOverlay";
-import { getStopEventInstants, type TripRun } from "../realtime/tripRun";
+import { getLiveStopIndexes, getStopEventInstants, type TripRun } from "../realtime/tripRun";
 import {
   compactGeometry,
-  getLine,
-  getLineMode,
   getRideGeometry,
   getStationIndex,
   getStopId,
@@ -15,10 +14,6 @@ import {
   getStopPlatform,
   getStopPosition,
   getStopTimeFlags,
-  getTripHeadsign,
-  getTripId,
-  getTripLineIndex,
-  getTripStopIndexes,
   StopTimeFlag,
 } from "../timetable";
 import { estimateVehicle } from "../vehicles/estimateVehicles";
@@ -31,7 +26,8 @@ function listTripStops(
   run: TripRun,
   prediction: TripPrediction | undefined,
 ): TripStop[] {
-  return Array.from(getTripStopIndexes(dataset, run.tripIndex), (stopIndex, patternStopIndex) => {
+  const stopIndexes = getLiveStopIndexes(dataset, run.tripIndex, prediction);
+  return Array.from(stopIndexes, (stopIndex, patternStopIndex) => {
     const arrival = getStopEventInstants(dataset, run, prediction, patternStopIndex, "arrival");
     const departure = getStopEventInstants(dataset, run, prediction, patternStopIndex, "departure");
     const flags = getStopTimeFlags(dataset, run.tripIndex, patternStopIndex);
@@ -62,20 +58,13 @@ export function getTrip(
   const run = findTripRun(dataset, request);
   if (run === null) return null;
   const { tripIndex, serviceDay } = run;
-  const lineIndex = getTripLineIndex(dataset, tripIndex);
+  const fields = describeTripRun(dataset, overlay, run);
   const prediction = overlay.findPrediction(tripIndex, serviceDay);
   const stops = listTripStops(dataset, run, prediction);
   return {
-    ...getLine(dataset, lineIndex),
-    tripId: getTripId(dataset, tripIndex),
-    serviceDate: request.serviceDate,
-    mode: getLineMode(dataset, lineIndex),
-    headsign: getTripHeadsign(dataset, tripIndex),
+    ...fields,
+    vehicleId: fields.vehicleId ?? estimateVehicle(dataset, run, overlay, nowMs)?.vehicleId ?? null,
     cancelled: prediction?.cancelled ?? false,
-    vehicleId:
-      overlay.findVehicleId(tripIndex, serviceDay) ??
-      estimateVehicle(dataset, run, overlay, nowMs)?.vehicleId ??
-      null,
     stops,
     geometry: compactGeometry(
       getRideGeometry(dataset, tripIndex, 0, stops.length - 1),

@@ -5,13 +5,14 @@ import { getLineMode, listStopAndChildren, StopTimeFlag, tripPatternsSection } f
 
 /** A trip pattern's call at a stop where its trips can be boarded. */
 export interface BoardingVisit {
-  stopIndex: number;
   patternStopIndex: number;
   lineIndex: number;
   mode: TransitMode;
   /** The pattern's trips, in order of departure, up to but excluding `endTripIndex`. */
   firstTripIndex: number;
   endTripIndex: number;
+  /** Limits the visit to one service day. */
+  serviceDay?: number;
 }
 
 /** Returns the visits to `stopOrStationIndex` and to each of its platforms and stands. */
@@ -27,7 +28,6 @@ export function listBoardingVisits(dataset: Dataset, stopOrStationIndex: number)
       if ((flags & StopTimeFlag.canBoard) === 0) continue;
       const lineIndex = patterns.lineIndexes[patternIndex];
       visits.push({
-        stopIndex,
         patternStopIndex,
         lineIndex,
         mode: getLineMode(dataset, lineIndex),

@@ -19,6 +19,7 @@ import {
 import { createWalkRoute, discardNegligibleWalk, toKilometres } from "./buildStreetLeg";
 import { buildTransitLeg } from "./buildTransitLeg";
 import type { Candidate } from "./candidate";
+import { listUsedStopIndexes } from "./listUsedStopIndexes";
 import { getStopWaypoint, type PlanContext } from "./planContext";
 
 /** Keeps a response of six itineraries under 30 KB after compression. */
@@ -84,14 +85,14 @@ function createItineraryId(legs: readonly Leg[]): string {
 }
 
 function getStepFree(
-  dataset: Dataset,
+  context: PlanContext,
   rides: readonly Ride[],
   legs: readonly Leg[],
 ): boolean | null {
-  const stopValues = rides.flatMap((ride, index) => [
-    ride.staysOnBoard || getStopStepFree(dataset, ride.fromStopIndex),
-    rides.at(index + 1)?.staysOnBoard || getStopStepFree(dataset, ride.toStopIndex),
-  ]);
+  const { dataset } = context;
+  const stopValues = listUsedStopIndexes(context, rides).map((stopIndex) =>
+    getStopStepFree(dataset, stopIndex),
+  );
   const walkValues = legs.map((leg) => {
     if (leg.mode !== "walk") return true;
     return leg.estimated ? null : !leg.directions.some(({ hasSteps }) => hasSteps);
@@ -117,6 +118,6 @@ export function buildItinerary(context: PlanContext, candidate: Candidate): Itin
     walkMinutes: Math.ceil(walkMs / MINUTE_MS),
     distanceKm: toKilometres(sumLegs(legs, ({ distanceKm }) => distanceKm * 1000)),
     co2SavedGrams: calculateCo2SavedGrams(legs),
-    stepFree: getStepFree(context.dataset, candidate.rides, legs),
+    stepFree: getStepFree(context, candidate.rides, legs),
   };
 }

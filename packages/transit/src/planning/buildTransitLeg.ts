@@ -1,23 +1,18 @@
-import { formatEpochDay, type IntermediateStop, type TransitLeg } from "@thonder/domain";
+import type { IntermediateStop, TransitLeg } from "@thonder/domain";
 
 import type { Dataset } from "../dataset";
+import { describeTripRun } from "../realtime/describeTripRun";
 import { type RealtimeOverlay, StopTimeState } from "../realtime/realtimeOverlay";
-import { getStopEventInstants } from "../realtime/tripRun";
+import { getLiveStopIndexes, getStopEventInstants } from "../realtime/tripRun";
 import type { Ride } from "../routing";
 import {
   getGeometryLengthMetres,
-  getLine,
-  getLineMode,
   getRideGeometry,
   getStationIndex,
   getStopId,
   getStopName,
   getStopPlatform,
   getStopTimeFlags,
-  getTripHeadsign,
-  getTripId,
-  getTripLineIndex,
-  getTripStopIndexes,
 } from "../timetable";
 import { toKilometres } from "./buildStreetLeg";
 
@@ -26,11 +21,12 @@ export function buildTransitLeg(
   overlay: RealtimeOverlay,
   ride: Ride,
 ): TransitLeg {
-  const { tripIndex, serviceDay, fromStopIndex, toStopIndex } = ride;
+  const { tripIndex, serviceDay } = ride;
   const { fromPatternStopIndex: fromIndex, toPatternStopIndex: toIndex } = ride;
   const prediction = overlay.findPrediction(tripIndex, serviceDay);
+  const stopIndexes = getLiveStopIndexes(dataset, tripIndex, prediction);
+  const [fromStopIndex, toStopIndex] = [stopIndexes[fromIndex], stopIndexes[toIndex]];
 
-  const stopIndexes = getTripStopIndexes(dataset, tripIndex);
   const intermediateStops: IntermediateStop[] = [];
   for (let index = fromIndex + 1; index < toIndex; index++) {
     if (getStopTimeFlags(dataset, tripIndex, index) === 0) continue;
@@ -52,14 +48,9 @@ export function buildTransitLeg(
 
   const departure = getStopEventInstants(dataset, ride, prediction, fromIndex, "departure");
   const arrival = getStopEventInstants(dataset, ride, prediction, toIndex, "arrival");
-  const lineIndex = getTripLineIndex(dataset, tripIndex);
   const geometry = getRideGeometry(dataset, tripIndex, fromIndex, toIndex);
   return {
-    mode: getLineMode(dataset, lineIndex),
-    ...getLine(dataset, lineIndex),
-    tripId: getTripId(dataset, tripIndex),
-    serviceDate: formatEpochDay(serviceDay),
-    headsign: getTripHeadsign(dataset, tripIndex),
+    ...describeTripRun(dataset, overlay, ride),
     fromName: getStopName(dataset, fromStopIndex),
     toName: getStopName(dataset, toStopIndex),
     fromStopId: getStopId(dataset, fromStopIndex),
@@ -73,7 +64,6 @@ export function buildTransitLeg(
     expectedDepart: departure.expected,
     expectedArrive: arrival.expected,
     distanceKm: toKilometres(getGeometryLengthMetres(geometry)),
-    vehicleId: overlay.findVehicleId(tripIndex, serviceDay),
     geometry,
     intermediateStops,
     staysOnBoard: ride.staysOnBoard,

@@ -1,6 +1,6 @@
 import { MAX_ITINERARY_COUNT } from "@thonder/domain";
 
-import { JourneySearch } from "../routing";
+import { createStopFilter, type Journey, JourneySearch } from "../routing";
 import { DAY_SECONDS } from "../timetable";
 import {
   type Candidate,
@@ -8,6 +8,7 @@ import {
   createTransitCandidate,
   getDurationSeconds,
 } from "./candidate";
+import { listUsedStopIndexes } from "./listUsedStopIndexes";
 import type { PlanContext } from "./planContext";
 import { type SearchVariant, type StopConnection, usesTransit } from "./searchVariant";
 import {
@@ -47,6 +48,20 @@ function createSearch(
   });
 }
 
+function isAcceptable(
+  context: PlanContext,
+  variant: SearchVariant,
+  journey: Journey<StopConnection>,
+): boolean {
+  const acceptsStop = createStopFilter(context.dataset, variant.rules);
+  return (
+    getDurationSeconds(journey) <= MAX_JOURNEY_SECONDS &&
+    // The search knows only the platforms of the timetable.
+    listUsedStopIndexes(context, journey.rides).every(acceptsStop) &&
+    variant.acceptsJourney?.(journey) !== false
+  );
+}
+
 /** Returns how far from the requested time a list may reach, given its primary candidate. */
 function getListEndSeconds(
   [primary]: readonly Candidate[],
@@ -74,10 +89,7 @@ function searchWindow(
   const { maxStepCount = MAX_STEP_COUNT } = variant;
   for (let stepCount = 0; stepCount < maxStepCount && !search.isFinished; stepCount++) {
     for (const journey of search.findNextJourneys()) {
-      if (
-        getDurationSeconds(journey) <= MAX_JOURNEY_SECONDS &&
-        variant.acceptsJourney?.(journey) !== false
-      )
+      if (isAcceptable(context, variant, journey))
         candidates.push(createTransitCandidate(journey, variant.rules));
     }
     selection = selectCandidates(candidates, timeMs);

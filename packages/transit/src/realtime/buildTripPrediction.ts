@@ -73,16 +73,18 @@ export function buildTripPrediction(
   return prediction;
 }
 
-/** Returns what holds after `prediction` has expired: its cancellation or its skipped stops. */
+/** Returns what holds after `prediction` has expired: cancellation, skipped stops and platforms. */
 export function removePredictedTimes(
   dataset: Dataset,
   prediction: TripPrediction,
 ): TripPrediction | null {
   if (prediction.cancelled) return prediction;
-  if (!prediction.stopTimeStates.includes(StopTimeState.skipped)) return null;
+  const { stopTimeStates, assignedStopIndexes } = prediction;
+  if (!stopTimeStates.includes(StopTimeState.skipped) && !assignedStopIndexes) return null;
   return {
     ...createTimetablePrediction(dataset, prediction),
-    stopTimeStates: prediction.stopTimeStates.map((state) =>
+    assignedStopIndexes,
+    stopTimeStates: stopTimeStates.map((state) =>
       state === StopTimeState.skipped ? state : StopTimeState.noData,
     ),
   };

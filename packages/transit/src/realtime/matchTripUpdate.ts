@@ -2,13 +2,21 @@ import { SECOND_MS } from "@thonder/domain";
 import bindings from "gtfs-realtime-bindings";
 
 import type { Dataset } from "../dataset";
-import { getArrivalSeconds, getDepartureSeconds, getServiceDayStartMs } from "../timetable";
+import {
+  getArrivalSeconds,
+  getDepartureSeconds,
+  getServiceDayStartMs,
+  getStationIndex,
+  getStopId,
+  getTripStopIndexes,
+} from "../timetable";
 import {
   buildTripPrediction,
   createTimetablePrediction,
   type StopReport,
 } from "./buildTripPrediction";
 import type { FeedStopTimeUpdate, FeedTripUpdate } from "./decodeFeedMessage";
+import { findFeedStopIndex } from "./findFeedStopIndex";
 import { findPatternStopIndex } from "./findPatternStopIndex";
 import { getMeasurementMs } from "./matchEntities";
 import { isCancellation, type MatchedTripRun, matchTripDescriptor } from "./matchTripDescriptor";
@@ -66,13 +74,30 @@ function readStopReport(
   };
 }
 
-/** Returns the reports by index within the trip. An update for an unknown stop is left out. */
-function readStopReports(
+/** Returns the other platform of the timetable's station that `update` names, or -1. */
+function findAssignedStopIndex(
+  context: FeedContext,
+  scheduledStopIndex: number,
+  { stopId, stopTimeProperties }: FeedStopTimeUpdate,
+): number {
+  const { dataset } = context;
+  const stopIndex = findFeedStopIndex(context, stopTimeProperties?.assignedStopId || stopId);
+  if (stopIndex === -1 || stopIndex === scheduledStopIndex) return -1;
+  const stationIndex = getStationIndex(dataset, scheduledStopIndex);
+  if (stopIndex === stationIndex || getStationIndex(dataset, stopIndex) !== stationIndex) return -1;
+  // An alias of a stop has its own index but the same id.
+  return getStopId(dataset, stopIndex) === getStopId(dataset, scheduledStopIndex) ? -1 : stopIndex;
+}
+
+/** Both maps are keyed by index within the trip. An update for an unknown stop is left out. */
+function readStopTimeUpdates(
   context: FeedContext,
   run: MatchedTripRun,
   updates: readonly FeedStopTimeUpdate[],
-): Map<number, StopReport> {
+): { reports: Map<number, StopReport>; assignedStopIndexes: Map<number, number> } {
+  const stopIndexes = getTripStopIndexes(context.dataset, run.tripIndex);
   const reports = new Map<number, StopReport>();
+  const assignedStopIndexes = new Map<number, number>();
   let searchStartIndex = 0;
   for (const update of updates) {
     const patternStopIndex = findPatternStopIndex(context, run.tripIndex, update, searchStartIndex);
@@ -80,8 +105,10 @@ function readStopReports(
     searchStartIndex = patternStopIndex + 1;
     const report = readStopReport(context.dataset, run, patternStopIndex, update);
     if (report !== undefined) reports.set(patternStopIndex, report);
+    const assignedStopIndex = findAssignedStopIndex(context, stopIndexes[patternStopIndex], update);
+    if (assignedStopIndex !== -1) assignedStopIndexes.set(patternStopIndex, assignedStopIndex);
   }
-  return reports;
+  return { reports, assignedStopIndexes };
 }
 
 export function matchTripUpdate(
@@ -95,11 +122,17 @@ export function matchTripUpdate(
   if (isCancellation(trip))
     return { prediction: createTimetablePrediction(dataset, run, true), updatedAtMs };
 
-  const reports = readStopReports(context, run, stopTimeUpdate);
+  const { reports, assignedStopIndexes } = readStopTimeUpdates(context, run, stopTimeUpdate);
   const tripDelaySeconds = delay === undefined ? null : delay + run.startOffsetSeconds;
-  if (reports.size === 0 && stopTimeUpdate.length > 0 && tripDelaySeconds === null)
+  if (
+    reports.size + assignedStopIndexes.size === 0 &&
+    stopTimeUpdate.length > 0 &&
+    tripDelaySeconds === null
+  )
     return "unknownStop";
   if (!isPlausibleDelay(tripDelaySeconds ?? 0) || ![...reports.values()].every(isPlausibleReport))
     return "implausibleTime";
-  return { prediction: buildTripPrediction(dataset, run, reports, tripDelaySeconds), updatedAtMs };
+  const prediction = buildTripPrediction(dataset, run, reports, tripDelaySeconds);
+  if (assignedStopIndexes.size > 0) prediction.assignedStopIndexes = assignedStopIndexes;
+  return { prediction, updatedAtMs };
 }

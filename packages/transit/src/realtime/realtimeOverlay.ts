@@ -13,6 +13,8 @@ export interface TripPrediction {
   departureSeconds: Int32Array;
   /** `StopTimeState` values. */
   stopTimeStates: Uint8Array;
+  /** By index within the trip: the platform that replaces the timetable's. Absent without any. */
+  assignedStopIndexes?: ReadonlyMap<number, number>;
 }
 
 /** An immutable view of all live data at one time. */

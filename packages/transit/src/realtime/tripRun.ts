@@ -1,7 +1,12 @@
 import { SECOND_MS } from "@thonder/domain";
 
 import type { Dataset } from "../dataset";
-import { getArrivalSeconds, getDepartureSeconds, getServiceDayStartMs } from "../timetable";
+import {
+  getArrivalSeconds,
+  getDepartureSeconds,
+  getServiceDayStartMs,
+  getTripStopIndexes,
+} from "../timetable";
 import { formatCachedInstant } from "./cachedTimeFormats";
 import { StopTimeState, type TripPrediction } from "./realtimeOverlay";
 
@@ -17,6 +22,19 @@ export type StopEvent = "arrival" | "departure";
 /** A prediction outside these bounds names the wrong trip or day, and is skipped. */
 export const MAX_DELAY_SECONDS = 12 * 3600;
 export const MAX_ADVANCE_SECONDS = 3600;
+
+/** Returns the stops that the trip calls at, with the platform changes of `prediction`. */
+export function getLiveStopIndexes(
+  dataset: Dataset,
+  tripIndex: number,
+  prediction: TripPrediction | undefined,
+): Int32Array {
+  const stopIndexes = getTripStopIndexes(dataset, tripIndex);
+  const assigned = prediction?.assignedStopIndexes;
+  return assigned
+    ? stopIndexes.map((stopIndex, index) => assigned.get(index) ?? stopIndex)
+    : stopIndexes;
+}
 
 /** Returns the seconds from the start of the service day, by `prediction` or else the timetable. */
 export function getEventSeconds(

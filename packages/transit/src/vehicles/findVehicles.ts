@@ -5,8 +5,8 @@ import type { LiveOverlay } from "../realtime/buildLiveOverlay";
 import { formatCachedEpochDay, formatCachedInstant } from "../realtime/cachedTimeFormats";
 import type { LocatedVehicle } from "../realtime/realtimeFeed";
 import { StopTimeState } from "../realtime/realtimeOverlay";
-import { getStopEventInstants } from "../realtime/tripRun";
-import { getTripStopIndexes, roundCoordinate } from "../timetable";
+import { getLiveStopIndexes, getStopEventInstants } from "../realtime/tripRun";
+import { roundCoordinate } from "../timetable";
 import { estimateVehicles, findEstimatedVehicle, isMapRun } from "./estimateVehicles";
 import { getStopLabels, getTripLabels } from "./vehicleLabels";
 
@@ -17,7 +17,7 @@ function describeVehicle(
 ): VehiclePosition {
   const { tripIndex, serviceDay } = vehicle;
   const prediction = overlay.findPrediction(tripIndex, serviceDay);
-  const stopIndexes = getTripStopIndexes(dataset, tripIndex);
+  const stopIndexes = getLiveStopIndexes(dataset, tripIndex, prediction);
   let nextIndex = vehicle.nextPatternStopIndex;
   while (
     prediction?.stopTimeStates[nextIndex] === StopTimeState.skipped &&

@@ -1,0 +1,26 @@
+import { formatEpochDay, type Line, type Trip } from "@thonder/domain";
+
+import type { Dataset } from "../dataset";
+import { getLine, getLineMode, getTripHeadsign, getTripId, getTripLineIndex } from "../timetable";
+import type { RealtimeOverlay } from "./realtimeOverlay";
+import type { TripRun } from "./tripRun";
+
+type TripRunFields = Line &
+  Pick<Trip, "mode" | "tripId" | "serviceDate" | "headsign" | "vehicleId">;
+
+/** Returns the fields by which a trip, a leg and a departure identify a run. */
+export function describeTripRun(
+  dataset: Dataset,
+  overlay: RealtimeOverlay,
+  { tripIndex, serviceDay }: TripRun,
+): TripRunFields {
+  const lineIndex = getTripLineIndex(dataset, tripIndex);
+  return {
+    mode: getLineMode(dataset, lineIndex),
+    tripId: getTripId(dataset, tripIndex),
+    serviceDate: formatEpochDay(serviceDay),
+    headsign: getTripHeadsign(dataset, tripIndex),
+    vehicleId: overlay.findVehicleId(tripIndex, serviceDay),
+    ...getLine(dataset, lineIndex),
+  };
+}
