@@ -128,6 +128,7 @@ const ROUTES = {
   favourites: [() => "favourites", /Bangor/],
   "find-line": [() => "find-line", "Done"],
   itinerary: [() => `itinerary?${toQuery({ ...planParams, id: itinerary.id })}`, "Buy rail ticket"],
+  licence: [() => `licence?${toQuery({ name: "@shopify/flash-list" })}`, /^Permission is hereby/],
   licences: [() => "licences", "react-native"],
   plan: [() => `plan?${toQuery(planParams)}`, /CO₂/],
   settings: [() => "settings", "About Thonder"],

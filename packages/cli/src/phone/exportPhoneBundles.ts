@@ -1,13 +1,11 @@
-import { join } from "node:path";
-
 import { execa } from "execa";
 
-import { PROJECT_DIRECTORY } from "../projectDirectory";
+import { APP_DIRECTORY } from "../projectDirectory";
 
 /** Compiles the production entry point to Hermes bytecode, with source maps. Needs no native SDK. */
 export async function exportPhoneBundles(outputDirectory: string): Promise<void> {
   await execa({
-    cwd: join(PROJECT_DIRECTORY, "packages/mobile"),
+    cwd: APP_DIRECTORY,
     preferLocal: true,
     stdio: "inherit",
     env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },

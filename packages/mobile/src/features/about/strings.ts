@@ -32,7 +32,16 @@ export const strings = {
   mapsPrivacy: "Google privacy policy",
   software: "Software",
   licences: "Open-source licences",
-  packageCount: (count: number): string => (count === 1 ? "1 package" : `${count} packages`),
-  licenceName: (identifier: string): string => `${identifier} licence`,
+  libraryCount: (count: number): string => (count === 1 ? "1 library" : `${count} libraries`),
+  licenceName: (spdxExpression: string | null): string => {
+    if (spdxExpression === null) return "Proprietary";
+    const names = spdxExpression
+      .replace(/[()]/g, "")
+      .replace(/ (AND|OR) /g, (word) => word.toLowerCase());
+    return names.includes(" and ") ? `${names} licences` : `${names} licence`;
+  },
+  website: "Website",
+  terms: "Terms of use",
+  proprietaryNote: "This library is not open source. It is used under its owner's terms.",
   linkFailed: "Couldn't open that page. Check that this phone has a web browser.",
 } as const;

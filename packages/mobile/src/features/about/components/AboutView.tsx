@@ -7,7 +7,7 @@ import { Screen } from "@/components/layout";
 import { Caption, Column, ListCard, ListRow, Section, Text } from "@/components/ui";
 import { radius, spacing } from "@/theme";
 
-import packageNotices from "../packageNotices.json";
+import { LIBRARIES } from "../lib/libraries";
 import { strings } from "../strings";
 import { DataSourcesSection } from "./DataSourcesSection";
 import { PrivacySection } from "./PrivacySection";
@@ -51,7 +51,7 @@ export function AboutView(): ReactNode {
         <ListCard>
           <ListRow
             title={strings.licences}
-            subtitle={strings.packageCount(packageNotices.length)}
+            subtitle={strings.libraryCount(LIBRARIES.length)}
             onPress={() => router.push("/licences")}
           />
         </ListCard>
