@@ -101,7 +101,7 @@ export interface Footpath {
   fromStopIndex: number;
   toStopIndex: number;
   distanceMetres: number;
-  /** Null when every path has steps. */
+  /** Null when every path in range has steps. */
   stepFreeDistanceMetres: number | null;
   /** The feed's lower bound on the whole change; 0 without one, Infinity when forbidden. */
   minTransferSeconds: number;

@@ -43,14 +43,40 @@ function buildChangeNetwork(
 }
 
 describe("walks between stops", () => {
-  it("joins an arrival to a nearby departure, and not the other way round", () => {
-    const footpaths = indexFootpaths(buildChangeNetwork(500));
-    expect(Object.keys(footpaths)).toEqual(["B>C"]);
-    expect(footpaths["B>C"]).toMatchObject({
+  it("joins two nearby stops in both directions", () => {
+    const expected = { distanceMetres: 390, stepFreeDistanceMetres: 390, minTransferSeconds: 0 };
+    const footpaths = indexFootpaths(buildChangeNetwork(300));
+    expect(Object.keys(footpaths)).toEqual(["B>C", "C>B"]);
+    expect(Object.values(footpaths)).toMatchObject([expected, expected]);
+  });
+
+  it("has no step-free distance beyond the accessible walk limit", () => {
+    expect(indexFootpaths(buildChangeNetwork(500))["B>C"]).toMatchObject({
       distanceMetres: 650,
-      stepFreeDistanceMetres: 650,
-      minTransferSeconds: 0,
+      stepFreeDistanceMetres: null,
     });
+  });
+
+  it("keeps every walk of up to 1 km", () => {
+    const stopKeys = [..."ABCDPQRS"];
+    const gridPoint = fc
+      .tuple(fc.nat(10), fc.nat(10))
+      .map(([column, row]): [number, number] => [column * 100, row * 100]);
+    const property = fc.property(fc.array(gridPoint, { minLength: 8, maxLength: 8 }), (points) => {
+      const network = buildTestNetwork(
+        "east A 08:00 B 08:02 C 08:03 D 08:04\nnorth P 08:10 Q 08:11 R 08:12 S 08:16",
+        { stops: Object.fromEntries(stopKeys.map((key, index) => [key, { at: points[index] }])) },
+      );
+      const expectedKeys = points.flatMap((from, fromIndex) =>
+        points.flatMap((to, toIndex) =>
+          fromIndex !== toIndex && Math.hypot(to[0] - from[0], to[1] - from[1]) * 1.3 <= 1000
+            ? [`${stopKeys[fromIndex]}>${stopKeys[toIndex]}`]
+            : [],
+        ),
+      );
+      expect(Object.keys(indexFootpaths(network)).sort()).toEqual(expectedKeys);
+    });
+    fc.assert(property);
   });
 
   it("reaches further between two stations than between two stops", () => {
@@ -91,71 +117,6 @@ describe("walks between stops", () => {
       distanceMetres: 130,
       stepFreeDistanceMetres: 260,
     });
-  });
-});
-
-describe("pruning", () => {
-  const timetable = "east A 08:00 B 08:02 C 08:03 D 08:04\nnorth P 08:10 Q 08:11 R 08:12 S 08:16";
-  const stops: TestNetworkOptions["stops"] = {
-    A: { at: [-600, 0] },
-    B: { at: [-200, 0] },
-    C: { at: [0, 0] },
-    D: { at: [200, 0] },
-    P: { at: [0, -150] },
-    Q: { at: [0, 50] },
-    R: { at: [0, 250] },
-    S: { at: [0, 5000] },
-  };
-
-  function listChangesToNorth(options: TestNetworkOptions) {
-    return Object.keys(indexFootpaths(buildTestNetwork(timetable, options))).filter((key) =>
-      /[A-D]>[P-S]/.test(key),
-    );
-  }
-
-  it("keeps only the change where two lines come closest", () => {
-    expect(listChangesToNorth({ stops })).toEqual(["C>Q"]);
-  });
-
-  it("keeps a longer walk that overtakes a slow vehicle", () => {
-    const network = buildTestNetwork(timetable.replace("C 08:03 D 08:04", "C 08:08 D 08:09"), {
-      stops,
-    });
-    expect(indexFootpaths(network)).toHaveProperty(["B>Q"]);
-  });
-
-  it("also keeps the next best change when the closest stop has steps", () => {
-    expect(
-      listChangesToNorth({ stops: { ...stops, Q: { ...stops.Q, stepFree: false } } }),
-    ).toContain("C>P");
-  });
-
-  it("keeps another change when the feed forbids the closest", () => {
-    expect(
-      listChangesToNorth({ stops, transfers: [{ from: "C", to: "Q", type: "forbidden" }] }),
-    ).toContain("C>P");
-  });
-
-  it("never loses the shortest change between two lines", () => {
-    const point = fc.tuple(fc.nat(500), fc.nat(500));
-    fc.assert(
-      fc.property(fc.array(point, { minLength: 8, maxLength: 8 }), (points) => {
-        const randomStops = Object.fromEntries(
-          Object.keys(stops).map((key, index) => [key, { at: points[index] }]),
-        );
-        const keptMetres = Object.entries(
-          indexFootpaths(buildTestNetwork(timetable, { stops: randomStops })),
-        )
-          .filter(([key]) => /[B-D]>[P-R]/.test(key))
-          .map(([, { distanceMetres }]) => distanceMetres);
-        const allMetres = points
-          .slice(1, 4)
-          .flatMap((from) =>
-            points.slice(4, 7).map((to) => Math.hypot(to[0] - from[0], to[1] - from[1]) * 1.3),
-          );
-        expect(Math.abs(Math.min(...keptMetres) - Math.min(...allMetres))).toBeLessThan(1);
-      }),
-    );
   });
 });
 

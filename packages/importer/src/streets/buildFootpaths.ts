@@ -6,12 +6,9 @@ import {
 } from "@thonder/domain";
 import { DETOUR_FACTOR, type StopDistance, type StreetMode, StreetRouter } from "@thonder/transit";
 
-import { groupTripsByStops } from "../network/groupTripsByStops";
 import type { Footpath, Network, NetworkStop } from "../network/network";
-import { getInheritedStepFree } from "../network/stopHierarchy";
 import type { StreetMap } from "./buildStreetMap";
 import { listRequiredTransfers } from "./listRequiredTransfers";
-import { selectUsefulWalks } from "./selectUsefulWalks";
 
 /** The rail station and the bus station of a town are often farther apart than a default walk. */
 const MAX_STATION_TO_STATION_METRES = 2000;
@@ -50,7 +47,7 @@ function isInStation({ isStation, parentIndex }: NetworkStop): boolean {
   return isStation || parentIndex !== -1;
 }
 
-/** Returns the walks between boarding points that a change may need, ordered by origin. */
+/** Returns the walks between nearby boarding points and the required transfers, ordered by origin. */
 export function buildFootpaths(
   network: Network,
   { spatialIndex, entrances, streets }: StreetMap,
@@ -59,48 +56,34 @@ export function buildFootpaths(
   const { isServed } = spatialIndex.stops;
   const router = new StreetRouter(spatialIndex, entrances, streets?.snapper ?? null);
 
-  const walks = stops.map((stop, stopIndex) => {
-    if (isServed[stopIndex] === 0) return [];
-    if (!isInStation(stop)) return findWalks(router, stopIndex, "walk", DEFAULT_MAX_WALK_METRES);
+  function listWalks(stopIndex: number): StopDistance[] {
+    if (!isInStation(stops[stopIndex]))
+      return findWalks(router, stopIndex, "walk", DEFAULT_MAX_WALK_METRES);
     return findWalks(router, stopIndex, "walk", MAX_STATION_TO_STATION_METRES).filter(
       (walk) =>
         walk.distanceMetres <= DEFAULT_MAX_WALK_METRES || isInStation(stops[walk.stopIndex]),
     );
-  });
-  const stepFreeWalks = stops.map((_stop, stopIndex) =>
-    isServed[stopIndex] === 0 || getInheritedStepFree(stops, stopIndex) === false
-      ? []
-      : findWalks(router, stopIndex, "stepFreeWalk", ACCESSIBLE_MAX_WALK_METRES),
-  );
+  }
 
-  const transfers = listRequiredTransfers(network, isServed);
-  const tripGroups = groupTripsByStops(network.trips);
-  const usefulWalks = selectUsefulWalks(walks, tripGroups, transfers);
-  const usefulStepFreeWalks = selectUsefulWalks(stepFreeWalks, tripGroups, transfers);
-
-  return transfers.flatMap((requiredTransfers, fromStopIndex) => {
-    const targetIndexes = [
-      ...new Set([
-        ...requiredTransfers.keys(),
-        ...usefulWalks[fromStopIndex],
-        ...usefulStepFreeWalks[fromStopIndex],
-      ]),
-    ];
-    const distances = measureWalks(
+  return listRequiredTransfers(network, isServed).flatMap((requiredTransfers, fromStopIndex) => {
+    if (isServed[fromStopIndex] === 0) return [];
+    const walks = listWalks(fromStopIndex).filter(({ stopIndex }) => stopIndex !== fromStopIndex);
+    const stepFreeWalks = findWalks(
       router,
       fromStopIndex,
-      "walk",
-      walks[fromStopIndex],
-      targetIndexes,
+      "stepFreeWalk",
+      ACCESSIBLE_MAX_WALK_METRES,
     );
+    const requiredIndexes = [...requiredTransfers.keys()];
+    const distances = measureWalks(router, fromStopIndex, "walk", walks, requiredIndexes);
     const stepFreeDistances = measureWalks(
       router,
       fromStopIndex,
       "stepFreeWalk",
-      stepFreeWalks[fromStopIndex],
-      targetIndexes,
+      stepFreeWalks,
+      requiredIndexes,
     );
-    return targetIndexes.map((toStopIndex) => ({
+    return Array.from(new Set([...requiredIndexes, ...distances.keys()]), (toStopIndex) => ({
       fromStopIndex,
       toStopIndex,
       // A feed may state a transfer for which the streets show no path.

@@ -2,7 +2,7 @@ import type { Network, NetworkStop, TransferRule, TripScope } from "../network/n
 import { listDescendantIndexes } from "../network/stopHierarchy";
 
 /** Per stop: the minimum transfer time in seconds, keyed by the target stop's index. */
-export type TransferTable = Map<number, number>[];
+type TransferTable = Map<number, number>[];
 
 /** Summed over both ends, these give the order of the GTFS reference, and then platform over station. */
 const Specificity = { trip: 9, route: 3, platform: 1 };

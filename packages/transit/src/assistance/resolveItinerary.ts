@@ -13,7 +13,7 @@ import { createPlanContext, type PlanContext } from "../planning/planContext";
 import { listWalkConnections } from "../planning/walkVariant";
 import { EMPTY_OVERLAY, type RealtimeOverlay } from "../realtime/realtimeOverlay";
 import type { Ride } from "../routing";
-import { getTransferTables } from "../routing/transferTable";
+import { findChangeMetres, getTransferTables } from "../routing/transferTable";
 import { getRideStatus } from "./getRideStatus";
 import { matchRides } from "./matchRides";
 
@@ -24,15 +24,8 @@ function findTransferMetres(
   ride: Ride,
 ): number | null {
   if (previous === undefined || ride.staysOnBoard) return 0;
-  const { offsets, toStopIndexes, distancesMetres } = getTransferTables(dataset, rules).forward;
-  for (
-    let index = offsets[previous.toStopIndex];
-    index < offsets[previous.toStopIndex + 1];
-    index++
-  ) {
-    if (toStopIndexes[index] === ride.fromStopIndex) return distancesMetres[index];
-  }
-  return null;
+  const { forward } = getTransferTables(dataset, rules);
+  return findChangeMetres(forward, previous.toStopIndex, ride.fromStopIndex);
 }
 
 function connectRides(context: PlanContext, matches: readonly (Ride | null)[]): Ride[] | null {
@@ -80,6 +73,9 @@ export function resolveItinerary(
     rides,
     egress,
   };
-  const itinerary = buildItinerary(context, createTransitCandidate(journey, context.rules));
+  const itinerary = buildItinerary(
+    context,
+    createTransitCandidate(context, journey, context.rules),
+  );
   return listChanges(itinerary.legs).some(isMissedChange) ? null : itinerary;
 }

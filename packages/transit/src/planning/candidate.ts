@@ -1,6 +1,8 @@
 import { SECOND_MS } from "@thonder/domain";
 
 import { getWalkSeconds, type Journey, type Ride } from "../routing";
+import { getPathLengthMetres } from "../streets";
+import { getStopPosition } from "../timetable";
 import type { PlanContext } from "./planContext";
 import type { StopConnection, StreetRoute } from "./searchVariant";
 import type { TravelRules } from "./travelRules";
@@ -12,6 +14,8 @@ export interface Candidate {
   /** 0 without transit, when the journey can start at any time. */
   vehicleCount: number;
   walkSeconds: number;
+  /** The straight lines from end to end, through each stop where a ride starts or ends. */
+  spanMetres: number;
   rules: TravelRules;
   /** Without transit, the whole way. */
   access: StreetRoute;
@@ -20,6 +24,7 @@ export interface Candidate {
 }
 
 export function createTransitCandidate(
+  { dataset, from, to }: PlanContext,
   journey: Journey<StopConnection>,
   rules: TravelRules,
 ): Candidate {
@@ -28,11 +33,15 @@ export function createTransitCandidate(
     (total, { transferMetres }) => total + getWalkSeconds(transferMetres, rules),
     access.walkSeconds + egress.walkSeconds,
   );
+  const stopPositions = rides
+    .flatMap(({ fromStopIndex, toStopIndex }) => [fromStopIndex, toStopIndex])
+    .map((stopIndex) => getStopPosition(dataset, stopIndex));
   return {
     departureMs,
     arrivalMs,
     vehicleCount: journey.changeCount + 1,
     walkSeconds,
+    spanMetres: getPathLengthMetres([from.place, ...stopPositions, to.place]),
     rules,
     access,
     rides,
@@ -41,7 +50,7 @@ export function createTransitCandidate(
 }
 
 export function createDirectCandidate(
-  { request, timeMs, rules }: PlanContext,
+  { request, timeMs, rules, from, to }: PlanContext,
   route: StreetRoute,
 ): Candidate {
   const durationMs = route.durationSeconds * SECOND_MS;
@@ -51,6 +60,7 @@ export function createDirectCandidate(
     arrivalMs: departureMs + durationMs,
     vehicleCount: 0,
     walkSeconds: route.walkSeconds,
+    spanMetres: getPathLengthMetres([from.place, to.place]),
     rules,
     access: route,
     rides: [],

@@ -90,7 +90,7 @@ function searchWindow(
   for (let stepCount = 0; stepCount < maxStepCount && !search.isFinished; stepCount++) {
     for (const journey of search.findNextJourneys()) {
       if (isAcceptable(context, variant, journey))
-        candidates.push(createTransitCandidate(journey, variant.rules));
+        candidates.push(createTransitCandidate(context, journey, variant.rules));
     }
     selection = selectCandidates(candidates, timeMs);
     const settled = selection.filter(

@@ -238,3 +238,17 @@ describe("live data", () => {
     );
   });
 });
+
+it("walks past a stop and rides back to it when only that keeps both walks within the limit", () => {
+  const dataset = buildTestDataset("coach A 08:00 B 08:30\nlocal Far 08:50 Near 08:51", {
+    stops: {
+      A: { at: [-9000, 0] },
+      B: { at: [0, 0] },
+      Near: { at: [600, 0] },
+      Far: { at: [600, 400] },
+    },
+  });
+  expect(planBothDirections(dataset, "A", [1300, 0], "08:00-10:00")).toEqual([
+    "A 08:00 coach B 08:30, walk 937 m, Far 08:50 local Near 08:51, walk 910 m",
+  ]);
+});

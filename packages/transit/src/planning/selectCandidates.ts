@@ -8,9 +8,11 @@ const TOLERANCE_SECONDS_PER_VEHICLE = 5 * 60;
 const MAX_SHORT_RIDE_SECONDS = 2 * 60;
 const TOLERANCE_SECONDS_PER_SHORT_RIDE = 10 * 60;
 const TOLERANCE_PER_WALK_SECOND = 0.3;
-/** The part of a duration beyond this multiple of another journey's is a detour. */
+/** A duration or a span beyond this multiple of another journey's is a detour. */
 export const DETOUR_RATIO = 1.5;
 const TOLERANCE_PER_DETOUR_SECOND = 0.5;
+/** A smaller excess span is usual for a journey that changes at the region's hub. */
+const MIN_DETOUR_METRES = 120_000;
 /** Time lost on the side of the requested time matters less than time lost on the far side. */
 const NEAR_SIDE_LOSS_WEIGHT = 0.5;
 
@@ -57,6 +59,19 @@ function countShortRides({ rides }: Candidate): number {
   ).length;
 }
 
+/** Returns the time that a traveller gives up to avoid the longer way of `candidate`. */
+function getDetourToleranceSeconds(alternative: Candidate, candidate: Candidate): number {
+  const seconds = getDurationSeconds(candidate);
+  const alternativeSeconds = getDurationSeconds(alternative);
+  const isCircuitous =
+    candidate.spanMetres >
+    Math.max(DETOUR_RATIO * alternative.spanMetres, alternative.spanMetres + MIN_DETOUR_METRES);
+  const toleranceSeconds = isCircuitous
+    ? seconds - alternativeSeconds
+    : (seconds - DETOUR_RATIO * alternativeSeconds) * TOLERANCE_PER_DETOUR_SECOND;
+  return Math.max(0, toleranceSeconds);
+}
+
 /** Tells whether `alternative` loses no more time against `candidate` than its savings justify. */
 export function supersedes(alternative: Candidate, candidate: Candidate, timeMs: number): boolean {
   const savedVehicleCount = candidate.vehicleCount - alternative.vehicleCount;
@@ -66,14 +81,12 @@ export function supersedes(alternative: Candidate, candidate: Candidate, timeMs:
     savedVehicleCount > 0 && alternative.vehicleCount > 0
       ? Math.max(0, countShortRides(candidate) - countShortRides(alternative))
       : 0;
-  const detourSeconds =
-    getDurationSeconds(candidate) - DETOUR_RATIO * getDurationSeconds(alternative);
   return (
     lossSeconds <=
     savedVehicleCount * TOLERANCE_SECONDS_PER_VEHICLE +
       savedShortRideCount * TOLERANCE_SECONDS_PER_SHORT_RIDE +
       (candidate.walkSeconds - alternative.walkSeconds) * TOLERANCE_PER_WALK_SECOND +
-      Math.max(0, detourSeconds) * TOLERANCE_PER_DETOUR_SECOND
+      getDetourToleranceSeconds(alternative, candidate)
   );
 }
 

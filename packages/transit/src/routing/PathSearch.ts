@@ -199,14 +199,11 @@ export class PathSearch<Access extends StopAccess> {
     arrivals: LabelBags<ArrivalLabel<Access>>,
     rideCount: number,
   ): BoardingLabel<Access>[] {
-    const { offsets, toStopIndexes, durationsSeconds, distancesMetres } = this.direction.transfers;
+    const { offsets, endOffsets, toStopIndexes, durationsSeconds, distancesMetres } =
+      this.direction.transfers;
     const boardings: LabelBags<BoardingLabel<Access>> = new Map();
     for (const arrival of [...arrivals.values()].flat()) {
-      for (
-        let index = offsets[arrival.stopIndex];
-        index < offsets[arrival.stopIndex + 1];
-        index++
-      ) {
+      for (let index = offsets[arrival.stopIndex]; index < endOffsets[arrival.stopIndex]; index++) {
         const stopIndex = toStopIndexes[index];
         const seconds = arrival.seconds + durationsSeconds[index];
         const slackSeconds = this.reversed.arrivals.getSlackSeconds(stopIndex, seconds, rideCount);

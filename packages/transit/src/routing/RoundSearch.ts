@@ -95,7 +95,7 @@ export class RoundSearch implements SearchLabels {
   ): void {
     if (this.hasRelaxedTransfers) return;
     this.hasRelaxedTransfers = true;
-    const { offsets, toStopIndexes, durationsSeconds } = transfers;
+    const { offsets, endOffsets, toStopIndexes, durationsSeconds } = transfers;
     const { arrivals, boardings } = this;
     const boardingSeconds = boardings.seconds;
     for (let entryIndex = arrivals.roundStart; entryIndex < arrivals.entryCount; entryIndex++) {
@@ -107,7 +107,7 @@ export class RoundSearch implements SearchLabels {
         opposite.labels.boardings.getSlackSeconds(stopIndex, arrivalSeconds, opposite.round - 1) < 0
       )
         continue;
-      const end = offsets[stopIndex + 1];
+      const end = endOffsets[stopIndex];
       for (let index = offsets[stopIndex]; index < end; index++) {
         const seconds = arrivalSeconds + durationsSeconds[index];
         if (seconds < boardingSeconds[toStopIndexes[index]] && seconds <= limitSeconds)

@@ -83,7 +83,7 @@ export function findEarliestEnds(
     const deadlineSeconds = (ends.at(-1)?.endSeconds ?? bounds.endSeconds + 1) - 1;
     inward.search.startAtSources(inwardDirection, 0 - deadlineSeconds);
     inward.search.rideVehicles(inwardDirection, getLimitSeconds(outward));
-    const corridor = searches.corridors[ends.length];
+    const corridor = searches.getCorridor(ends.length);
     if (!expandUntilMeeting(outward, inward, corridor, bounds.rideCount)) break;
     const endSeconds = corridor.searchWithinRounds(
       outwardDirection,

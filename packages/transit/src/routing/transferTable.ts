@@ -10,11 +10,15 @@ import {
 } from "../timetable";
 import type { TransferRules } from "./journeyQuery";
 import type { Directed } from "./scheduleView";
+import { UNREACHED } from "./StopLabels";
 
-/** Per stop: the changes that one set of `TransferRules` allows after alighting there. */
+/** The footpaths, timed by one set of `TransferRules`. */
 export interface TransferTable {
+  /** Per stop: the changes after alighting there lie from `offsets` up to `endOffsets`. */
   offsets: Int32Array;
+  endOffsets: Int32Array;
   toStopIndexes: Int32Array;
+  /** `UNREACHED` for a change that the rules forbid. */
   durationsSeconds: Int32Array;
   distancesMetres: Uint16Array;
 }
@@ -43,33 +47,31 @@ function buildTransferTable(
   rules: TransferRules,
   acceptsStop: (stopIndex: number) => boolean,
 ): TransferTable {
-  const footpathDistances = rules.requiresStepFreeWalks
+  const { offsets, toStopIndexes, minTransferSeconds } = footpaths;
+  const distancesMetres = rules.requiresStepFreeWalks
     ? footpaths.stepFreeDistancesMetres
     : footpaths.distancesMetres;
   const maxWalkMetres = Math.min(rules.maxWalkMetres, FOOTPATH_UNUSABLE - 1);
-  const offsets = new Int32Array(footpaths.offsets.length);
-  const toStopIndexes = new Int32Array(footpathDistances.length);
-  const durationsSeconds = new Int32Array(footpathDistances.length);
-  const distancesMetres = new Uint16Array(footpathDistances.length);
-  let count = 0;
-  for (let stopIndex = 0; stopIndex < offsets.length - 1; stopIndex++) {
-    const end = acceptsStop(stopIndex) ? footpaths.offsets[stopIndex + 1] : 0;
-    for (let index = footpaths.offsets[stopIndex]; index < end; index++) {
-      const distanceMetres = footpathDistances[index];
-      const minTransferSeconds = footpaths.minTransferSeconds[index];
-      if (distanceMetres > maxWalkMetres || minTransferSeconds === FOOTPATH_UNUSABLE) continue;
-      if (!acceptsStop(footpaths.toStopIndexes[index])) continue;
-      toStopIndexes[count] = footpaths.toStopIndexes[index];
-      distancesMetres[count] = distanceMetres;
-      durationsSeconds[count++] = Math.max(
+  const endOffsets = offsets.slice(0, -1);
+  const durationsSeconds = new Int32Array(toStopIndexes.length).fill(UNREACHED);
+
+  function addChanges(stopIndex: number): void {
+    for (let index = offsets[stopIndex]; index < offsets[stopIndex + 1]; index++) {
+      const distanceMetres = distancesMetres[index];
+      if (distanceMetres > maxWalkMetres || minTransferSeconds[index] === FOOTPATH_UNUSABLE)
+        continue;
+      if (!acceptsStop(toStopIndexes[index])) continue;
+      endOffsets[stopIndex] = index + 1;
+      durationsSeconds[index] = Math.max(
         getWalkSeconds(distanceMetres, rules) + rules.changeSeconds,
         rules.minChangeSeconds,
-        minTransferSeconds,
+        minTransferSeconds[index],
       );
     }
-    offsets[stopIndex + 1] = count;
   }
-  return { offsets, toStopIndexes, durationsSeconds, distancesMetres };
+  for (let stopIndex = 0; stopIndex < endOffsets.length; stopIndex++)
+    if (acceptsStop(stopIndex)) addChanges(stopIndex);
+  return { offsets, endOffsets, toStopIndexes, durationsSeconds, distancesMetres };
 }
 
 const getTableCache = memoizePerDataset(
@@ -100,4 +102,17 @@ export function getTransferTables(dataset: Dataset, rules: TransferRules): Direc
     cache.set(key, tables);
   }
   return tables;
+}
+
+/** Returns the length of the walk between two stops, or null when `table` allows no such change. */
+export function findChangeMetres(
+  table: TransferTable,
+  fromStopIndex: number,
+  toStopIndex: number,
+): number | null {
+  for (let index = table.offsets[fromStopIndex]; index < table.endOffsets[fromStopIndex]; index++) {
+    if (table.toStopIndexes[index] === toStopIndex && table.durationsSeconds[index] !== UNREACHED)
+      return table.distancesMetres[index];
+  }
+  return null;
 }

@@ -7,9 +7,9 @@ export {
   type StreetSnap,
 } from "./edgeGeometry";
 export * from "./getBoundsAround";
-export { getOverlandDistanceMetres } from "./overlandPath";
+export { getOverlandDistanceMetres, getPathLengthMetres } from "./overlandPath";
 export { type StopDistance, StopSpatialIndex } from "./StopSpatialIndex";
-export { DETOUR_FACTOR, getTravelSeconds, MAX_MOTOR_SPEED_KPH } from "./streetCosts";
+export { DETOUR_FACTOR, MAX_MOTOR_SPEED_KPH } from "./streetCosts";
 export * from "./streetMode";
 export * from "./streetQueries";
 export * from "./StreetRouter";

@@ -144,7 +144,7 @@ export const segmentsSection = {
   },
 } as const satisfies SectionDefinition;
 
-/** Stands for a forbidden change in `minTransferSeconds`, and for steps in a step-free distance. */
+/** Stands for a forbidden change in `minTransferSeconds`, and for no step-free distance. */
 export const FOOTPATH_UNUSABLE = 0xffff;
 
 const footpathColumns = {

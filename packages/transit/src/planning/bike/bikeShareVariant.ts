@@ -1,4 +1,10 @@
-import { getDistanceMetres, isLiveDataExpired, MINUTE_MS, toEpochMs } from "@thonder/domain";
+import {
+  DEFAULT_MAX_WALK_METRES,
+  getDistanceMetres,
+  isLiveDataExpired,
+  MINUTE_MS,
+  toEpochMs,
+} from "@thonder/domain";
 
 import { type BikeStation, listBikeStations } from "../../places";
 import { findStreetRoutes } from "../../streets";
@@ -67,17 +73,20 @@ function addDocks(
   });
 }
 
-/** Returns the walks between an end of the journey and its nearest usable docks. */
-function listDockWalks(context: PlanContext, field: EndpointField): DockRoute[] {
+function searchDockWalks(
+  context: PlanContext,
+  field: EndpointField,
+  maxDistanceMetres: number,
+): DockRoute[] {
   const { dataset, rules } = context;
   const [waypoint] = context[field].waypoints;
   const docks = listUsableDocks(context, field).filter(
-    (dock) => getDistanceMetres(waypoint, dock) <= rules.maxWalkMetres,
+    (dock) => getDistanceMetres(waypoint, dock) <= maxDistanceMetres,
   );
   if (docks.length === 0) return [];
   return findStreetRoutes(dataset, waypoint, docks, {
     mode: getWalkMode(rules),
-    maxDistanceMetres: rules.maxWalkMetres,
+    maxDistanceMetres,
     direction: "access",
   })
     .flatMap((walk, index) => {
@@ -90,6 +99,17 @@ function listDockWalks(context: PlanContext, field: EndpointField): DockRoute[] 
     })
     .sort((first, second) => first.route.durationSeconds - second.route.durationSeconds)
     .slice(0, MAX_DOCK_COUNT_PER_END);
+}
+
+/** Returns the walks between an end of the journey and its nearest usable docks. */
+function listDockWalks(context: PlanContext, field: EndpointField): DockRoute[] {
+  const { maxWalkMetres } = context.rules;
+  // A search up to a long walk limit covers the whole city, and the nearest docks rarely need it.
+  for (let limitMetres = DEFAULT_MAX_WALK_METRES; limitMetres < maxWalkMetres; limitMetres *= 2) {
+    const walks = searchDockWalks(context, field, limitMetres);
+    if (walks.length === MAX_DOCK_COUNT_PER_END) return walks;
+  }
+  return searchDockWalks(context, field, maxWalkMetres);
 }
 
 /** Extends a walk to a dock by a hire to each of `otherDocks`. */

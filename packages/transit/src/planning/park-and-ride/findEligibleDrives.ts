@@ -1,4 +1,4 @@
-import type { Place } from "@thonder/domain";
+import { getDistanceMetres, type Place } from "@thonder/domain";
 
 import { listCarParks } from "../../places";
 import type { Ride } from "../../routing";
@@ -58,6 +58,9 @@ export function findEligibleDrives(
   const directMetres = getDirectDistanceMetres(context);
 
   const sites = listCarParks(dataset)
+    .filter(
+      ({ place }) => getDistanceMetres(origin, place) < Math.min(directMetres, MAX_DRIVE_METRES),
+    )
     .map(({ place }) => ({ place, driveMetres: getOverlandDistanceMetres(origin, place) }))
     .filter(({ place, driveMetres }) => {
       const onwardMetres = getOverlandDistanceMetres(place, to.waypoints[0]);
