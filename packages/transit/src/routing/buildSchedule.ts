@@ -44,8 +44,8 @@ function buildColumns(patterns: PatternView, source: RunSource): ForwardSchedule
   for (let patternIndex = 0; patternIndex < patternCount; patternIndex++) addPattern(patternIndex);
 
   return {
-    tripIndexes: tripIndexes.subarray(0, runCount),
-    serviceDays: serviceDays.subarray(0, runCount),
+    tripIndexes: tripIndexes.slice(0, runCount),
+    serviceDays: serviceDays.slice(0, runCount),
     forward: {
       patterns,
       groupOffsets,
@@ -54,10 +54,10 @@ function buildColumns(patterns: PatternView, source: RunSource): ForwardSchedule
       endRunIndexes: new Int32Array(runOffsets.slice(1)),
       flagStarts: new Int32Array(flagStarts),
       patternIndexes: new Int32Array(patternIndexes),
-      groupIndexes: groupIndexes.subarray(0, runCount),
-      baseSeconds: baseSeconds.subarray(0, runCount),
-      arrivalProfileStarts: arrivalStarts.subarray(0, runCount),
-      departureProfileStarts: departureStarts.subarray(0, runCount),
+      groupIndexes: groupIndexes.slice(0, runCount),
+      baseSeconds: baseSeconds.slice(0, runCount),
+      arrivalProfileStarts: arrivalStarts.slice(0, runCount),
+      departureProfileStarts: departureStarts.slice(0, runCount),
       nextRunIndexes: new Int32Array(0),
     },
   };

@@ -34,7 +34,7 @@ function getCache(dataset: Dataset, predictions: readonly TripPrediction[]): Sch
       maxSize: MAX_CACHE_BYTES,
       sizeCalculation: ({ tripIndexes }) =>
         Math.min(
-          tripIndexes.buffer.byteLength * RUN_COLUMN_COUNT + 1,
+          tripIndexes.byteLength * RUN_COLUMN_COUNT + 1,
           MAX_CACHE_BYTES / MIN_CACHED_SCHEDULE_COUNT,
         ),
     }),

@@ -143,9 +143,9 @@ export function createRunSource(
         if (!day.activeServices[trips.serviceIndexes[tripIndex]]) continue;
         const predicted = day.predictedRuns?.get(tripIndex);
         if (predicted?.cancelled) continue;
+        if (scope.tripFilter?.acceptsTrip(tripIndex, day.serviceDay) === false) continue;
         const run = createRun(tripIndex, day, predicted);
-        if (run.endSeconds < minEndSeconds) continue;
-        if (scope.tripFilter?.acceptsTrip(tripIndex, day.serviceDay) !== false) runs.push(run);
+        if (run.endSeconds >= minEndSeconds) runs.push(run);
       }
     }
     return runs;
