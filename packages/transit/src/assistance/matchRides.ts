@@ -22,6 +22,7 @@ import {
   StopTimeFlag,
   tripPatternsSection,
 } from "../timetable";
+import { getRideStatus } from "./getRideStatus";
 
 type RideSpan = Pick<Ride, "fromPatternStopIndex" | "toPatternStopIndex">;
 type TripSpan = RideSpan & Pick<Ride, "tripIndex">;
@@ -85,6 +86,7 @@ function listTripSpans(dataset: Dataset, reference: RideReference): TripSpan[] {
 
 function findNearestMatch(
   dataset: Dataset,
+  overlay: RealtimeOverlay,
   reference: RideReference,
   maxShiftMs: number,
 ): RideMatch | undefined {
@@ -110,12 +112,16 @@ function findNearestMatch(
   }
   const getIdRank = ({ tripIndex }: RideMatch): number =>
     Number(getTripId(dataset, tripIndex) !== reference.tripId);
+  // A trip can call at one station twice within a minute, and skip only one of those calls.
+  const getStatusRank = (match: RideMatch): number =>
+    Number(getRideStatus(overlay, match) !== "running");
   return matches
     .sort(
       (first, second) =>
         first.shiftMs - second.shiftMs ||
         getArrivalShiftMs(first) - getArrivalShiftMs(second) ||
-        getIdRank(first) - getIdRank(second),
+        getIdRank(first) - getIdRank(second) ||
+        getStatusRank(first) - getStatusRank(second),
     )
     .at(0);
 }
@@ -163,7 +169,9 @@ export function matchRides(
   references: readonly RideReference[],
   maxShiftMs: number,
 ): (Ride | null)[] {
-  const matches = references.map((reference) => findNearestMatch(dataset, reference, maxShiftMs));
+  const matches = references.map((reference) =>
+    findNearestMatch(dataset, overlay, reference, maxShiftMs),
+  );
   return matches.map((match, index) =>
     match ? buildRide(dataset, overlay, match, matches[index - 1]) : null,
   );

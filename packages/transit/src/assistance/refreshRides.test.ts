@@ -8,7 +8,8 @@ import {
   JOURNEY_TIMETABLE,
 } from "../../../../test/assistance/buildTestJourney";
 import { buildTestDataset } from "../../../../test/datasets/buildTestDataset";
-import { planTestJourneys } from "../../../../test/datasets/planTestJourneys";
+import { buildTestOverlay } from "../../../../test/datasets/buildTestOverlay";
+import { planTestJourneys, TEST_DATE } from "../../../../test/datasets/planTestJourneys";
 import { refreshRides } from "./refreshRides";
 
 const { itinerary, rides, getUpdates } = buildTestJourney();
@@ -74,4 +75,28 @@ it("follows a night trip that a new timetable assigns to the next service date",
   ).itineraries;
   const [update] = refreshRides(buildTestDataset("N A 00:30 B 00:50"), legs.map(toRideReference));
   expect(update.leg).toMatchObject({ serviceDate: "2027-01-14", depart: legs[0].depart });
+});
+
+it("matches the call that is served when a trip skips another at the same station and time", () => {
+  const dataset = buildTestDataset("X A 08:00 P1 08:10 P2 08:10", {
+    stops: { P1: { station: "S", at: [3000, 0] }, P2: { station: "S", at: [3050, 0] } },
+  });
+  const overlay = buildTestOverlay(dataset, [
+    { trip: "X-1", date: TEST_DATE, skippedIndexes: [1] },
+  ]);
+  const [{ legs }] = planTestJourneys(dataset, "A", "S", "08:00", { overlay }).itineraries;
+  expect(refreshRides(dataset, legs.map(toRideReference), overlay)).toMatchObject([
+    { status: "running", leg: { toStopId: "test:P2" } },
+  ]);
+});
+
+it("ignores a skipped stop where the traveller stays on board", () => {
+  const dataset = buildTestDataset("X A 08:00 B 08:10 block=1\nY B 08:10 C 08:20 block=1");
+  const overlay = buildTestOverlay(dataset, [
+    { trip: "X-1", date: TEST_DATE, skippedIndexes: [1] },
+    { trip: "Y-1", date: TEST_DATE, skippedIndexes: [0] },
+  ]);
+  const [{ legs }] = planTestJourneys(dataset, "A", "C", "08:00").itineraries;
+  const updates = refreshRides(dataset, legs.map(toRideReference), overlay);
+  expect(updates.map(({ status }) => status)).toEqual(["running", "running"]);
 });

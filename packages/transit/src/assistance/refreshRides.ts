@@ -15,9 +15,13 @@ export function refreshRides(
   references: readonly RideReference[],
   overlay: RealtimeOverlay = EMPTY_OVERLAY,
 ): RideUpdate[] {
-  return matchRides(dataset, overlay, references, MAX_RETIMING_MS).map((ride) =>
+  const rides = matchRides(dataset, overlay, references, MAX_RETIMING_MS);
+  return rides.map((ride, index) =>
     ride === null
       ? { status: "withdrawn", leg: null }
-      : toRideUpdate(buildTransitLeg(dataset, overlay, ride), getRideStatus(overlay, ride)),
+      : toRideUpdate(
+          buildTransitLeg(dataset, overlay, ride),
+          getRideStatus(overlay, ride, rides[index + 1]),
+        ),
   );
 }

@@ -30,8 +30,9 @@ function findTransferMetres(
 
 function connectRides(context: PlanContext, matches: readonly (Ride | null)[]): Ride[] | null {
   const rides: Ride[] = [];
-  for (const ride of matches) {
-    if (ride === null || getRideStatus(context.overlay, ride) !== "running") return null;
+  for (const [index, ride] of matches.entries()) {
+    if (ride === null || getRideStatus(context.overlay, ride, matches[index + 1]) !== "running")
+      return null;
     const transferMetres = findTransferMetres(context, rides.at(-1), ride);
     if (transferMetres === null) return null;
     rides.push({ ...ride, transferMetres });
