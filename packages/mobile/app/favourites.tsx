@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { EditFavouritesView } from "@/features/favourites/components/EditFavouritesView";
-
-export default function FavouritesRoute(): ReactNode {
-  return <EditFavouritesView />;
-}
+export { EditFavouritesView as default } from "@/features/favourites/components/EditFavouritesView";

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { LineSearchView } from "@/features/updates/components/LineSearchView";
-
-export default function FindLineRoute(): ReactNode {
-  return <LineSearchView />;
-}
+export { LineSearchView as default } from "@/features/updates/components/LineSearchView";

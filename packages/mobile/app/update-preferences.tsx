@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { PreferencesView } from "@/features/updates/components/PreferencesView";
-
-export default function UpdatePreferencesRoute(): ReactNode {
-  return <PreferencesView />;
-}
+export { PreferencesView as default } from "@/features/updates/components/PreferencesView";

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { UpdatesView } from "@/features/updates/components/UpdatesView";
-
-export default function UpdatesRoute(): ReactNode {
-  return <UpdatesView />;
-}
+export { UpdatesView as default } from "@/features/updates/components/UpdatesView";
