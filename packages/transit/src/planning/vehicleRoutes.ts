@@ -1,11 +1,11 @@
 import { type Place, SECOND_MS, type StreetLeg } from "@thonder/domain";
-import { LRUCache } from "lru-cache";
 
-import { type Dataset, memoizePerDataset } from "../dataset";
+import type { Dataset } from "../dataset";
 import type { Ride } from "../routing";
 import { describeStreetRoute, findStreetRoutes, getOverlandDistanceMetres } from "../streets";
 import { getStopPosition } from "../timetable";
-import { buildStreetLeg, getWalkMode } from "./buildStreetLeg";
+import { buildStreetLeg } from "./buildStreetLeg";
+import { findStopsNearSite } from "./findStopsNearSite";
 import {
   type EndpointField,
   getPlaceWaypoint,
@@ -13,12 +13,10 @@ import {
   type Waypoint,
 } from "./planContext";
 import type { StopConnection, StreetRoute } from "./searchVariant";
-import { listWalkConnections } from "./walkVariant";
+import { searchWalkConnections } from "./walkVariant";
 
 // The two ends of a journey mirror each other. Functions that take a `field` describe a way from
 // that end inwards, and for "to" it is travelled in reverse.
-
-const MAX_CACHED_WALK_COUNT = 10_000;
 
 /** A way from one end of the journey as far as a car park or a bike dock. */
 export interface SiteRoute<Site extends Place = Place> {
@@ -102,41 +100,6 @@ export function joinRoutes(field: EndpointField, routes: readonly StreetRoute[])
   };
 }
 
-/** Many requests walk from the same car parks and docks. */
-const getSiteWalkCache = memoizePerDataset(
-  () =>
-    new LRUCache<string, StopConnection[]>({
-      maxSize: MAX_CACHED_WALK_COUNT,
-      sizeCalculation: (walks) => walks.length + 1,
-    }),
-);
-
-function listSiteWalks(
-  context: PlanContext,
-  field: EndpointField,
-  site: Place,
-  maxWalkMetres: number,
-): StopConnection[] {
-  const rules = { ...context.rules, maxWalkMetres };
-  const cache = getSiteWalkCache(context.dataset);
-  const key = [
-    field,
-    getWalkMode(rules),
-    rules.walkMetresPerSecond,
-    maxWalkMetres,
-    site.lat,
-    site.lon,
-    site.name,
-  ].join();
-  let walks = cache.get(key);
-  if (walks === undefined) {
-    const endpoint = { place: site, stopIndexes: [], waypoints: [getPlaceWaypoint(site)] };
-    walks = listWalkConnections({ ...context, rules, [field]: endpoint }, field);
-    cache.set(key, walks);
-  }
-  return walks;
-}
-
 /** Returns, for each boarding point near a site, the quickest of `routes` with its walk there. */
 export function listConnectionsVia(
   context: PlanContext,
@@ -144,10 +107,15 @@ export function listConnectionsVia(
   routes: readonly SiteRoute[],
   maxWalkMetres: number,
 ): StopConnection[] {
-  const walkLimitMetres = Math.min(maxWalkMetres, context.rules.maxWalkMetres);
+  const rules = {
+    ...context.rules,
+    maxWalkMetres: Math.min(maxWalkMetres, context.rules.maxWalkMetres),
+  };
   const connections = new Map<number, StopConnection>();
   for (const { site, route } of routes) {
-    for (const walk of listSiteWalks(context, field, site, walkLimitMetres)) {
+    const endpoint = { place: site, stopIndexes: [], waypoints: [getPlaceWaypoint(site)] };
+    const siteContext = { ...context, rules, [field]: endpoint };
+    for (const walk of searchWalkConnections(siteContext, field, findStopsNearSite)) {
       const { stopIndex, durationSeconds } = walk;
       const knownSeconds = connections.get(stopIndex)?.durationSeconds ?? Infinity;
       if (route.durationSeconds + durationSeconds < knownSeconds)

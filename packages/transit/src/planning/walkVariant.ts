@@ -1,6 +1,6 @@
 import { getDistanceMetres } from "@thonder/domain";
 
-import { findReachableStops, findStreetPath } from "../streets";
+import { findReachableStops, findStreetPath, type StopDistance } from "../streets";
 import { createWalkRoute, discardNegligibleWalk, getWalkMode } from "./buildStreetLeg";
 import {
   type EndpointField,
@@ -13,14 +13,20 @@ import type { SearchVariant, StopConnection, StreetRoute } from "./searchVariant
 /** Several variants of one request start or end with the same walks. */
 const walksByContext = new WeakMap<PlanContext, Partial<Record<EndpointField, StopConnection[]>>>();
 
-function searchWalkConnections(context: PlanContext, field: EndpointField): StopConnection[] {
+type StopFinder = (...parameters: Parameters<typeof findReachableStops>) => readonly StopDistance[];
+
+export function searchWalkConnections(
+  context: PlanContext,
+  field: EndpointField,
+  findStops: StopFinder,
+): StopConnection[] {
   const { dataset, rules } = context;
   const { stopIndexes, waypoints } = context[field];
   const walks = new Map<number, { waypoint: Waypoint; distanceMetres: number }>(
     stopIndexes.map((stopIndex) => [stopIndex, { waypoint: waypoints[0], distanceMetres: 0 }]),
   );
   for (const waypoint of waypoints) {
-    const reachableStops = findReachableStops(dataset, waypoint, {
+    const reachableStops = findStops(dataset, waypoint, {
       mode: getWalkMode(rules),
       maxDistanceMetres: rules.maxWalkMetres,
       direction: field === "from" ? "access" : "egress",
@@ -48,7 +54,7 @@ function searchWalkConnections(context: PlanContext, field: EndpointField): Stop
 export function listWalkConnections(context: PlanContext, field: EndpointField): StopConnection[] {
   const walks = walksByContext.get(context) ?? {};
   walksByContext.set(context, walks);
-  return (walks[field] ??= searchWalkConnections(context, field));
+  return (walks[field] ??= searchWalkConnections(context, field, findReachableStops));
 }
 
 function listDirectWalks({ dataset, rules, from, to }: PlanContext): StreetRoute[] {

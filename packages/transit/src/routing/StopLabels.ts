@@ -5,6 +5,13 @@ export const MAX_RIDE_COUNT = 6;
 
 /** Above this share of the stops, filling a whole column is faster than following the log. */
 const MAX_SPARSE_RESET_SHARE = 0.1;
+const INITIAL_LOG_LENGTH = 4;
+
+function doubleLength(column: Int32Array): Int32Array {
+  const doubled = new Int32Array(column.length * 2);
+  doubled.set(column);
+  return doubled;
+}
 
 /**
  * The earliest time per stop, with a log that has one entry per stop and round that improved it.
@@ -12,7 +19,7 @@ const MAX_SPARSE_RESET_SHARE = 0.1;
  */
 export class StopLabels {
   readonly seconds: Int32Array;
-  readonly entryStopIndexes: Int32Array;
+  entryStopIndexes: Int32Array = new Int32Array(INITIAL_LOG_LENGTH);
   /** The entries of the current round lie from `roundStart` up to `entryCount`. */
   roundStart = 0;
   entryCount = 0;
@@ -20,17 +27,13 @@ export class StopLabels {
   /** The earliest time that the current round has set. */
   minRoundSeconds = UNREACHED;
   private readonly lastEntryIndexes: Int32Array;
-  private readonly replacedSeconds: Int32Array;
-  private readonly replacedEntryIndexes: Int32Array;
+  private replacedSeconds: Int32Array = new Int32Array(INITIAL_LOG_LENGTH);
+  private replacedEntryIndexes: Int32Array = new Int32Array(INITIAL_LOG_LENGTH);
   private readonly roundEnds = new Int32Array(MAX_RIDE_COUNT + 1);
 
   constructor(stopCount: number) {
-    const maxEntryCount = stopCount * MAX_RIDE_COUNT;
     this.seconds = new Int32Array(stopCount).fill(UNREACHED);
     this.lastEntryIndexes = new Int32Array(stopCount).fill(-1);
-    this.entryStopIndexes = new Int32Array(maxEntryCount);
-    this.replacedSeconds = new Int32Array(maxEntryCount);
-    this.replacedEntryIndexes = new Int32Array(maxEntryCount);
   }
 
   /** Removes every label and starts round 0. */
@@ -59,6 +62,7 @@ export class StopLabels {
     const lastEntryIndex = this.lastEntryIndexes[stopIndex];
     if (lastEntryIndex < this.roundStart) {
       const entryIndex = this.entryCount++;
+      if (entryIndex === this.entryStopIndexes.length) this.growLog();
       this.entryStopIndexes[entryIndex] = stopIndex;
       this.replacedSeconds[entryIndex] = this.seconds[stopIndex];
       this.replacedEntryIndexes[entryIndex] = lastEntryIndex;
@@ -94,6 +98,12 @@ export class StopLabels {
    */
   getSlackSeconds(stopIndex: number, oppositeSeconds: number, round: number): number {
     return 0 - this.getRoundSeconds(stopIndex, round) - oppositeSeconds;
+  }
+
+  private growLog(): void {
+    this.entryStopIndexes = doubleLength(this.entryStopIndexes);
+    this.replacedSeconds = doubleLength(this.replacedSeconds);
+    this.replacedEntryIndexes = doubleLength(this.replacedEntryIndexes);
   }
 
   /** Returns the stop's time as it was at the end of `round`. */

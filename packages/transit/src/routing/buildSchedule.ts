@@ -13,6 +13,15 @@ import { createTimeMask } from "./timeMask";
 
 type ForwardSchedule = Pick<Schedule, "forward" | "tripIndexes" | "serviceDays">;
 
+/** Builds share these, since a discarded column holds its memory until a full garbage collection. */
+let scratchColumns: Int32Array[] = [];
+
+function getScratchColumns(minLength: number): Int32Array[] {
+  if (scratchColumns.length === 0 || scratchColumns[0].length < minLength)
+    scratchColumns = Array.from({ length: 6 }, () => new Int32Array(minLength));
+  return scratchColumns;
+}
+
 function buildColumns(patterns: PatternView, source: RunSource): ForwardSchedule {
   const patternCount = patterns.stopCounts.length;
   const groupOffsets = new Int32Array(patternCount + 1);
@@ -21,7 +30,7 @@ function buildColumns(patterns: PatternView, source: RunSource): ForwardSchedule
   const flagStarts: number[] = [];
   const patternIndexes: number[] = [];
   const [tripIndexes, serviceDays, groupIndexes, baseSeconds, arrivalStarts, departureStarts] =
-    Array.from({ length: 6 }, () => new Int32Array(source.maxRunCount));
+    getScratchColumns(source.maxRunCount);
 
   let runCount = 0;
   function addPattern(patternIndex: number): void {
