@@ -4,7 +4,7 @@ import {
   formatInstant,
   HOUR_MS,
 } from "@thonder/domain";
-import { readAlertFeed } from "@thonder/transit";
+import { listFeedSourceIds, readAlertFeed } from "@thonder/transit";
 
 import { assertKnownSource, assertMessageOrder } from "../realtime/messageChecks";
 import { hashDocumentId } from "../storage/hashDocumentId";
@@ -22,12 +22,8 @@ export async function publishAlertFeed(
   { sourceId, message }: EndpointRequest<"publishRealtimeFeed">,
   nowMs: number,
 ): Promise<EndpointResponse<"publishRealtimeFeed">> {
-  const { feeds } = dataset.metadata;
-  assertKnownSource(
-    sourceId,
-    feeds.map((feed) => feed.sourceId),
-  );
-  const serviceTypes = feeds.flatMap((feed) =>
+  assertKnownSource(sourceId, listFeedSourceIds(dataset, "alerts"));
+  const serviceTypes = dataset.metadata.feeds.flatMap((feed) =>
     feed.sourceId === sourceId ? feed.serviceTypes : [],
   );
   const { timestampMs, items, skippedCounts } = readAlertFeed(dataset, sourceId, message);

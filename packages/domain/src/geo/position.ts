@@ -39,3 +39,10 @@ export function getBearingDegrees(from: Position, to: Position): number {
   const eastMetres = (to.lon - from.lon) * getMetresPerLongitudeDegree(from.lat);
   return (Math.round(Math.atan2(eastMetres, northMetres) / RADIANS_PER_DEGREE) + 360) % 360;
 }
+
+export function interpolatePosition(from: Position, to: Position, fraction: number): Position {
+  return {
+    lat: from.lat + (to.lat - from.lat) * fraction,
+    lon: from.lon + (to.lon - from.lon) * fraction,
+  };
+}

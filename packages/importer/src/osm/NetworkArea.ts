@@ -1,5 +1,5 @@
-import { getDistanceMetres, type Position } from "@thonder/domain";
-import { getBoundsAround, interpolatePosition } from "@thonder/transit";
+import { getDistanceMetres, interpolatePosition, type Position } from "@thonder/domain";
+import { getBoundsAround } from "@thonder/transit";
 
 import { groupTripsByStops } from "../network/groupTripsByStops";
 import type { Network } from "../network/network";

@@ -1,5 +1,5 @@
+import { interpolatePosition } from "@thonder/domain";
 import {
-  interpolatePosition,
   listEdgePoints,
   type SectionInput,
   type streetNamesSection,

@@ -1,7 +1,8 @@
-import { formatEpochDay, type Line, type Trip } from "@thonder/domain";
+import type { Line, Trip } from "@thonder/domain";
 
 import type { Dataset } from "../dataset";
 import { getLine, getLineMode, getTripHeadsign, getTripId, getTripLineIndex } from "../timetable";
+import { formatCachedEpochDay } from "./cachedTimeFormats";
 import type { RealtimeOverlay } from "./realtimeOverlay";
 import type { TripRun } from "./tripRun";
 
@@ -18,7 +19,7 @@ export function describeTripRun(
   return {
     mode: getLineMode(dataset, lineIndex),
     tripId: getTripId(dataset, tripIndex),
-    serviceDate: formatEpochDay(serviceDay),
+    serviceDate: formatCachedEpochDay(serviceDay),
     headsign: getTripHeadsign(dataset, tripIndex),
     vehicleId: overlay.findVehicleId(tripIndex, serviceDay),
     ...getLine(dataset, lineIndex),

@@ -4,7 +4,8 @@ import bindings from "gtfs-realtime-bindings";
 import { describe, expect, it } from "vitest";
 
 import { encodeFeedMessage } from "../../../../dev/simulator/encodeFeedMessage";
-import { buildTestDataset } from "../../../../test/datasets/buildTestDataset";
+import { buildTestDataset, compileTestNetwork } from "../../../../test/datasets/buildTestDataset";
+import { buildTestNetwork } from "../../../../test/datasets/buildTestNetwork";
 import {
   buildTestOverlay,
   buildTripFeed,
@@ -13,7 +14,7 @@ import {
 import { createDamagedBytesArbitrary } from "../../../../test/realtime/createDamagedBytesArbitrary";
 import { findVehicles } from "../vehicles";
 import { MAX_ENTITY_COUNT } from "./decodeFeedMessage";
-import { readRealtimeFeed } from "./readRealtimeFeed";
+import { listFeedSourceIds, readRealtimeFeed } from "./readRealtimeFeed";
 import type { RealtimeFeed } from "./realtimeFeed";
 
 const dataset = buildTestDataset("X A 08:00 B 08:10-08:12 C 08:20 D 08:30");
@@ -132,5 +133,14 @@ describe("readRealtimeFeed", () => {
       }),
       { numRuns: 500 },
     );
+  });
+});
+
+describe("listFeedSourceIds", () => {
+  it("lists a source once when its services have different validity periods", () => {
+    const network = buildTestNetwork("X A 08:00 B 08:10");
+    network.feeds.push({ ...network.feeds[0], lastDate: "2027-01-31" });
+
+    expect(listFeedSourceIds(compileTestNetwork(network), "tripUpdates")).toEqual(["test"]);
   });
 });

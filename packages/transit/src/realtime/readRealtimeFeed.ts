@@ -1,4 +1,4 @@
-import { ApiError, type SnapshotFeedType } from "@thonder/domain";
+import { ApiError, type RealtimeFeedType, type SnapshotFeedType } from "@thonder/domain";
 
 import type { Dataset } from "../dataset";
 import { getSourceId } from "../timetable";
@@ -31,10 +31,12 @@ export function selectEntities<Field extends EntityField>(
 }
 
 /** Returns the sources of `dataset` that a feed of `type` can describe. */
-export function listFeedSourceIds(dataset: Dataset, type: SnapshotFeedType): string[] {
-  return type === "stationStatus"
-    ? [...new Set([...getBikeStationIds(dataset)].map(getSourceId))]
-    : dataset.metadata.feeds.map(({ sourceId }) => sourceId);
+export function listFeedSourceIds(dataset: Dataset, type: RealtimeFeedType): string[] {
+  const sourceIds =
+    type === "stationStatus"
+      ? [...getBikeStationIds(dataset)].map(getSourceId)
+      : dataset.metadata.feeds.map(({ sourceId }) => sourceId);
+  return [...new Set(sourceIds)];
 }
 
 /** Decodes one feed message and matches it against `dataset`, or throws an `ApiError`. */

@@ -1,6 +1,7 @@
 import {
   getDistanceMetres,
   getMetresPerLongitudeDegree,
+  interpolatePosition,
   METRES_PER_LATITUDE_DEGREE,
   type Position,
 } from "@thonder/domain";
@@ -37,13 +38,6 @@ export function listEdgePoints(graph: StreetGraph, edgeIndex: number): Position[
       lon: pointLons[index] / MICRODEGREES_PER_DEGREE,
     });
   return points;
-}
-
-export function interpolatePosition(from: Position, to: Position, fraction: number): Position {
-  return {
-    lat: from.lat + (to.lat - from.lat) * fraction,
-    lon: from.lon + (to.lon - from.lon) * fraction,
-  };
 }
 
 export function projectOntoEdge(

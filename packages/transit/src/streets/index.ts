@@ -1,7 +1,6 @@
 export { describeStreetRoute, type StreetPath, toGeometry } from "./describeStreetRoute";
 export {
   getTraversalMetres,
-  interpolatePosition,
   listEdgePoints,
   listTraversalPoints,
   type StreetSnap,

@@ -1,4 +1,9 @@
-import { getBearingDegrees, getDistanceMetres, type Position } from "@thonder/domain";
+import {
+  getBearingDegrees,
+  getDistanceMetres,
+  interpolatePosition,
+  type Position,
+} from "@thonder/domain";
 import { LRUCache } from "lru-cache";
 
 import { type Dataset, memoizePerDataset } from "../dataset";
@@ -57,9 +62,6 @@ export function interpolateSegment(
   const from = vertices[toIndex - 1];
   const to = vertices[toIndex];
   const ratio = (offsetMetres - from.offsetMetres) / (to.offsetMetres - from.offsetMetres);
-  return {
-    lat: from.lat + (to.lat - from.lat) * ratio,
-    lon: from.lon + (to.lon - from.lon) * ratio,
-    bearing: to.bearing,
-  };
+  const { lat, lon } = interpolatePosition(from, to, ratio);
+  return { lat, lon, bearing: to.bearing };
 }

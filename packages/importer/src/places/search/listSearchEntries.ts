@@ -3,6 +3,7 @@ import { EntryType, tokenizeName } from "@thonder/transit";
 
 import { removeLeadingTown, removeStationSuffix } from "../../naming/stopNameParts";
 import type { NetworkStop } from "../../network/network";
+import { getRootStopIndex } from "../../network/stopHierarchy";
 import type { StopFacts } from "../../overrides/applyOverrides";
 import type { Town } from "../buildTowns";
 import type { LocalityMatch } from "../localities/LocalityIndex";
@@ -88,8 +89,8 @@ export function listStopEntries(
     mainEntryIndexes[listed.stopIndex] = entries.length;
     for (const name of listStopNames(listed)) entries.push(createStopEntry(listed, name));
   }
-  stops.forEach(({ name, parentIndex }, stopIndex) => {
-    const entryIndex = mainEntryIndexes[parentIndex === -1 ? stopIndex : parentIndex];
+  stops.forEach(({ name }, stopIndex) => {
+    const entryIndex = mainEntryIndexes[getRootStopIndex(stops, stopIndex)];
     if (entryIndex === -1) return;
     const entry = entries[entryIndex];
     if (name !== stops[entry.rowIndex].name)
