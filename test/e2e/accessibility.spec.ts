@@ -23,7 +23,7 @@ test("every screen passes axe in both themes, fits 320 px and has 44 px targets"
   test.slow();
   const createBuilder = () => new AxeBuilder({ page }).options({ resultTypes: ["violations"] });
 
-  await visitScreens(page, clock.startMs, async (name) => {
+  await visitScreens(page, clock, async (name) => {
     expect.soft(await listLayoutFaults(page), `${name}, layout`).toEqual([]);
     expect.soft(await listViolations(createBuilder()), `${name}, light`).toEqual([]);
     // A theme changes only colours.

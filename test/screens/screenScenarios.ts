@@ -1,48 +1,30 @@
-import type { Locator, Page } from "@playwright/test";
+import { LIVE_DATA_EXPIRY_MS, REQUEST_TIMEOUT_MS, VEHICLE_STALE_AFTER_MS } from "@thonder/domain";
 
 import { getDepartureRows, getFavouriteRows } from "../e2e/pages/departures";
 import { getMarkers, getTrackingSheet, pressMarker } from "../e2e/pages/mapPage";
 import { getItineraryCards, getPlaceField, pressPlan } from "../e2e/pages/planning";
-import { getBarcode, getPayButton, getTicketCards } from "../e2e/pages/tickets";
-import { connectTestSimulator } from "../support/liveFeeds";
-
-type PageAction = (page: Page) => Promise<unknown>;
-
-export interface ScreenScenario {
-  name: string;
-  /** Lead from the previous scenario's screen to this one. */
-  actions: PageAction[];
-  /** The content that loads last. */
-  getReadyLocator: (page: Page) => Locator;
-}
-
-const getTopLayer = (page) => page.locator("main, [aria-modal]").last();
-const findByRole = (role, name) => (page) =>
-  getTopLayer(page).getByRole(role, { name, exact: true }).filter({ visible: true });
-const findByText = (text) => (page) => getTopLayer(page).getByText(text).filter({ visible: true });
-const findHeading = (name) => findByRole("heading", name);
-const click = (getLocator) => (page) => getLocator(page).first().click();
-const pressButton = (name) => click(findByRole("button", name));
-const selectTab = (name) => click(findByRole("tab", new RegExp(`^${name}`)));
-const typeText = (text) => (page) => getTopLayer(page).getByRole("textbox").fill(text);
-const blockPlanRequests = (page) => page.route("**/europe-west2/plan", (route) => route.abort());
-const goBack = pressButton("Back");
-
-async function closeModal(page) {
-  await page.keyboard.press("Escape");
-  await page.locator("[aria-modal]").waitFor({ state: "detached" });
-}
-
-async function publishFeeds() {
-  await (await connectTestSimulator()).publishFeeds();
-}
-
-function defineScenario(name, actions, getReadyLocator): ScreenScenario {
-  return { name, actions, getReadyLocator };
-}
+import { getBarcode, getPayButton, getTicketCards, payQuote } from "../e2e/pages/tickets";
+import {
+  advanceClock,
+  clearFaults,
+  clickFirst,
+  closeModal,
+  defineScenario,
+  findByRole,
+  findByText,
+  findHeading,
+  goBack,
+  injectFault,
+  pressButton,
+  publishFeeds,
+  selectTab,
+  setOffline,
+  typeText,
+} from "./scenarioSteps";
 
 /**
- * Every screen and sheet, in one visit without a reload. Earlier scenarios create the favourites,
+ * Every screen and sheet, each state of a ticket and a vehicle, and each shared loading, empty,
+ * error and offline view, in one visit without a reload. Earlier scenarios create the favourites,
  * the followed line and the pinned journey that later ones show.
  */
 export const SCREEN_SCENARIOS = [
@@ -62,18 +44,24 @@ export const SCREEN_SCENARIOS = [
     [goBack, pressButton(/^Belfast Grand Central/), pressButton("Add to favourites")],
     findByText("signal fault"),
   ),
-  defineScenario("trip", [click(getDepartureRows)], findByText("Your stop")),
+  defineScenario("trip", [clickFirst(getDepartureRows)], findByText("Your stop")),
+  defineScenario("offline-board", [goBack, setOffline(true)], findByText("Last updated")),
 
   defineScenario(
     "place-suggestions",
-    [goBack, goBack, selectTab("Plan"), click((page) => getPlaceField(page, "To"))],
+    [setOffline(false), goBack, selectTab("Plan"), clickFirst((page) => getPlaceField(page, "To"))],
     findHeading("Main stations"),
   ),
-  defineScenario("place-search", [typeText("bangor")], findByText("Town")),
+  defineScenario("no-places", [typeText("qqqq")], findByText("No places found")),
+  defineScenario("place-search", [typeText("bangor")], findByText(/^Town$/)),
   defineScenario("home", [pressButton(/^Bangor, .*station/)], getFavouriteRows),
   defineScenario("time-picker", [pressButton("Depart at: Now")], findByRole("button", "Done")),
   defineScenario("results", [closeModal, pressPlan], findByText("day return")),
-  defineScenario("itinerary", [click(getItineraryCards)], findByText(/Last way back|Ways back/)),
+  defineScenario(
+    "itinerary",
+    [clickFirst(getItineraryCards)],
+    findByText(/Last way back|Ways back/),
+  ),
   defineScenario("journey-map", [pressButton(/map/i)], findByRole("button", "Close")),
   defineScenario(
     "home-with-journey",
@@ -90,35 +78,51 @@ export const SCREEN_SCENARIOS = [
     "no-journey",
     [
       goBack,
-      click(findByRole("checkbox", "Bus")),
-      click(findByRole("checkbox", "Rail")),
+      clickFirst(findByRole("checkbox", "Bus")),
+      clickFirst(findByRole("checkbox", "Rail")),
       pressPlan,
     ],
     findByRole("button", "Change search"),
   ),
   defineScenario(
-    "offline",
-    [goBack, click(findByRole("checkbox", "Bus")), blockPlanRequests, pressPlan],
-    findByText("You're offline"),
+    "loading-results",
+    [
+      goBack,
+      clickFirst(findByRole("checkbox", "Bus")),
+      injectFault("plan", "noResponse"),
+      pressPlan,
+    ],
+    findByRole("progressbar"),
   ),
-  defineScenario("settings", [goBack, pressButton("Settings")], findHeading("Appearance")),
+  // `advanceClock` would first wait for the request to end.
+  defineScenario(
+    "timeout",
+    [(page) => page.clock.fastForward(REQUEST_TIMEOUT_MS)],
+    findByText("That took too long"),
+  ),
+  defineScenario(
+    "settings",
+    [goBack, clearFaults, pressButton("Settings")],
+    findHeading("Appearance"),
+  ),
   defineScenario("about", [pressButton(/^About/)], findHeading("Privacy")),
   defineScenario("licences", [pressButton(/^Open-source licences/)], findByText("MIT licence")),
+  defineScenario("licence", [pressButton(/MIT licence/)], findByText("Website")),
 
   defineScenario(
     "updates",
-    [goBack, goBack, goBack, selectTab("Updates")],
+    [goBack, goBack, goBack, goBack, selectTab("Updates")],
     findHeading("Happening now"),
   ),
   defineScenario("update-filter", [pressButton("Line: All lines")], findHeading("Line")),
   defineScenario(
     "update",
-    [closeModal, pressButton(/signal fault/), click(findByRole("checkbox", /^Follow/))],
+    [closeModal, pressButton(/signal fault/), clickFirst(findByRole("checkbox", /^Follow/))],
     findByText("Following"),
   ),
   defineScenario(
     "update-preferences",
-    [goBack, pressButton("Update preferences"), click(findByRole("switch", /^Quiet hours/))],
+    [goBack, pressButton("Update preferences"), clickFirst(findByRole("switch", /^Quiet hours/))],
     findHeading("Suggested for you"),
   ),
   defineScenario(
@@ -129,18 +133,41 @@ export const SCREEN_SCENARIOS = [
 
   defineScenario("wallet", [goBack, goBack, selectTab("Wallet")], getTicketCards),
   defineScenario("used-ticket", [pressButton(/Holywood/)], findByRole("button", "Buy again")),
-  defineScenario("ticket", [goBack, click(getTicketCards)], getBarcode),
+  defineScenario("expired-ticket", [goBack, pressButton(/Expired/)], getBarcode),
+  defineScenario("refunded-ticket", [goBack, pressButton(/Refunded/)], findByText("was refunded")),
+  defineScenario("ticket", [goBack, clickFirst(getTicketCards)], getBarcode),
   defineScenario("mark-as-used", [pressButton("Mark as used")], findByRole("button", "Cancel")),
   defineScenario("buy", [closeModal, pressButton("Add another passenger")], getPayButton),
   defineScenario("cheapest-ticket", [pressButton("Which is cheapest?")], findByText("What trips")),
   defineScenario(
     "station-picker",
-    [closeModal, click((page) => getPlaceField(page, "To"))],
+    [closeModal, clickFirst((page) => getPlaceField(page, "To"))],
     findHeading("All stations"),
   ),
+  defineScenario(
+    "declined-payment",
+    [closeModal, (page) => payQuote(page, "Decline")],
+    findByText("Payment declined"),
+  ),
+  // Without a response from `ticket`, neither purchase resolves while it is inspected.
+  defineScenario(
+    "pending-ticket",
+    [injectFault("ticket", "noResponse"), (page) => payQuote(page, "Slow issuer")],
+    findByText("Payment received"),
+  ),
+  defineScenario(
+    "checking-payment",
+    [
+      pressButton("Add another passenger"),
+      injectFault("pay", "noConnection"),
+      (page) => payQuote(page),
+    ],
+    findByText("please don't pay again yet"),
+  ),
+  defineScenario("unconfirmed-wallet", [goBack, goBack, goBack], findByText("Confirming")),
 
   // The map is last, because it slows every later screen where WebGL has no GPU.
-  defineScenario("map", [publishFeeds, closeModal, goBack, goBack, selectTab("Map")], (page) =>
+  defineScenario("map", [clearFaults, publishFeeds, selectTab("Map")], (page) =>
     getMarkers(page, /live position/),
   ),
   defineScenario("map-list", [pressButton("List what's on the map")], findHeading("On the map")),
@@ -156,5 +183,11 @@ export const SCREEN_SCENARIOS = [
   ),
   defineScenario("tracking", [(page) => pressMarker(page, /live position/)], (page) =>
     getTrackingSheet(page).getByText("Next stop"),
+  ),
+  defineScenario("stale-vehicle", [advanceClock(VEHICLE_STALE_AFTER_MS)], findByText("No signal")),
+  defineScenario(
+    "tracking-ended",
+    [advanceClock(LIVE_DATA_EXPIRY_MS - VEHICLE_STALE_AFTER_MS)],
+    findHeading("Tracking ended"),
   ),
 ];

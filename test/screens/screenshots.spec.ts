@@ -30,7 +30,7 @@ test("writes the README's pictures", async ({ page, clock }) => {
   test.slow();
   const scenarioNames = Object.values(SCENARIO_NAMES_BY_FILE).flat();
   const screenshots = new Map();
-  await visitScreens(page, clock.startMs, async (name) => {
+  await visitScreens(page, clock, async (name) => {
     if (!scenarioNames.includes(name)) return;
     await setColorScheme(page, name === DARK_SCENARIO_NAME ? "dark" : "light");
     await page.evaluate(() => document.activeElement.blur());

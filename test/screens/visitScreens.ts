@@ -5,11 +5,12 @@ import { seedWallet } from "../e2e/pages/tickets";
 import { expect, test } from "../support/e2eTest";
 import { connectTestSimulator } from "../support/liveFeeds";
 import { buildTestTicket } from "../tickets/buildTestTicket";
+import type { TestClock } from "./scenarioSteps";
 import { SCREEN_SCENARIOS } from "./screenScenarios";
 
 const STRANMILLIS_ROAD = { latitude: 54.5798, longitude: -5.9364 };
 
-/** Returns one ticket for each group of the wallet. */
+/** Returns an active, an upcoming, a used, an expired and a refunded ticket. */
 function buildTickets(nowMs: number) {
   const today = getRegionalDate(nowMs);
   return [
@@ -32,27 +33,29 @@ function buildTickets(nowMs: number) {
       status: "used",
       usedAt: formatInstant(nowMs - DAY_MS),
     },
+    { travelDate: addCalendarDays(today, -4), origin: "Antrim", destination: "Coleraine" },
+    { travelDate: addCalendarDays(today, -6), origin: "Lisburn", status: "refunded" },
   ].map((fields) => buildTestTicket({ type: "single", ...fields }));
 }
 
 /**
- * Adds disruptions and tickets as of `nowMs`, then calls `inspectScreen` once each
+ * Adds disruptions and tickets as of `clock.startMs`, then calls `inspectScreen` once each
  * scenario has loaded. The caller deletes the disruptions.
  */
 export async function visitScreens(
   page: Page,
-  nowMs: number,
+  clock: TestClock,
   inspectScreen: (name: string) => Promise<void>,
 ) {
   await (await connectTestSimulator()).publishDisruptions();
-  await seedWallet(page, buildTickets(nowMs), nowMs);
+  await seedWallet(page, buildTickets(clock.startMs), clock.startMs);
   await page.context().grantPermissions(["geolocation"]);
   await page.context().setGeolocation(STRANMILLIS_ROAD);
   await page.emulateMedia({ reducedMotion: "reduce" });
 
   for (const { name, actions, getReadyLocator } of SCREEN_SCENARIOS) {
     await test.step(name, async () => {
-      for (const runAction of actions) await runAction(page);
+      for (const runAction of actions) await runAction(page, clock);
       await expect(getReadyLocator(page).first()).toBeVisible();
       await inspectScreen(name);
     });
