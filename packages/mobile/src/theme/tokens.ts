@@ -69,7 +69,10 @@ export type SpacingName = keyof typeof spacing;
 export const radius = { tile: 10, card: 20, sheet: 28, pill: 999 } as const;
 
 export const MIN_TARGET_SIZE = 44;
-export const MAX_COLUMN_WIDTH = 480;
+/** The widest phone, and the limit for dialogs, toasts and the map's sheets. */
+export const MAX_PHONE_WIDTH = 480;
+/** Keeps lines of text readable on a tablet. */
+export const MAX_COLUMN_WIDTH = 680;
 export const MAX_FONT_SCALE = 2;
 /** For text that does not scroll away, and so takes space from the content. */
 export const MAX_FIXED_FONT_SCALE = 1.4;

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Text, Touchable } from "@/components/ui";
 import { dismissToast, useToastStore } from "@/store/toastStore";
-import { createStyleHook, radius, spacing } from "@/theme";
+import { createStyleHook, MAX_PHONE_WIDTH, radius, spacing, useLayoutWidths } from "@/theme";
 
 const VISIBLE_MS = 7 * SECOND_MS;
 const TAB_BAR_CLEARANCE = 80;
@@ -14,6 +14,7 @@ const TAB_BAR_CLEARANCE = 80;
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const { frameWidth } = useLayoutWidths();
   const { toast } = useToastStore();
 
   useEffect(() => {
@@ -31,7 +32,11 @@ export function ToastHost(): ReactNode {
       entering={FadeInDown.duration(200)}
       style={[
         styles.toast,
-        { bottom: bottom + TAB_BAR_CLEARANCE, pointerEvents: action ? "auto" : "none" },
+        {
+          width: Math.min(frameWidth, MAX_PHONE_WIDTH) - 2 * spacing.lg,
+          bottom: bottom + TAB_BAR_CLEARANCE,
+          pointerEvents: action ? "auto" : "none",
+        },
       ]}
     >
       <Text variant="label" color="background" style={styles.message}>
@@ -57,8 +62,7 @@ export function ToastHost(): ReactNode {
 const useStyles = createStyleHook(({ colors, overlayShadow }) => ({
   toast: {
     position: "absolute",
-    left: spacing.lg,
-    right: spacing.lg,
+    alignSelf: "center",
     flexDirection: "row",
     borderRadius: radius.card,
     backgroundColor: colors.text,

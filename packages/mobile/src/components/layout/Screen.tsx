@@ -4,7 +4,13 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SheetSurface } from "@/components/ui";
 import { useIsInsideTabs } from "@/hooks/useIsInsideTabs";
-import { createStyleHook, spacing } from "@/theme";
+import {
+  createStyleHook,
+  MAX_FIXED_FONT_SCALE,
+  MaxFontScaleContext,
+  spacing,
+  useLayoutWidths,
+} from "@/theme";
 
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 import { ScreenOffsetContext } from "./ScreenOffsetContext";
@@ -35,6 +41,7 @@ export function Screen({
   const styles = useStyles();
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
+  const { sideWidth } = useLayoutWidths();
   const topOffset = use(ScreenOffsetContext);
   const isAboveTabBar = useIsInsideTabs();
   const bottomPadding = { paddingBottom: spacing.lg + (isAboveTabBar ? 0 : insets.bottom) };
@@ -45,12 +52,14 @@ export function Screen({
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={topOffset}
-      style={styles.screen}
+      style={[styles.screen, { paddingHorizontal: sideWidth }]}
     >
       <ScreenHeader {...headerProps} onBack={showBack ? goBack : undefined} />
       {scrollable ? (
         <ScrollView
           ref={scrollRef}
+          // A keyboard can then scroll content that has no control, such as a skeleton.
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[styles.content, !footer && bottomPadding]}
@@ -60,7 +69,11 @@ export function Screen({
       ) : (
         <View style={styles.screen}>{children}</View>
       )}
-      {footer ? <SheetSurface style={bottomPadding}>{footer}</SheetSurface> : null}
+      {footer ? (
+        <SheetSurface style={bottomPadding}>
+          <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>{footer}</MaxFontScaleContext>
+        </SheetSurface>
+      ) : null}
     </KeyboardAvoidingView>
   );
 }

@@ -1,10 +1,17 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Column, IconButton, Row, Text } from "@/components/ui";
-import { MAX_COLUMN_WIDTH, MAX_FIXED_FONT_SCALE, spacing, type TextVariant } from "@/theme";
+import {
+  MAX_FIXED_FONT_SCALE,
+  MaxFontScaleContext,
+  spacing,
+  type TextVariant,
+  useFontScale,
+  useLayoutWidths,
+} from "@/theme";
 
 import { strings } from "./strings";
 
@@ -12,6 +19,8 @@ import { strings } from "./strings";
 const TITLE_CHARACTER_WIDTH = 11;
 /** A header button with its gap and margin. */
 const BUTTON_WIDTH = 66;
+/** Holds two long stop names; only the name of a business can exceed it. */
+const MAX_TITLE_LINE_COUNT = 6;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -21,7 +30,7 @@ export interface ScreenHeaderProps {
   onBack?: () => void;
 }
 
-/** A long title gets smaller, since the header does not scroll and a place name is never cut off. */
+/** A long title gets smaller, since the header does not scroll. */
 function getTitleVariant(title: string, width: number): TextVariant {
   const lineCount = (title.length * TITLE_CHARACTER_WIDTH) / width;
   if (lineCount <= 1) return "title";
@@ -30,35 +39,44 @@ function getTitleVariant(title: string, width: number): TextVariant {
 
 export function ScreenHeader({ title, eyebrow, action, onBack }: ScreenHeaderProps): ReactNode {
   const { top } = useSafeAreaInsets();
-  const titleWidth =
-    Math.min(useWindowDimensions().width, MAX_COLUMN_WIDTH) - BUTTON_WIDTH * (action ? 2 : 1);
+  const fontScale = Math.min(useFontScale(), MAX_FIXED_FONT_SCALE);
+  const titleWidth = useLayoutWidths().columnWidth - BUTTON_WIDTH * (action ? 2 : 1);
 
   return (
-    <Row style={[styles.header, onBack && styles.withBack, { paddingTop: top + spacing.lg }]}>
-      {onBack && (
-        <IconButton icon={ChevronLeft} label={strings.back} variant="plain" onPress={onBack} />
-      )}
-      <Column fill>
-        {eyebrow ? (
-          <Text variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
-            {eyebrow}
-          </Text>
-        ) : null}
-        <Text
-          variant={onBack ? getTitleVariant(title, titleWidth) : "display"}
-          role="heading"
+    <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
+      <Row
+        align="flex-start"
+        style={[styles.header, onBack && styles.withBack, { paddingTop: top + spacing.lg }]}
+      >
+        {onBack && (
+          <Column style={styles.cell}>
+            <IconButton icon={ChevronLeft} label={strings.back} variant="plain" onPress={onBack} />
+          </Column>
+        )}
+        <Column fill style={styles.cell}>
+          {eyebrow ? (
+            <Text variant="label" color="textSecondary">
+              {eyebrow}
+            </Text>
+          ) : null}
+          <Text
+            variant={onBack ? getTitleVariant(title, titleWidth / fontScale) : "display"}
+            role="heading"
 
-          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-        >
-          {title}
-        </Text>
-      </Column>
-      {action}
-    </Row>
+            numberOfLines={MAX_TITLE_LINE_COUNT}
+          >
+            {title}
+          </Text>
+        </Column>
+        {action ? <Column style={styles.cell}>{action}</Column> : null}
+      </Row>
+    </MaxFontScaleContext>
   );
 }
 
 const styles = StyleSheet.create({
   header: { paddingLeft: 20, paddingRight: spacing.lg, paddingBottom: spacing.sm },
+  // The controls stay at the top when the title wraps.
+  cell: { minHeight: 48, justifyContent: "center" },
   withBack: { paddingLeft: spacing.sm },
 });

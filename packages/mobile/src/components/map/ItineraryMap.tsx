@@ -5,14 +5,15 @@ import { useWindowDimensions, View } from "react-native";
 
 import { BottomSheet, Icon, Touchable } from "@/components/ui";
 import { useServices } from "@/services/ServicesContext";
-import { createStyleHook, radius, spacing, useTheme } from "@/theme";
+import { createStyleHook, radius, spacing, useLayoutWidths, useTheme } from "@/theme";
 
 import { buildItineraryScene } from "./buildItineraryScene";
 import { fitCamera } from "./mapCamera";
 import { strings } from "./strings";
 import { useMapSize } from "./useMapSize";
 
-const PREVIEW_HEIGHT = 168;
+const MIN_PREVIEW_HEIGHT = 168;
+const PREVIEW_ASPECT_RATIO = 2.4;
 const EXPANDED_HEIGHT_RATIO = 0.68;
 const FIT_MARGIN = 28;
 
@@ -49,11 +50,16 @@ function RouteMap({ legs, height, isInteractive }: RouteMapProps): ReactNode {
 export function ItineraryMap({ itinerary }: { itinerary: Itinerary }): ReactNode {
   const styles = useStyles();
   const windowHeight = useWindowDimensions().height;
+  const { columnWidth } = useLayoutWidths();
+  const previewHeight = Math.max(
+    MIN_PREVIEW_HEIGHT,
+    Math.round(columnWidth / PREVIEW_ASPECT_RATIO),
+  );
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <View>
       <View aria-hidden>
-        <RouteMap legs={itinerary.legs} height={PREVIEW_HEIGHT} isInteractive={false} />
+        <RouteMap legs={itinerary.legs} height={previewHeight} isInteractive={false} />
       </View>
       <Touchable
         aria-label={strings.expand}

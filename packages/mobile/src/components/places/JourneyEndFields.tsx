@@ -69,14 +69,23 @@ function JourneyEndField({
 }
 
 export function JourneyEndFields({ from, to, onSwap }: JourneyEndFieldsProps): ReactNode {
+  const isStacked = useIsTextLarge();
+  const swapButton = (
+    <IconButton icon={ArrowUpDown} variant="sunken" label={strings.swap} onPress={onSwap} />
+  );
   return (
     <Row>
-      <Column fill gap="sm">
+      <Column fill gap={isStacked ? "none" : "sm"}>
         <JourneyEndField field="from" {...from} />
-        <Divider />
+        <Row>
+          <Column fill>
+            <Divider />
+          </Column>
+          {isStacked && swapButton}
+        </Row>
         <JourneyEndField field="to" {...to} />
       </Column>
-      <IconButton icon={ArrowUpDown} label={strings.swap} variant="sunken" onPress={onSwap} />
+      {!isStacked && swapButton}
     </Row>
   );
 }

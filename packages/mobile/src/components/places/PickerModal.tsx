@@ -3,8 +3,8 @@ import { SafeAreaView } from "react-native-safe-area-context";
 
 import { SampleLabelFrame } from "@/components/feedback";
 import { ScreenHeader } from "@/components/layout";
-import { ModalLayer } from "@/components/ui";
-import { createStyleHook } from "@/theme";
+import { Column, ModalLayer } from "@/components/ui";
+import { createStyleHook, useLayoutWidths } from "@/theme";
 
 interface PickerModalProps {
   title: string;
@@ -15,13 +15,16 @@ interface PickerModalProps {
 /** The full-screen frame of a search that returns one choice. */
 export function PickerModal({ title, onClose, children }: PickerModalProps): ReactNode {
   const styles = useStyles();
+  const { sideWidth } = useLayoutWidths();
   return (
     <ModalLayer label={title} onClose={onClose}>
       <SafeAreaView edges={["bottom"]} style={styles.picker}>
         <SampleLabelFrame>
-          <ScreenHeader title={title} onBack={onClose} />
+          <Column fill style={{ paddingHorizontal: sideWidth }}>
+            <ScreenHeader title={title} onBack={onClose} />
+            {children}
+          </Column>
         </SampleLabelFrame>
-        {children}
       </SafeAreaView>
     </ModalLayer>
   );

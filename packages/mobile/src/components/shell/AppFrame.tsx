@@ -3,15 +3,16 @@ import { View } from "react-native";
 
 import { SampleLabelFrame, ToastHost } from "@/components/feedback";
 import { useServices } from "@/services/ServicesContext";
-import { createStyleHook, MAX_COLUMN_WIDTH } from "@/theme";
+import { createStyleHook, useLayoutWidths } from "@/theme";
 
-/** The centred column that holds every screen, with the views that outlive navigation. */
+/** Holds every screen, with the views that outlive navigation. */
 export function AppFrame({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
+  const { frameWidth } = useLayoutWidths();
   const { overlays } = useServices();
   return (
     <View style={styles.window}>
-      <View role="main" style={styles.column}>
+      <View role="main" style={[styles.frame, { maxWidth: frameWidth }]}>
         <SampleLabelFrame>{children}</SampleLabelFrame>
         <ToastHost />
         {overlays?.map((Overlay, overlayIndex) => (
@@ -24,10 +25,9 @@ export function AppFrame({ children }: PropsWithChildren): ReactNode {
 
 const useStyles = createStyleHook(({ colors, overlayShadow }) => ({
   window: { flex: 1, alignItems: "center", backgroundColor: colors.border },
-  column: {
+  frame: {
     flex: 1,
     width: "100%",
-    maxWidth: MAX_COLUMN_WIDTH,
     overflow: "hidden",
     backgroundColor: colors.background,
     boxShadow: overlayShadow,

@@ -8,7 +8,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Icon, Text, Touchable } from "@/components/ui";
-import { createStyleHook, radius, spacing } from "@/theme";
+import { createStyleHook, radius, spacing, useLayoutWidths } from "@/theme";
 
 import { strings } from "./strings";
 
@@ -23,8 +23,12 @@ const TABS = [
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
+  const { sideWidth } = useLayoutWidths();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: insets.bottom, paddingHorizontal: sideWidth }]}
+    >
       {TABS.map(({ name, icon }) => {
         const route = state.routes.find((candidate) => candidate.name === name);
         if (!route) return null;
@@ -66,6 +70,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               maxFontSizeMultiplier={1.2}
               numberOfLines={1}
               adjustsFontSizeToFit
+              style={styles.label}
             >
               {label}
             </Text>
@@ -84,6 +89,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.card,
   },
   tab: { flex: 1, alignItems: "center", gap: 2, paddingVertical: 6 },
+  // A browser cannot shrink text to fit, so a wide font uses the space beside the shorter labels.
+  label: { maxWidth: "120%" },
   iconCircle: { padding: spacing.sm, borderRadius: radius.pill, backgroundColor: colors.card },
   selectedIconCircle: { backgroundColor: colors.primary },
   badge: {

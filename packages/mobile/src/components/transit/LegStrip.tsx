@@ -32,4 +32,4 @@ export function LegStrip({ legs }: { legs: Leg[] }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ leg: { maxWidth: "100%" }, streetLeg: { gap: 2 } });
+const styles = StyleSheet.create({ leg: { maxWidth: "100%" }, streetLeg: { columnGap: 2 } });

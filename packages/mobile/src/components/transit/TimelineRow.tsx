@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { Line } from "react-native-svg";
 
 import { Column, Row } from "@/components/ui";
-import { createStyleHook, MAX_FONT_SCALE, radius, typography, useIsTextLarge } from "@/theme";
+import { createStyleHook, radius, typography, useFontScale, useIsTextLarge } from "@/theme";
 
 const TIME_COLUMN_WIDTH = 48;
 const RAIL_WIDTH = 16;
@@ -44,7 +44,7 @@ function Rail({ color, isDotted }: RailStyle): ReactNode {
 export function TimelineRow({ time, rail, marker, label, children }: TimelineRowProps): ReactNode {
   const styles = useStyles();
   const isStacked = useIsTextLarge();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const lineHeight = typography.bodyStrong.lineHeight * fontScale;
   return (
     <Row align="stretch" role="group" accessible={label !== undefined} aria-label={label}>

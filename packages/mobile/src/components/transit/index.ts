@@ -6,3 +6,4 @@ export * from "./LineBadge";
 export * from "./LiveStatus";
 export * from "./modeIcons";
 export * from "./TimelineRow";
+export * from "./TimelineTime";

@@ -47,7 +47,7 @@ export function Banner({
   const style = [styles.banner, { backgroundColor: colors[background] }];
   const content = (
     <>
-      <Icon icon={icon ?? ICON_BY_TONE[tone]} size={18} color={foreground} />
+      {!isStacked && <Icon icon={icon ?? ICON_BY_TONE[tone]} size={18} color={foreground} />}
       <Column fill>
         <Text variant="label" color={foreground}>
           {message}

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
-import { MAX_FIXED_FONT_SCALE, spacing } from "@/theme";
+import { MAX_FIXED_FONT_SCALE, spacing, useLayoutWidths } from "@/theme";
 
 import { IconButton } from "./IconButton";
 import { ModalLayer } from "./ModalLayer";
@@ -20,8 +20,9 @@ interface BottomSheetProps {
 }
 
 export function BottomSheet({ title, onClose, children }: BottomSheetProps): ReactNode {
+  const { columnWidth } = useLayoutWidths();
   return (
-    <ModalLayer label={title} justify="flex-end" onClose={onClose}>
+    <ModalLayer label={title} maxWidth={columnWidth} justify="flex-end" onClose={onClose}>
       <SheetSurface style={styles.sheet}>
         <Row justify="space-between">
           <Text variant="title" role="heading" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>

@@ -71,7 +71,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     justifyContent: "center",
     gap: spacing.sm,
     paddingVertical: spacing.sm,
-    borderRadius: radius.pill,
+    // A pill with one line of text, whose corners stay clear of several.
+    borderRadius: radius.sheet,
   },
   small: { paddingHorizontal: spacing.lg },
   large: { minHeight: 52, paddingHorizontal: spacing.xl },

@@ -54,7 +54,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     justifyContent: "center",
     maxWidth: "100%",
     paddingVertical: 3,
-    borderRadius: radius.pill,
+    borderRadius: radius.sheet,
   },
   fillingTarget: { flexGrow: 1 },
   pill: {
@@ -65,7 +65,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     minHeight: 38,
     paddingHorizontal: 14,
     paddingVertical: spacing.xs,
-    borderRadius: radius.pill,
+    borderRadius: radius.sheet,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,

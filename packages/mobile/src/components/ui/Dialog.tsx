@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
-import { radius, spacing } from "@/theme";
+import { MAX_PHONE_WIDTH, radius, spacing } from "@/theme";
 
 import { Button } from "./Button";
 import { Card } from "./Card";
@@ -30,7 +30,7 @@ export function Dialog({
   onCancel,
 }: DialogProps): ReactNode {
   return (
-    <ModalLayer label={title} justify="center" onClose={onCancel}>
+    <ModalLayer label={title} maxWidth={MAX_PHONE_WIDTH} justify="center" onClose={onCancel}>
       <Card style={styles.dialog}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
           <Text variant="title" role="heading">
@@ -54,7 +54,7 @@ export function Dialog({
 const styles = StyleSheet.create({
   dialog: {
     maxHeight: "85%",
-    margin: spacing.xl,
+    margin: spacing.lg,
     padding: spacing.xl,
     paddingBottom: spacing.md,
     gap: spacing.xl,

@@ -2,11 +2,13 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import type { ColorName } from "@/theme";
+import { type ColorName, useFontScale } from "@/theme";
 
 import { Icon } from "./Icon";
 import { Row } from "./Row";
 import { Text } from "./Text";
+
+const MAX_ICON_SCALE = 1.5;
 
 interface IconLabelProps {
   icon: LucideIcon;
@@ -25,9 +27,10 @@ export function IconLabel({
   tabular,
 }: IconLabelProps): ReactNode {
   const isSmall = variant === "small";
+  const iconSize = (isSmall ? 14 : 16) * Math.min(useFontScale(), MAX_ICON_SCALE);
   return (
     <Row gap={isSmall ? "xs" : "sm"} style={styles.row}>
-      <Icon icon={icon} size={isSmall ? 14 : 16} color={color} />
+      <Icon icon={icon} size={iconSize} color={color} />
       <Text variant={variant} color={color} tabular={tabular}>
         {label}
       </Text>

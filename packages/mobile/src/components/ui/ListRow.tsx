@@ -16,6 +16,7 @@ interface ListRowProps extends Pick<
 > {
   title: string;
   subtitle?: string;
+  /** A decorative icon, whose space goes to the text when that is large. */
   leading?: ReactNode;
   /** Defaults to a chevron on a pressable row; null shows nothing. */
   trailing?: ReactNode;
@@ -39,7 +40,7 @@ export function ListRow({
   const isStacked = useIsTextLarge();
   const content = (
     <>
-      {leading}
+      {!isStacked && leading}
       <Column fill>
         <TitleBlock title={title} subtitle={subtitle} />
         {children}

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } fr
 import Animated, { useReducedMotion } from "react-native-reanimated";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
-import { createStyleHook, MAX_COLUMN_WIDTH } from "@/theme";
+import { createStyleHook, MAX_FONT_SCALE, MaxFontScaleContext, useLayoutWidths } from "@/theme";
 
 import { WindowFocusContext } from "./WindowFocusContext";
 
@@ -12,22 +12,24 @@ const FADE_IN = { animationName: { from: { opacity: 0 } }, animationDuration: 16
 
 interface ModalLayerProps {
   label: string;
-
+  /** Defaults to the width of the app. */
+  maxWidth?: number;
   justify?: "center" | "flex-end";
   /** Called for the backdrop, Android's back button and the escape key or gesture. */
   onClose: () => void;
   children: ReactNode;
 }
 
-/** A modal window that keeps its content in the app's column and above the keyboard. */
+/** A modal window that keeps its content centred and above the keyboard. */
 export function ModalLayer({
   label,
-
+  maxWidth,
   justify,
   onClose,
   children,
 }: ModalLayerProps): ReactNode {
   const styles = useStyles();
+  const { frameWidth } = useLayoutWidths();
   const isMotionReduced = useReducedMotion();
   // Android shows a modal's window before it is focusable, and a browser has first to record
   // the control that regains focus on closing.
@@ -38,18 +40,22 @@ export function ModalLayer({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-
       onShow={() => setIsWindowFocused(true)}
       onRequestClose={onClose}
     >
       <Animated.View style={[styles.scrim, !isMotionReduced && FADE_IN]}>
         <SafeAreaProvider>
-          <KeyboardAvoidingView behavior="padding" style={styles.column}>
+          <KeyboardAvoidingView
+            behavior="padding"
+            style={[styles.column, { maxWidth: maxWidth ?? frameWidth }]}
+          >
             <View
               onAccessibilityEscape={onClose}
               style={[styles.column, { justifyContent: justify }]}
             >
-              <WindowFocusContext value={isWindowFocused}>{children}</WindowFocusContext>
+              <WindowFocusContext value={isWindowFocused}>
+                <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
+              </WindowFocusContext>
             </View>
           </KeyboardAvoidingView>
           {/* The backdrop follows the content, so that a browser focuses the first control. */}
@@ -72,7 +78,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     flex: 1,
     alignSelf: "center",
     width: "100%",
-    maxWidth: MAX_COLUMN_WIDTH,
     pointerEvents: "box-none",
   },
 }));

@@ -23,7 +23,9 @@ export function Row({
     flexWrap: wrap ? "wrap" : "nowrap",
     alignItems: align,
     justifyContent: justify,
-    gap: spacing[gap],
+    // In a browser the `gap` shorthand would override a `rowGap` in `style`.
+    rowGap: spacing[gap],
+    columnGap: spacing[gap],
   };
   return <View {...viewProps} style={[layout, style]} />;
 }

@@ -3,7 +3,15 @@ import X from "lucide-react-native/icons/x";
 import { type ReactNode, use, useEffect, useRef, useState } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 
-import { createStyleHook, MAX_FONT_SCALE, radius, spacing, typography, useTheme } from "@/theme";
+import {
+  createStyleHook,
+  MAX_FIXED_FONT_SCALE,
+  radius,
+  spacing,
+  typography,
+  useIsTextLarge,
+  useTheme,
+} from "@/theme";
 
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
@@ -28,6 +36,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const theme = useTheme();
+  const isTextLarge = useIsTextLarge();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const shouldFocus = use(WindowFocusContext) && autoFocus;
@@ -44,14 +53,14 @@ export function TextField({
 
   return (
     <Row style={[styles.field, isFocused && styles.focused]}>
-      {icon && <Icon icon={icon} color="textSecondary" />}
+      {icon && !isTextLarge && <Icon icon={icon} color="textSecondary" />}
       <TextInput
         ref={inputRef}
         aria-label={label}
         placeholder={label}
         placeholderTextColor={theme.colors.textSecondary}
         keyboardAppearance={theme.name}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         {...inputProps}
         autoFocus={shouldFocus}
         value={value}

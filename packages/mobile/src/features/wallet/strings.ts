@@ -59,6 +59,7 @@ export const strings = {
     price: "Price",
     collected: "Collected",
     markedAsUsed: "Marked as used",
+    finished: { used: "This ticket has been used", expired: "This ticket has expired" },
     notices: {
       checking: {
         title: "Checking payment",

@@ -7,7 +7,6 @@ import { getTicketHref } from "@/lib/ticketLink";
 import type { PaymentGateway } from "@/services/paymentGateway";
 import { showToast } from "@/store/toastStore";
 import { useWalletTickets } from "@/store/wallet";
-import { MAX_FIXED_FONT_SCALE } from "@/theme";
 
 import { type FailedPurchase, useCheckout } from "../hooks/useCheckout";
 import { useQuote } from "../hooks/useQuote";
@@ -98,9 +97,7 @@ export function CheckoutPanel({
         onPress={checkout.requestPayment}
       />
       {isFirstPurchase && !failedPurchase && (
-        <Caption align="center" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
-          {strings.keptOnPhone}
-        </Caption>
+        <Caption align="center">{strings.keptOnPhone}</Caption>
       )}
       {earlierPurchase && (
         <RepeatPurchaseDialog

@@ -40,7 +40,7 @@ export function RailFare({ run, isPartial }: RailFareProps): ReactNode {
     SUMMARY_TYPES.map((type) => {
       const amountMinor = data?.fare?.prices.adult[type];
       return amountMinor
-        ? `${formatPrice(amountMinor)} ${ticketStrings.typeNames[type].toLowerCase()}`
+        ? `${formatPrice(amountMinor)}\u00A0${ticketStrings.typeNames[type].toLowerCase()}`
         : null;
     }),
   );

@@ -1,7 +1,7 @@
 import { type Departure, formatRegionalTime } from "@thonder/domain";
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import {
   DepartureCountdown,
@@ -13,7 +13,7 @@ import { LineBadge, LiveStatus } from "@/components/transit";
 import { Caption, Row, Text, Touchable } from "@/components/ui";
 import { getTripHref } from "@/lib/departureLinks";
 import { formatPlatform } from "@/lib/format";
-import { spacing, useIsTextLarge } from "@/theme";
+import { spacing, useFontScale, useIsTextLarge } from "@/theme";
 
 /** An upper estimate of the mean for `bodyStrong` text. */
 const CHARACTER_WIDTH = 10;
@@ -26,13 +26,13 @@ interface DepartureRowProps {
 export function DepartureRow({ departure, nowMs }: DepartureRowProps): ReactNode {
   const router = useRouter();
   const isStacked = useIsTextLarge();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { destination, operator, scheduled, expected, cancelled, platform, mode } = departure;
   const expectedText = describeExpectedTime(departure) ?? undefined;
   const isSuperseded = cancelled || expectedText !== undefined;
   const isScheduledTimeLeading = !isSuperseded && getCountdownMinutes(departure, nowMs) === null;
   // The destination wraps beside the badge if its longest word fits there, and else moves below it.
-  const longestWordLength = Math.max(...destination.split(" ").map((word) => word.length));
+  const longestWordLength = Math.max(...destination.split(/[ ~]/).map((word) => word.length));
   const countdown = !cancelled && (
     <View>
       <DepartureCountdown departure={departure} nowMs={nowMs} />
@@ -46,8 +46,8 @@ export function DepartureRow({ departure, nowMs }: DepartureRowProps): ReactNode
       onPress={() => router.push(getTripHref(departure))}
       style={styles.row}
     >
-      <Row>
-        <Row wrap style={styles.service}>
+      <Row align="flex-start">
+        <Row wrap align="flex-start" style={styles.service}>
           <LineBadge line={departure} isBesideDestination />
           <Text
             variant="bodyStrong"
@@ -78,8 +78,8 @@ export function DepartureRow({ departure, nowMs }: DepartureRowProps): ReactNode
 
 const styles = StyleSheet.create({
   row: { gap: 2, paddingVertical: spacing.md },
-  service: { flex: 1, rowGap: 2 },
-  destination: { flexGrow: 1, maxWidth: "100%" },
+  service: { flex: 1, rowGap: 0, paddingTop: 1 },
+  destination: { flexGrow: 1, paddingTop: 2 },
   details: { rowGap: 0 },
   superseded: { textDecorationLine: "line-through" },
 });

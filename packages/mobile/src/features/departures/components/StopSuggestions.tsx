@@ -3,6 +3,7 @@ import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import type { ReactNode } from "react";
 
 import { useNetwork } from "@/api/useNetwork";
+import { ErrorBanner } from "@/components/feedback";
 import { PlaceSection } from "@/components/places";
 import { IconTile, ListCard, ListRow, Section, SkeletonList } from "@/components/ui";
 import { useDeviceLocation } from "@/hooks/useDeviceLocation";
@@ -37,6 +38,12 @@ export function StopSuggestions({ onSelect }: { onSelect: (place: Place) => void
           )}
         </Section>
       )}
+      {!network.data &&
+        (network.error ? (
+          <ErrorBanner error={network.error} onRetry={network.refetch} />
+        ) : (
+          <SkeletonList />
+        ))}
       <PlaceSection
         title={strings.mainStations}
         places={network.data?.mainStations ?? []}

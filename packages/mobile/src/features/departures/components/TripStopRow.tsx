@@ -3,7 +3,7 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { TimelineRow } from "@/components/transit";
+import { TimelineRow, TimelineTime } from "@/components/transit";
 import { Caption, Column, Text, Touchable } from "@/components/ui";
 import { getStopHref } from "@/lib/departureLinks";
 import { formatPlatform, joinDetails } from "@/lib/format";
@@ -28,31 +28,19 @@ export function TripStopRow({ stop, mode, railColor, isLast }: TripStopRowProps)
   const isMajor = isSelected || isLast;
   const variant = isMajor ? "bodyStrong" : "body";
   const color = isPassed || isSkipped ? "textSecondary" : "text";
-  const details = [
-    isSelected && strings.yourStop,
-    platform && formatPlatform(platform, mode),
-    time !== scheduledTime && strings.scheduledTime(scheduledTime),
-  ];
+  const details = [isSelected && strings.yourStop, platform && formatPlatform(platform, mode)];
+  const deviationText = time !== scheduledTime && strings.scheduledTime(scheduledTime);
   const restrictionText = restriction && strings[restriction];
   return (
     <Touchable
       testID="trip-stop"
-      aria-label={joinDetails([time, name, ...details, restrictionText], ", ")}
+      aria-label={joinDetails([time, name, ...details, deviationText, restrictionText], ", ")}
       onPress={() => router.push(getStopHref(stop.placeId))}
     >
       <TimelineRow
         rail={isLast ? undefined : { color: railColor, isDotted: false }}
         marker={{ color: railColor, size: isMajor ? "major" : "minor" }}
-        time={
-          <Text
-            variant={variant}
-            color={time === scheduledTime ? color : "warning"}
-            tabular
-            style={[styles.time, isSkipped && styles.skippedTime]}
-          >
-            {time}
-          </Text>
-        }
+        time={<TimelineTime {...{ time, scheduledTime, variant, color }} isCancelled={isSkipped} />}
       >
         <Column style={styles.content}>
           <Text variant={variant} color={color}>
@@ -71,7 +59,5 @@ export function TripStopRow({ stop, mode, railColor, isLast }: TripStopRowProps)
 }
 
 const styles = StyleSheet.create({
-  content: { minHeight: MIN_TARGET_SIZE, paddingBottom: spacing.md },
-  time: { letterSpacing: -0.4 },
-  skippedTime: { textDecorationLine: "line-through" },
+  content: { minHeight: MIN_TARGET_SIZE + spacing.sm, paddingBottom: spacing.md },
 });

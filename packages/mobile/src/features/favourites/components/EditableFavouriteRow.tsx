@@ -35,7 +35,7 @@ export function EditableFavouriteRow({
   const { placeId, place } = favourite;
   const description = describePlace(place);
   return (
-    <Card testID="editable-favourite" style={styles.card}>
+    <Card testID="editable-favourite" style={[styles.card, isStacked && styles.stackedCard]}>
       <Pressable
         testID="drag-handle"
         aria-hidden
@@ -61,7 +61,7 @@ export function EditableFavouriteRow({
       >
         <TitleBlock title={place.name} subtitle={description} />
       </Column>
-      <View style={!isStacked && styles.buttonRow}>
+      <View style={[styles.buttonRow, isStacked && styles.stackedButtonRow]}>
         <IconButton
           icon={ArrowUp}
           label={strings.moveStopUp(place.name)}
@@ -96,6 +96,8 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     width: MIN_TARGET_SIZE,
   },
+  stackedCard: { flexWrap: "wrap" },
   buttonRow: { flexDirection: "row" },
+  stackedButtonRow: { width: "100%", justifyContent: "flex-end" },
   details: { paddingVertical: spacing.sm, userSelect: "none" },
 });

@@ -18,7 +18,7 @@ import { Column, ListRow, Skeleton } from "@/components/ui";
 import { useLiveDataAge } from "@/hooks/useLiveDataAge";
 import { getStopHref } from "@/lib/departureLinks";
 import { formatDayMarker, formatPlatform, joinDetails } from "@/lib/format";
-import { spacing, useIsTextLarge } from "@/theme";
+import { spacing, useIsNarrow, useIsTextLarge } from "@/theme";
 
 import { strings } from "../strings";
 
@@ -35,6 +35,8 @@ function summarizeDeparture(departure: Departure, nowMs: number): string {
 export function FavouriteRow({ place }: { place: Place }): ReactNode {
   const router = useRouter();
   const isStacked = useIsTextLarge();
+  // Beside both the icon and the countdown, a long name would have one word on each line.
+  const showsIcon = !useIsNarrow() && !isStacked;
   const { data, dataUpdatedAt, error, isLoading } = useBoardQuery({ stopId: place.id });
   const isRemoved = useStopResolution(place.id, error) === "removed";
   const age = useLiveDataAge(dataUpdatedAt);
@@ -55,7 +57,7 @@ export function FavouriteRow({ place }: { place: Place }): ReactNode {
         title={place.name}
         subtitle={subtitle}
         label={`${place.name}, ${nextDeparture ? describeDeparture(nextDeparture, nowMs) : subtitle}`}
-        leading={<PlaceIcon place={place} />}
+        leading={showsIcon && <PlaceIcon place={place} />}
         trailing={
           nextDeparture ? (
             <Column align={isStacked ? "flex-start" : "flex-end"}>
@@ -68,7 +70,7 @@ export function FavouriteRow({ place }: { place: Place }): ReactNode {
         }
         onPress={() => router.push(getStopHref(place.id))}
       />
-      <View style={styles.planButtons}>
+      <View style={[styles.planButtons, showsIcon && styles.indented]}>
         <PlanStopButtons place={place} variant="ghost" />
       </View>
     </View>
@@ -77,5 +79,6 @@ export function FavouriteRow({ place }: { place: Place }): ReactNode {
 
 const styles = StyleSheet.create({
   // Aligns the first button's icon with the title, and tucks the buttons into the row's padding.
-  planButtons: { marginLeft: 44, marginTop: -spacing.md, marginRight: -spacing.lg },
+  planButtons: { marginLeft: -spacing.sm, marginTop: -spacing.md, marginRight: -spacing.lg },
+  indented: { marginLeft: 44 },
 });

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { MapSize } from "@/components/map/mapModel";
 import type { JourneyEnd } from "@/lib/rides";
 import { useServices } from "@/services/ServicesContext";
-import { MIN_TARGET_SIZE } from "@/theme";
+import { MAX_PHONE_WIDTH, MIN_TARGET_SIZE } from "@/theme";
 
 import { STREET_ZOOM } from "../hooks/useCameraFollowing";
 import { useLiveMap } from "../hooks/useLiveMap";
@@ -146,5 +146,12 @@ export function LiveMap({
 }
 
 const styles = StyleSheet.create({
-  sheet: { position: "absolute", left: 0, right: 0, bottom: 0, maxHeight: "62%" },
+  sheet: {
+    position: "absolute",
+    bottom: 0,
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: MAX_PHONE_WIDTH,
+    maxHeight: "62%",
+  },
 });

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { strings as layoutStrings } from "@/components/layout/strings";
 import { Chip, ChipGroup, IconButton, Row } from "@/components/ui";
-import { spacing } from "@/theme";
+import { MAX_FIXED_FONT_SCALE, MAX_PHONE_WIDTH, MaxFontScaleContext, spacing } from "@/theme";
 
 import type { MapData } from "../hooks/useMapData";
 import type { MapLayers } from "../lib/buildMarkers";
@@ -26,24 +26,26 @@ export function MapHeader({ data, layers, onLayersChange, onBack }: MapHeaderPro
   const isLive =
     data.realtimeStatus === "live" && !data.vehicles.some(({ estimated }) => estimated);
   return (
-    <View style={[styles.header, { top: top + spacing.md }]}>
-      <Row style={styles.row}>
-        {onBack && <IconButton icon={ChevronLeft} label={layoutStrings.back} onPress={onBack} />}
-        <ChipGroup role="group" aria-label={strings.layers.group} style={styles.row}>
-          {LAYER_NAMES.map((name) => (
-            <Chip
-              key={name}
-              label={
-                name === "vehicles" && isLive ? strings.layers.liveVehicles : strings.layers[name]
-              }
-              selected={layers[name]}
-              onPress={() => onLayersChange({ ...layers, [name]: !layers[name] })}
-            />
-          ))}
-        </ChipGroup>
-      </Row>
-      <MapNotice data={data} showsVehicles={layers.vehicles} />
-    </View>
+    <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
+      <View style={[styles.header, { top: top + spacing.md }]}>
+        <Row style={styles.row}>
+          {onBack && <IconButton icon={ChevronLeft} label={layoutStrings.back} onPress={onBack} />}
+          <ChipGroup role="group" aria-label={strings.layers.group} style={styles.row}>
+            {LAYER_NAMES.map((name) => (
+              <Chip
+                key={name}
+                label={
+                  name === "vehicles" && isLive ? strings.layers.liveVehicles : strings.layers[name]
+                }
+                selected={layers[name]}
+                onPress={() => onLayersChange({ ...layers, [name]: !layers[name] })}
+              />
+            ))}
+          </ChipGroup>
+        </Row>
+        <MapNotice data={data} showsVehicles={layers.vehicles} />
+      </View>
+    </MaxFontScaleContext>
   );
 }
 
@@ -52,6 +54,7 @@ const styles = StyleSheet.create({
     position: "absolute",
     left: spacing.lg,
     right: spacing.lg,
+    maxWidth: MAX_PHONE_WIDTH,
     gap: spacing.sm,
     pointerEvents: "box-none",
   },

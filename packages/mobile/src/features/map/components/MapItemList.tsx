@@ -1,12 +1,13 @@
 import { SECOND_MS } from "@thonder/domain";
+import Navigation from "lucide-react-native/icons/navigation";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { PlaceIcon, PlaceRow } from "@/components/places";
-import { LineBadge } from "@/components/transit";
-import { BottomSheet, ListRow, Text } from "@/components/ui";
+import { BottomSheet, IconTile, ListRow, Text } from "@/components/ui";
 import { useNow } from "@/hooks/useNow";
 import { joinDetails } from "@/lib/format";
+import { getLineColors, useTheme } from "@/theme";
 
 import { formatBikeCounts } from "../lib/formatBikeCounts";
 import { getItemKey, isVehicle, type MapItem } from "../lib/mapItem";
@@ -29,7 +30,9 @@ function MapItemRow({
   nowMs: number;
   onPress: () => void;
 }): ReactNode {
+  const theme = useTheme();
   if (isVehicle(item)) {
+    const title = strings.markers.vehicle(item.line, item.headsign);
     const state = getVehicleState(item, nowMs);
     const details = [
       strings.list.nextStop(item.nextStopName),
@@ -38,10 +41,10 @@ function MapItemRow({
     return (
       <ListRow
         trailing={null}
-        leading={<LineBadge line={item} />}
-        title={item.headsign}
+        leading={<IconTile icon={Navigation} accentColor={getLineColors(item, theme).stroke} />}
+        title={title}
         subtitle={joinDetails(details)}
-        label={joinDetails([strings.markers.vehicle(item.line, item.headsign), ...details], ", ")}
+        label={joinDetails([title, ...details], ", ")}
         onPress={onPress}
       />
     );

@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useRef } from "react";
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from "react-native";
 
 import { IconButton, Row, SheetSurface, Text } from "@/components/ui";
-import { MAX_FIXED_FONT_SCALE, spacing } from "@/theme";
+import { MAX_FIXED_FONT_SCALE, MaxFontScaleContext, spacing } from "@/theme";
 
 import { useAndroidBack } from "../hooks/useAndroidBack";
 import { strings } from "../strings";
@@ -40,33 +40,30 @@ export function MapSheet({
 
   return (
     <SheetSurface role="region" aria-label={label ?? title} style={styles.sheet}>
-      <Row gap="md">
-        {leading}
-        <View ref={headingRef} tabIndex={-1} style={styles.heading}>
-          {eyebrow ? (
-            <Text variant="small" color="textSecondary">
-              {eyebrow}
+      <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
+        <Row gap="md">
+          {leading}
+          <View ref={headingRef} tabIndex={-1} style={styles.heading}>
+            {eyebrow ? (
+              <Text variant="small" color="textSecondary">
+                {eyebrow}
+              </Text>
+            ) : null}
+            <Text variant="title" role="heading" style={styles.title}>
+              {title}
             </Text>
-          ) : null}
-          <Text
-            variant="title"
-            role="heading"
-            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-            style={styles.title}
-          >
-            {title}
-          </Text>
-        </View>
-        <IconButton
-          icon={X}
-          label={closeLabel ?? strings.close}
-          variant="sunken"
-          onPress={onClose}
-        />
-      </Row>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
+          </View>
+          <IconButton
+            icon={X}
+            label={closeLabel ?? strings.close}
+            variant="sunken"
+            onPress={onClose}
+          />
+        </Row>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      </MaxFontScaleContext>
     </SheetSurface>
   );
 }

@@ -66,6 +66,7 @@ export function TrackingSheet({
         {lastVehicle && (
           <Button
             variant="secondary"
+            size="small"
             label={strings.tracking.departuresFrom(lastVehicle.nextStopName)}
             onPress={() => onOpenStop(lastVehicle.nextStopId)}
           />
@@ -83,7 +84,7 @@ export function TrackingSheet({
       closeLabel={strings.tracking.stop}
     >
       <NextStopCard vehicle={vehicle} nowMs={nowMs} />
-      <Row justify="space-between">
+      <Row wrap justify="space-between" style={styles.status}>
         <VehicleStatus vehicle={vehicle} nowMs={nowMs} />
         <Button
           variant="ghost"
@@ -97,4 +98,7 @@ export function TrackingSheet({
   );
 }
 
-const styles = StyleSheet.create({ link: { paddingHorizontal: spacing.xs } });
+const styles = StyleSheet.create({
+  status: { rowGap: 0 },
+  link: { paddingHorizontal: spacing.xs },
+});

@@ -1,12 +1,11 @@
 import { getRegionalDate, isTransitLeg, type Itinerary } from "@thonder/domain";
 import Hourglass from "lucide-react-native/icons/hourglass";
-import Leaf from "lucide-react-native/icons/leaf";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { describeStepFreeAccess, StepFreeStatus } from "@/components/places";
 import { DurationText, LegStrip, LiveStatus } from "@/components/transit";
-import { Badge, Caption, IconLabel, Row, SummaryCard, Text } from "@/components/ui";
+import { Badge, Caption, Row, SummaryCard, Text } from "@/components/ui";
 import { countMinutesBetween, formatShortDate, joinDetails } from "@/lib/format";
 
 import { describeLongWaits } from "../lib/describeLongWaits";
@@ -19,6 +18,7 @@ import {
   getItineraryMinutes,
 } from "../lib/summarizeItinerary";
 import { strings } from "../strings";
+import { Co2Saving } from "./Co2Saving";
 
 const MAX_COUNTDOWN_MINUTES = 60;
 
@@ -59,7 +59,6 @@ export function ItineraryCard({
       ? tags
       : [...tags, strings.arrivesOn(formatShortDate(arrivalDate))];
   const longWaits = describeLongWaits(legs);
-  const co2Color = co2SavedGrams > 0 ? "success" : "textSecondary";
   const label = joinDetails(
     [
       describeItinerary(itinerary, nowMs),
@@ -104,7 +103,7 @@ export function ItineraryCard({
       ))}
       <Row wrap justify="space-between" style={styles.textRow}>
         <Caption>{describeEffort(itinerary)}</Caption>
-        <IconLabel icon={Leaf} color={co2Color} label={strings.co2Saved(co2SavedGrams)} />
+        <Co2Saving grams={co2SavedGrams} />
       </Row>
       {showsAccess && <StepFreeStatus stepFree={stepFree} />}
     </SummaryCard>
@@ -113,5 +112,5 @@ export function ItineraryCard({
 
 const styles = StyleSheet.create({
   badges: { flexShrink: 1 },
-  textRow: { rowGap: 0 },
+  textRow: { rowGap: 2 },
 });

@@ -8,8 +8,8 @@ import { useNow } from "@/hooks/useNow";
 import { formatDayMarker, formatDuration, joinDetails } from "@/lib/format";
 
 import { describeChanges, formatTimeRange, getItineraryMinutes } from "../lib/summarizeItinerary";
-import { strings } from "../strings";
 import type { ItineraryContext, LegContext } from "../types";
+import { Co2Saving } from "./Co2Saving";
 import { ItineraryActions } from "./ItineraryActions";
 import { ItineraryTimeline } from "./ItineraryTimeline";
 
@@ -47,7 +47,6 @@ export function ItineraryDetail({
       eyebrow={joinDetails([
         formatDuration(getItineraryMinutes(itinerary)),
         describeChanges(itinerary),
-        strings.co2Saved(itinerary.co2SavedGrams),
       ])}
       action={slots.renderHeaderAction?.(context)}
     >
@@ -65,6 +64,9 @@ export function ItineraryDetail({
           slots.renderLegContent?.({ ...context, leg, legIndex })
         }
       />
+      <Row justify="center">
+        <Co2Saving grams={itinerary.co2SavedGrams} />
+      </Row>
       <ItineraryActions {...context}>{slots.renderActions?.(context)}</ItineraryActions>
       {slots.renderFooter?.(context)}
     </Screen>

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 
 import { LiveUnavailableBanner } from "@/components/feedback";
 import { Banner } from "@/components/ui";
+import { useIsOnline } from "@/hooks/useIsOnline";
 import { countMinutesBetween, formatTimeWithDay } from "@/lib/format";
 import { strings as sharedStrings } from "@/lib/strings";
 
@@ -28,6 +29,7 @@ export function ResultsNotices({
   results: PlanResults;
   nowMs: number;
 }): ReactNode {
+  const isOnline = useIsOnline();
   const { request, response } = results;
   const { itineraries, modesWithoutTimetable, realtimeStatus } = response;
   if (itineraries.length === 0) return null;
@@ -42,7 +44,7 @@ export function ResultsNotices({
           detail={strings.noTimetableDetail}
         />
       )}
-      {isToday && <LiveUnavailableBanner status={realtimeStatus} />}
+      {isToday && isOnline && <LiveUnavailableBanner status={realtimeStatus} />}
       {isAfterEndOfService(request, firstDeparture) && (
         <Banner
           icon={Moon}

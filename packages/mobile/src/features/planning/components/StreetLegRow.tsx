@@ -12,7 +12,7 @@ import { StyleSheet } from "react-native";
 import { type RailStyle, TimelineRow } from "@/components/transit";
 import { Caption, Column, Expander, Icon, Row, Text } from "@/components/ui";
 import { formatDistance, joinDetails } from "@/lib/format";
-import { spacing } from "@/theme";
+import { spacing, useIsTextLarge } from "@/theme";
 
 import { describeDirection, listVehicleInstructions } from "../lib/describeStreetLeg";
 import { describeLeg } from "../lib/summarizeItinerary";
@@ -45,6 +45,7 @@ export function StreetLegRow({
   children,
 }: StreetLegRowProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
+  const isStacked = useIsTextLarge();
   const distance = formatDistance(leg.distanceKm * 1000);
   const summary = joinDetails([
     describeLeg(leg),
@@ -64,8 +65,9 @@ export function StreetLegRow({
               <Icon icon={ICON_BY_TURN[step.turn]} size={16} color="textSecondary" />
               <Column fill>
                 <Text variant="caption">{describeDirection(step, leg.mode)}</Text>
+                {isStacked && <Caption>{formatDistance(step.distanceMetres)}</Caption>}
               </Column>
-              <Caption>{formatDistance(step.distanceMetres)}</Caption>
+              {!isStacked && <Caption>{formatDistance(step.distanceMetres)}</Caption>}
             </Row>
           ))}
         {listVehicleInstructions(leg, legIndex).map((instruction) => (

@@ -1,11 +1,9 @@
 import { formatRegionalTime, getRegionalDate } from "@thonder/domain";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { type RailStyle, TimelineRow } from "@/components/transit";
-import { Caption, Text } from "@/components/ui";
+import { type RailStyle, TimelineRow, TimelineTime } from "@/components/transit";
+import { Text } from "@/components/ui";
 import { formatShortDate, joinDetails } from "@/lib/format";
-import { useIsTextLarge } from "@/theme";
 
 import type { TimelinePoint } from "../lib/buildTimeline";
 import { detailStrings } from "../strings";
@@ -23,7 +21,6 @@ export function TimelinePointRow({
   markerColor,
   rail,
 }: TimelinePointRowProps): ReactNode {
-  const isStacked = useIsTextLarge();
   const time = formatRegionalTime(point.time);
   const scheduledTime = formatRegionalTime(point.scheduledTime);
   const hasDeviation = time !== scheduledTime;
@@ -39,23 +36,7 @@ export function TimelinePointRow({
       )}
       rail={rail}
       marker={{ color: markerColor, size: "major" }}
-      time={
-        <View>
-          <Text
-            variant="bodyStrong"
-            tabular
-            color={hasDeviation ? "warning" : "text"}
-            style={styles.time}
-          >
-            {time}
-          </Text>
-          {hasDeviation && (
-            <Caption tabular style={[styles.scheduledTime, !isStacked && styles.overhang]}>
-              {scheduledTime}
-            </Caption>
-          )}
-        </View>
-      }
+      time={<TimelineTime time={time} scheduledTime={scheduledTime} />}
     >
       <Text variant="bodyStrong">{point.name}</Text>
       {details !== "" && (
@@ -66,10 +47,3 @@ export function TimelinePointRow({
     </TimelineRow>
   );
 }
-
-const styles = StyleSheet.create({
-  time: { letterSpacing: -0.4 },
-  scheduledTime: { textDecorationLine: "line-through" },
-  // Uses the empty time column of the next row.
-  overhang: { position: "absolute", top: "100%" },
-});

@@ -36,17 +36,15 @@ export function TransitLegRows({ leg, rail, children }: TransitLegRowsProps): Re
           )}
           <Row wrap style={styles.wrappingRow}>
             <LineBadge line={leg} />
-            <Caption>{strings.headsign(leg.headsign)}</Caption>
+            <Caption style={styles.headsign}>{strings.headsign(leg.headsign)}</Caption>
+            <LiveStatus scheduled={leg.depart} expected={leg.expectedDepart} />
           </Row>
-          <Row wrap>
-            <Row wrap justify="space-between" style={[styles.wrappingRow, styles.summary]}>
-              {intermediateStops.length > 0 ? (
-                <Expander label={summary} expanded={isExpanded} onChange={setIsExpanded} />
-              ) : (
-                <Caption>{summary}</Caption>
-              )}
-              <LiveStatus scheduled={leg.depart} expected={leg.expectedDepart} />
-            </Row>
+          <Row wrap justify="space-between">
+            {intermediateStops.length > 0 ? (
+              <Expander label={summary} expanded={isExpanded} onChange={setIsExpanded} />
+            ) : (
+              <Caption>{summary}</Caption>
+            )}
             {leg.mode === "bus" && vehicleId !== null && (
               <Button
                 label={strings.track}
@@ -89,7 +87,7 @@ export function TransitLegRows({ leg, rail, children }: TransitLegRowsProps): Re
 const styles = StyleSheet.create({
   section: { paddingVertical: spacing.sm },
   wrappingRow: { rowGap: spacing.xs },
-  summary: { flexGrow: 1, flexBasis: 130 },
+  headsign: { flexGrow: 1 },
   stopName: { paddingBottom: spacing.sm },
   extras: { paddingBottom: spacing.md },
 });

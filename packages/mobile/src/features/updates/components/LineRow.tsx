@@ -7,12 +7,15 @@ import { StyleSheet } from "react-native";
 import { LineBadge } from "@/components/transit";
 import { Badge, Caption, Column, Row, Text, Touchable } from "@/components/ui";
 import { joinDetails } from "@/lib/format";
-import { spacing } from "@/theme";
+import { spacing, useFontScale } from "@/theme";
 
 import { useFollowedLineIds } from "../hooks/useFollowedLineIds";
 import { formatLineName } from "../lib/describeDisruption";
 import { followLines, unfollowLine } from "../lib/followedLines";
 import { strings } from "../strings";
+
+/** With less room than this, the follow badge moves below the description. */
+const MIN_DESCRIPTION_WIDTH = 140;
 
 interface LineRowProps {
   line: DescribedLine;
@@ -22,6 +25,7 @@ interface LineRowProps {
 /** The whole row follows or unfollows the line. */
 export function LineRow({ line, onUnfollow }: LineRowProps): ReactNode {
   const isFollowed = useFollowedLineIds().includes(line.lineId);
+  const fontScale = useFontScale();
 
   function toggleLine(): void {
     if (isFollowed) {
@@ -40,7 +44,10 @@ export function LineRow({ line, onUnfollow }: LineRowProps): ReactNode {
       onPress={toggleLine}
       style={styles.row}
     >
-      <Column gap="xs" style={styles.description}>
+      <Column
+        gap="xs"
+        style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_DESCRIPTION_WIDTH * fontScale }}
+      >
         <Row wrap style={styles.name}>
           <LineBadge line={line} />
           {line.operator !== line.line && <Text variant="label">{line.operator}</Text>}
@@ -64,6 +71,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.md,
   },
-  description: { flexGrow: 1, flexBasis: 140 },
   name: { rowGap: 2 },
 });

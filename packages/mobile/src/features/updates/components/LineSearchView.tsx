@@ -70,7 +70,19 @@ export function LineSearchView(): ReactNode {
         enterKeyHint="search"
         onChangeText={setText}
       />
-      {queryText === "" ? <LineSuggestions /> : <LineSearchResults queryText={queryText} />}
+      {queryText === "" ? (
+        <LineSuggestions
+          fallback={
+            <EmptyState
+              icon={Search}
+              title={strings.searchPromptTitle}
+              message={strings.noLinesMessage}
+            />
+          }
+        />
+      ) : (
+        <LineSearchResults queryText={queryText} />
+      )}
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 
 import { useApiQuery } from "@/api/useApiQuery";
 import { useNetwork } from "@/api/useNetwork";
-import { Section } from "@/components/ui";
+import { Section, SkeletonList } from "@/components/ui";
 import { useFavouritesStore } from "@/store/favouritesStore";
 import { useRecentsStore } from "@/store/recentsStore";
 
@@ -12,8 +12,14 @@ import { strings } from "../strings";
 import { ExpandableList } from "./ExpandableList";
 import { LineRow } from "./LineRow";
 
+interface LineSuggestionsProps {
+  hidesFollowed?: boolean;
+  /** Shown when there is nothing to suggest. */
+  fallback?: ReactNode;
+}
+
 /** Suggests lines from favourites and recent searches, or else from the main stations. */
-export function LineSuggestions({ hidesFollowed }: { hidesFollowed?: boolean }): ReactNode {
+export function LineSuggestions({ hidesFollowed, fallback }: LineSuggestionsProps): ReactNode {
   const { favourites } = useFavouritesStore();
   const { recents } = useRecentsStore();
   const mainStations = useNetwork().data?.mainStations ?? [];
@@ -24,7 +30,7 @@ export function LineSuggestions({ hidesFollowed }: { hidesFollowed?: boolean }):
   const journeys = recents
     .slice(0, MAX_SUGGESTION_SOURCE_COUNT)
     .map(({ from, to }) => ({ from, to }));
-  const { data } = useApiQuery(
+  const { data, isLoading } = useApiQuery(
     "suggestLines",
     stops.length + journeys.length > 0 ? { stops, journeys } : null,
     {
@@ -35,7 +41,8 @@ export function LineSuggestions({ hidesFollowed }: { hidesFollowed?: boolean }):
   const lines = (data?.lines ?? []).filter(
     ({ lineId }) => !hidesFollowed || !followedLineIds.includes(lineId),
   );
-  if (lines.length === 0) return null;
+  if (isLoading) return <SkeletonList rowCount={3} />;
+  if (lines.length === 0) return fallback;
   return (
     <Section title={isPersonal ? strings.suggested : strings.popular}>
       <ExpandableList

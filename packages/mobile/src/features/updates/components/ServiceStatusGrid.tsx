@@ -1,15 +1,19 @@
 import { SERVICE_TYPES, type ServiceType } from "@thonder/domain";
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 
 import { Card, IconLabel, Text, Touchable } from "@/components/ui";
-import { createStyleHook, radius, spacing, TONE_COLORS, useIsTextLarge } from "@/theme";
+import {
+  createStyleHook,
+  radius,
+  spacing,
+  TONE_COLORS,
+  useIsNarrow,
+  useIsTextLarge,
+} from "@/theme";
 
 import { type DisruptionReport, getServiceStatus } from "../lib/getServiceStatus";
 import { STATUS_APPEARANCES } from "../lib/statusAppearance";
 import { strings } from "../strings";
-
-const MIN_LARGE_NAME_WINDOW_WIDTH = 360;
 
 interface ServiceStatusGridProps {
   report: DisruptionReport;
@@ -26,7 +30,7 @@ export function ServiceStatusGrid({
   onSelect,
 }: ServiceStatusGridProps): ReactNode {
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < MIN_LARGE_NAME_WINDOW_WIDTH;
+  const isNarrow = useIsNarrow();
   const width = useIsTextLarge() ? "100%" : "50%";
   return (
     <Card role="group" aria-label={strings.serviceStatus} style={styles.grid}>

@@ -42,8 +42,8 @@ export function ActiveTicketCard({ item, nowMs, onPress }: TicketCardProps): Rea
   const { details } = item;
   return (
     <Card aria-label={describeWalletItem(item, nowMs)} onPress={onPress} style={styles.card}>
-      <Row wrap justify="space-between">
-        <Text variant="label" color="onPrimary">
+      <Row wrap align="baseline">
+        <Text variant="label" color="onPrimary" style={styles.product}>
           {describeProduct(item)}
         </Text>
         <Text variant="bodyStrong" color="onPrimary" tabular>
@@ -71,6 +71,7 @@ export function ActiveTicketCard({ item, nowMs, onPress }: TicketCardProps): Rea
 
 const useStyles = createStyleHook(({ colors }) => ({
   card: { gap: spacing.sm, backgroundColor: colors.primary, boxShadow: [] },
+  product: { flexGrow: 1, flexBasis: "65%" },
   perforation: { marginHorizontal: -spacing.lg - NOTCH_SIZE / 2 },
   notch: {
     width: NOTCH_SIZE,

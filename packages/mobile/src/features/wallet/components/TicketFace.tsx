@@ -1,4 +1,5 @@
 import Hourglass from "lucide-react-native/icons/hourglass";
+import TicketX from "lucide-react-native/icons/ticket-x";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
@@ -47,18 +48,18 @@ export function TicketFace({
   hasError,
 }: TicketFaceProps): ReactNode {
   const styles = useStyles();
+  const isFinished = state === "used" || state === "expired";
   return (
     <Card style={styles.card}>
       <Text variant="title" align="center">
         {ticketStrings.route(details, "\n")}
       </Text>
       {details.sample && <Badge tone="warning" label={strings.sampleTicket} />}
+      {isFinished && <Badge tone="danger" icon={TicketX} label={strings.detail.finished[state]} />}
       {state === "checking" || state === "pending" || state === "refunded" ? (
         <NoBarcodeNotice state={state} hasError={hasError} />
       ) : (
-        ticket && (
-          <TicketBarcode ticket={ticket} showsScanHint={state !== "used" && state !== "expired"} />
-        )
+        ticket && <TicketBarcode ticket={ticket} showsScanHint={!isFinished} />
       )}
     </Card>
   );
@@ -70,7 +71,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     alignSelf: "stretch",
     justifyContent: "center",
     minHeight: 240,
-    padding: spacing.xl,
+    padding: spacing.lg,
     borderRadius: radius.tile,
     backgroundColor: colors.sunken,
   },
