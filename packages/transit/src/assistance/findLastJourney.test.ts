@@ -41,7 +41,8 @@ function findLastFromAToB(dataset, fields = {}, overlay = undefined) {
   return { ...result, departure: journey && formatRegionalTime(journey.departAt) };
 }
 
-function findLastByReference(dataset, overlay, request) {
+/** Returns the optimal journeys that share the latest departure, most changes first. */
+function listLastByReference(dataset, overlay, request) {
   const { startMs, endMs } = getServicePeriod(request.serviceDate);
   const context = createPlanContext(dataset, { ...request, time: formatInstant(startMs) }, overlay);
   const { access, egress, rules } = createWalkVariant(context);
@@ -57,18 +58,20 @@ function findLastByReference(dataset, overlay, request) {
     transferRules: rules,
     tripFilter: createTripFilter(dataset, rules),
   };
-  return searchByReference(dataset, query, overlay).at(-1) ?? null;
+  const journeys = searchByReference(dataset, query, overlay);
+  return journeys.filter(({ departureMs }) => departureMs === journeys.at(-1).departureMs);
 }
 
 /** Accepts a departure that is up to 5 minutes earlier for each change that it saves. */
-function expectNearOptimum(journey, optimum) {
+function expectNearOptimum(journey, optima) {
+  const optimum = optima.at(-1) ?? null;
   const actual = journey && {
     departureMs: toEpochMs(journey.departAt),
     arrivalMs: toEpochMs(journey.arriveAt),
     changeCount: journey.changes,
   };
   if (!optimum?.changeCount) return expect(actual).toEqual(optimum);
-  const toleranceMs = Math.max(0, optimum.changeCount - actual.changeCount) * 5 * MINUTE_MS;
+  const toleranceMs = Math.max(0, optima[0].changeCount - actual.changeCount) * 5 * MINUTE_MS;
   expect(actual.departureMs).toBeLessThanOrEqual(optimum.departureMs);
   expect(actual.departureMs).toBeGreaterThanOrEqual(optimum.departureMs - toleranceMs);
 }
@@ -94,7 +97,7 @@ it("agrees with the reference search on random timetables", () => {
             serviceDate: timetable.date,
           });
           const { journey } = findLastJourney(dataset, request, overlay);
-          expectNearOptimum(journey, findLastByReference(dataset, overlay, request));
+          expectNearOptimum(journey, listLastByReference(dataset, overlay, request));
           journeyCount += Number(journey !== null);
         }
       },

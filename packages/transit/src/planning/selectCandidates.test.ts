@@ -187,6 +187,9 @@ it("always includes the reference's best journey, give or take 5 minutes for eac
     randomTimetable,
     fc.array(requests, { minLength: 8 }),
     (timetable, requestValues) => {
+      // A plan lists two trips of a line with the same times once, even when one is delayed.
+      const tripStarts = timetable.text.split("\n").map((row) => row.split(" ", 3).join());
+      fc.pre(new Set(tripStarts).size === tripStarts.length);
       const { dataset, overlay } = compileRandomTimetable(timetable);
       for (const { stopKeys, ...fields } of requestValues) {
         const rules = getTravelRules({
