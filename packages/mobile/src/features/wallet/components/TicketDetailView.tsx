@@ -11,7 +11,7 @@ import { ticketStrings } from "@/lib/ticketStrings";
 import { deleteWalletEntry, useWalletStore, type WalletEntry } from "@/store/wallet";
 
 import { useTicketRefresh } from "../hooks/useWalletSync";
-import { getWalletItem, type WalletItem } from "../lib/walletItem";
+import { getWalletItem, isUnconfirmed, type WalletItem } from "../lib/walletItem";
 import { strings } from "../strings";
 import { TicketActions } from "./TicketActions";
 import { TicketFace } from "./TicketFace";
@@ -50,7 +50,6 @@ function MissingTicket({ entry }: { entry: WalletEntry | undefined }): ReactNode
 function TicketDetail({ item, entry }: { item: WalletItem; entry: WalletEntry }): ReactNode {
   const { state, details } = item;
   const { error, refetch } = useTicketRefresh(item.id, state === "active");
-  const isUnconfirmed = state === "checking" || state === "pending";
   return (
     <Screen
       showBack
@@ -59,14 +58,14 @@ function TicketDetail({ item, entry }: { item: WalletItem; entry: WalletEntry })
       action={state !== "checking" && <TicketStateBadge state={state} />}
     >
       <UnsavedWalletBanner />
-      {error && isUnconfirmed && <ErrorBanner error={error} onRetry={refetch} />}
+      {error && isUnconfirmed(item) && <ErrorBanner error={error} onRetry={refetch} />}
       <TicketFace item={item} hasError={error !== null} />
       <TicketFacts item={item} />
       <TicketActions item={item} />
       {entry.kind === "ticket" && (
         <LastUpdated
           updatedAtMs={entry.updatedAtMs}
-          onRetry={error && !isUnconfirmed ? refetch : undefined}
+          onRetry={error && !isUnconfirmed(item) ? refetch : undefined}
         />
       )}
     </Screen>

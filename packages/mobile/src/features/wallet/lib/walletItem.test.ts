@@ -18,11 +18,12 @@ it("groups tickets, with the soonest upcoming and the latest finished first", ()
     buildEntry("used", { status: "used", usedAt: "2027-01-13T07:00:00Z" }),
     buildEntry("pendingTomorrow", { status: "pending", travelDate: "2027-01-14" }),
     buildEntry("thirdDay", { type: "threeDaySelect", travelDate: "2027-01-11" }),
+    buildEntry("today", {}),
     { kind: "purchase", id: "checking", status: "checking", quote: buildTestQuote() },
     { kind: "purchase", id: "unpaid", status: "unpaid", quote: buildTestQuote() },
   ];
   const rowIds = listWalletRows(entries, TEST_NOW_MS).map((row) => row.id ?? `[${row}]`);
   expect(rowIds.join(" ")).toBe(
-    "[active] thirdDay checking [upcoming] pendingTomorrow nextWeek [finished] used expired",
+    "[active] thirdDay today checking [upcoming] pendingTomorrow nextWeek [finished] used expired",
   );
 });

@@ -65,7 +65,11 @@ function getSortKey(item: WalletItem): number {
     : toEpochMs(item.details.validFrom);
 }
 
-/** Returns each non-empty group's name, followed by its items. */
+export function isUnconfirmed({ state }: WalletItem): boolean {
+  return state === "checking" || state === "pending";
+}
+
+/** Returns each non-empty group's name, followed by its items. Unconfirmed ones lose ties. */
 export function listWalletRows(
   entries: readonly WalletEntry[],
   nowMs: number,
@@ -73,7 +77,12 @@ export function listWalletRows(
   const items = entries
     .flatMap((entry) => getWalletItem(entry, nowMs) ?? [])
     .map((item) => ({ item, group: getGroup(item, nowMs), sortKey: getSortKey(item) }))
-    .sort((a, b) => a.sortKey - b.sortKey || (a.item.id < b.item.id ? -1 : 1));
+    .sort(
+      (a, b) =>
+        a.sortKey - b.sortKey ||
+        Number(isUnconfirmed(a.item)) - Number(isUnconfirmed(b.item)) ||
+        (a.item.id < b.item.id ? -1 : 1),
+    );
   return WALLET_GROUPS.flatMap((name) => {
     const groupItems = items.filter(({ group }) => group === name).map(({ item }) => item);
     return groupItems.length === 0 ? [] : [name, ...groupItems];
