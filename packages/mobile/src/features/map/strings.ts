@@ -37,6 +37,7 @@ export const strings = {
     partlyEstimated: "Dashed buses are timetable estimates",
     loading: "Finding buses…",
     feedStale: "Live positions have stopped updating",
+    feedUnavailable: "Live positions are unavailable just now",
     noVehicles: "No city buses in this area just now",
   },
   location: {

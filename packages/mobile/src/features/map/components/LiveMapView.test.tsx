@@ -34,9 +34,14 @@ const buildCurrentVehicle = (overrides?) =>
   buildVehicle({ updatedAt: new Date().toISOString(), ...overrides });
 const getMap = () => screen.getByTestId("google-map");
 
-async function renderMap({ getVehicles = () => [], places = [], vehicleId = null }) {
+async function renderMap({
+  getVehicles = () => [],
+  places = [],
+  vehicleId = null,
+  realtimeStatus = "live",
+}) {
   mockFunctions({
-    vehicles: () => ({ ...STAMP, vehicles: getVehicles(), bikeStations: [] }),
+    vehicles: () => ({ ...STAMP, realtimeStatus, vehicles: getVehicles(), bikeStations: [] }),
     findNearbyPlaces: () => ({ ...STAMP, places }),
   });
   await renderWithServices(<TestMap initialVehicleId={vehicleId} />, { MapView: GoogleMapView });
@@ -66,6 +71,11 @@ describe("LiveMapView on the phone's map", () => {
     await advanceTimers(10);
     fireEvent.press(screen.getByLabelText("May Street stop"));
     expect(onOpenStop).toHaveBeenCalledWith("may-street");
+  });
+
+  it("distinguishes unavailable live data from an area without vehicles", async () => {
+    await renderMap({ realtimeStatus: "unavailable" });
+    expect(screen.getByText("Live positions are unavailable just now")).toBeOnTheScreen();
   });
 
   it("follows a pressed vehicle until the sheet is dismissed", async () => {

@@ -16,6 +16,7 @@ function getVehicleNotice({ vehicles, realtimeStatus }: MapData): string | null 
       : strings.notices.partlyEstimated;
   }
   if (realtimeStatus === "stale") return strings.notices.feedStale;
+  if (realtimeStatus === "unavailable") return strings.notices.feedUnavailable;
   return vehicles.length === 0 ? strings.notices.noVehicles : null;
 }
 
