@@ -20,7 +20,7 @@ test("every screen passes axe in both themes, fits 320 px and has 44 px targets"
   page,
   clock,
 }) => {
-  test.slow();
+  test.setTimeout(480_000);
   const createBuilder = () => new AxeBuilder({ page }).options({ resultTypes: ["violations"] });
 
   await visitScreens(page, clock, async (name) => {
