@@ -12,4 +12,5 @@ export const strings = {
   noTimetable: (modes: TransitMode[]): string =>
     `No ${modes.map((mode) => `${mode} `).join("or ")}timetable for this date yet`,
   undo: "Undo",
+  linkFailed: "Couldn't open that page. Check that this phone has a web browser.",
 } as const;

@@ -43,5 +43,4 @@ export const strings = {
   website: "Website",
   terms: "Terms of use",
   proprietaryNote: "This library is not open source. It is used under its owner's terms.",
-  linkFailed: "Couldn't open that page. Check that this phone has a web browser.",
 } as const;

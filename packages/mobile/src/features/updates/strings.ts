@@ -60,7 +60,6 @@ export const strings = {
   affectedStops: "Affected stops",
   seeDepartures: "See departures",
   moreInformation: "More from the operator",
-  linkFailed: "Couldn't open that page",
   endedTitle: "This update has ended",
   endedMessage: "It no longer applies, or the operator has withdrawn it.",
   seeAllUpdates: "See all updates",

@@ -2,8 +2,7 @@ import ExternalLink from "lucide-react-native/icons/external-link";
 import type { ReactNode } from "react";
 
 import { Icon, ListRow } from "@/components/ui";
-
-import { openWebPage } from "../lib/openWebPage";
+import { openWebPage } from "@/lib/openWebPage";
 
 interface WebLinkRowProps {
   title: string;

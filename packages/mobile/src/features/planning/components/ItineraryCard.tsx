@@ -1,4 +1,4 @@
-import { getRegionalDate, isTransitLeg, type Itinerary } from "@thonder/domain";
+import { getRegionalDate, type Itinerary } from "@thonder/domain";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -7,6 +7,7 @@ import { describeStepFreeAccess, StepFreeStatus } from "@/components/places";
 import { DurationText, LegStrip, LiveStatus } from "@/components/transit";
 import { Badge, Caption, Row, SummaryCard, Text } from "@/components/ui";
 import { countMinutesBetween, formatShortDate, joinDetails } from "@/lib/format";
+import { hasRide } from "@/lib/rides";
 
 import { describeLongWaits } from "../lib/describeLongWaits";
 import {
@@ -49,7 +50,7 @@ export function ItineraryCard({
   onPress,
 }: ItineraryCardProps): ReactNode {
   const { departAt, arriveAt, legs, stepFree, co2SavedGrams } = itinerary;
-  const countdown = legs.some(isTransitLeg)
+  const countdown = hasRide(itinerary)
     ? describeCountdown(countMinutesBetween(nowMs, departAt), isNext)
     : null;
   const liveLeg = findLiveLeg(itinerary);

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { getRegionalDate, isTransitLeg, type Itinerary } from "@thonder/domain";
+import { getRegionalDate, type Itinerary } from "@thonder/domain";
 import { useRouter } from "expo-router";
 import { type ReactNode, useRef } from "react";
 import { StyleSheet } from "react-native";
@@ -10,6 +10,7 @@ import { Button, Column, Section } from "@/components/ui";
 import { useNow } from "@/hooks/useNow";
 import { countMinutesBetween, formatDay } from "@/lib/format";
 import { getItineraryHref } from "@/lib/planLink";
+import { hasRide } from "@/lib/rides";
 import { spacing } from "@/theme";
 
 import type { PlanResults } from "../hooks/usePlanResults";
@@ -60,7 +61,7 @@ export function ResultsList({
   const orderedItineraries = isLatestFirst ? [...itineraries].reverse() : itineraries;
   const pages = getAdjacentPages(itineraries);
   const nextItinerary = itineraries.find(
-    ({ departAt, legs }) => legs.some(isTransitLeg) && countMinutesBetween(nowMs, departAt) >= 0,
+    (itinerary) => hasRide(itinerary) && countMinutesBetween(nowMs, itinerary.departAt) >= 0,
   );
 
   const renderPageButton = (direction: "earlier" | "later"): ReactNode =>

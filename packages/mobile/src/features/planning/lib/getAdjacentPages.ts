@@ -1,11 +1,12 @@
 import {
   formatInstant,
-  isTransitLeg,
   type Itinerary,
   MINUTE_MS,
   type PlanRequest,
   toEpochMs,
 } from "@thonder/domain";
+
+import { hasRide } from "@/lib/rides";
 
 export type ResultsPage = Pick<PlanRequest, "time" | "timeMode">;
 
@@ -13,7 +14,7 @@ export type ResultsPage = Pick<PlanRequest, "time" | "timeMode">;
 export function getAdjacentPages(
   itineraries: Itinerary[],
 ): Record<"earlier" | "later", ResultsPage> | null {
-  const timetabled = itineraries.filter(({ legs }) => legs.some(isTransitLeg));
+  const timetabled = itineraries.filter(hasRide);
   if (timetabled.length === 0) return null;
   const firstArrivalMs = Math.min(...timetabled.map(({ arriveAt }) => toEpochMs(arriveAt)));
   const lastDepartureMs = Math.max(...timetabled.map(({ departAt }) => toEpochMs(departAt)));

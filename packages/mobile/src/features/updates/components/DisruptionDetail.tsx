@@ -4,12 +4,11 @@ import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import ExternalLink from "lucide-react-native/icons/external-link";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { type ReactNode, useEffect } from "react";
-import { Linking } from "react-native";
 
 import { Badge, Button, Card, IconTile, ListRow, Row, Section, Text } from "@/components/ui";
 import { useIsScreenActive } from "@/hooks/useIsScreenActive";
 import { getStopHref } from "@/lib/departureLinks";
-import { showToast } from "@/store/toastStore";
+import { openWebPage } from "@/lib/openWebPage";
 
 import { listWholeOperators } from "../lib/describeDisruption";
 import { recordAlertIds } from "../lib/recordAlertIds";
@@ -22,10 +21,6 @@ import { LineRow } from "./LineRow";
 interface DisruptionDetailProps {
   disruption: Disruption;
   nowMs: number;
-}
-
-function openUrl(url: string): void {
-  Linking.openURL(url).catch(() => showToast({ message: strings.linkFailed }));
 }
 
 export function DisruptionDetail({ disruption, nowMs }: DisruptionDetailProps): ReactNode {
@@ -72,7 +67,7 @@ export function DisruptionDetail({ disruption, nowMs }: DisruptionDetailProps): 
             icon={ExternalLink}
             variant="secondary"
             size="small"
-            onPress={() => openUrl(url)}
+            onPress={() => openWebPage(url)}
           />
         )}
       </Card>

@@ -2,7 +2,7 @@ import { Linking } from "react-native";
 
 import { showToast } from "@/store/toastStore";
 
-import { strings } from "../strings";
+import { strings } from "./strings";
 
 export function openWebPage(url: string): void {
   Linking.openURL(url).catch(() => showToast({ message: strings.linkFailed }));
