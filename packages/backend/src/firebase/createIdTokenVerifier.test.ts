@@ -12,9 +12,9 @@ const httpAgent = Object.assign(new Agent(), {
   createConnection: (_options, callback) => void callback(new Error("simulated outage")),
 });
 const credential = { getAccessToken: async () => ({ access_token: "unused", expires_in: 3600 }) };
-const verifyIdToken = createIdTokenVerifier(
-  getAuth(initializeApp({ projectId, httpAgent, credential })),
-);
+// The app has a name because another test file in this worker may have created the default app.
+const app = initializeApp({ projectId, httpAgent, credential }, projectId);
+const verifyIdToken = createIdTokenVerifier(getAuth(app));
 
 it("reports a malformed token as invalid", async () => {
   expect(await verifyIdToken("a.b.c", { checkRevoked: false })).toBeNull();
