@@ -62,7 +62,6 @@ export function ScreenHeader({ title, eyebrow, action, onBack }: ScreenHeaderPro
           <Text
             variant={onBack ? getTitleVariant(title, titleWidth / fontScale) : "display"}
             role="heading"
-
             numberOfLines={MAX_TITLE_LINE_COUNT}
           >
             {title}

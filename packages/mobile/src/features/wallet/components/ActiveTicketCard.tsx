@@ -5,11 +5,11 @@ import { View } from "react-native";
 import Svg, { Line } from "react-native-svg";
 
 import { Card, Icon, Row, Text } from "@/components/ui";
-import { ticketStrings } from "@/lib/ticketStrings";
 import { createStyleHook, radius, spacing, useTheme } from "@/theme";
 
 import { describeProduct, describeTiming, describeWalletItem } from "../lib/describeWalletItem";
 import { strings } from "../strings";
+import { TicketRoute } from "./TicketRoute";
 import type { TicketCardProps } from "./TicketRow";
 
 const NOTCH_SIZE = 16;
@@ -50,9 +50,7 @@ export function ActiveTicketCard({ item, nowMs, onPress }: TicketCardProps): Rea
           {formatPrice(details.amountMinor)}
         </Text>
       </Row>
-      <Text variant="title" color="onPrimary">
-        {ticketStrings.route(details, "\n")}
-      </Text>
+      <TicketRoute route={details} color="onPrimary" />
       <Perforation />
       <Row wrap justify="space-between">
         <Text variant="label" color="onPrimary">

@@ -5,12 +5,12 @@ import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
 
 import { Badge, Caption, Card, Column, Icon, Text } from "@/components/ui";
-import { ticketStrings } from "@/lib/ticketStrings";
 import { createStyleHook, radius, spacing, useTheme } from "@/theme";
 
 import type { WalletItem } from "../lib/walletItem";
 import { strings } from "../strings";
 import { TicketBarcode } from "./TicketBarcode";
+import { TicketRoute } from "./TicketRoute";
 
 function NoBarcodeNotice({
   state,
@@ -51,9 +51,7 @@ export function TicketFace({
   const isFinished = state === "used" || state === "expired";
   return (
     <Card style={styles.card}>
-      <Text variant="title" align="center">
-        {ticketStrings.route(details, "\n")}
-      </Text>
+      <TicketRoute route={details} align="center" />
       {details.sample && <Badge tone="warning" label={strings.sampleTicket} />}
       {isFinished && <Badge tone="danger" icon={TicketX} label={strings.detail.finished[state]} />}
       {state === "checking" || state === "pending" || state === "refunded" ? (
