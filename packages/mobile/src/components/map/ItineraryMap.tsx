@@ -15,7 +15,8 @@ import { useMapSize } from "./useMapSize";
 const MIN_PREVIEW_HEIGHT = 168;
 const PREVIEW_ASPECT_RATIO = 2.4;
 const EXPANDED_HEIGHT_RATIO = 0.68;
-const FIT_MARGIN = 28;
+/** The horizontal margin keeps the route's markers clear of the expand icon. */
+const FIT_MARGINS = { horizontal: 52, vertical: 28 };
 
 interface RouteMapProps {
   legs: Itinerary["legs"];
@@ -29,7 +30,7 @@ function RouteMap({ legs, height, isInteractive }: RouteMapProps): ReactNode {
   const [size, handleLayout] = useMapSize();
   const { lines, markers } = buildItineraryScene(legs, useTheme());
   const positions = lines.flatMap(({ geometry }) => geometry.map(([lat, lon]) => ({ lat, lon })));
-  const camera = size && positions.length > 0 ? fitCamera(positions, size, FIT_MARGIN) : null;
+  const camera = size && positions.length > 0 ? fitCamera(positions, size, FIT_MARGINS) : null;
   return (
     <View style={[styles.frame, { height }]} onLayout={handleLayout}>
       {camera && (

@@ -5,6 +5,7 @@ import { describe, expect, it } from "vitest";
 import { fitCamera, getCameraBounds } from "./mapCamera";
 
 const size = { width: 390, height: 200 };
+const margins = { horizontal: 50, vertical: 20 };
 const positionArbitrary = fc.record({
   lat: fc.double({ min: 51, max: 56, noNaN: true }),
   lon: fc.double({ min: -11, max: -5, noNaN: true }),
@@ -23,17 +24,19 @@ describe("getCameraBounds", () => {
 });
 
 describe("fitCamera", () => {
-  it("shows every position", () => {
+  it("shows every position clear of the margins", () => {
+    // One point larger than the area inside the margins, to allow for rounding.
+    const innerSize = { width: 291, height: 161 };
     fc.assert(
       fc.property(fc.array(positionArbitrary, { minLength: 1 }), (positions) => {
-        const bounds = getCameraBounds(fitCamera(positions, size, 20), size);
+        const bounds = getCameraBounds(fitCamera(positions, size, margins), innerSize);
         expect(positions.filter((position) => !containsPosition(bounds, position))).toEqual([]);
       }),
     );
   });
 
   it("limits the zoom for a single position", () => {
-    const camera = fitCamera([REGION_CENTRE], size, 20);
+    const camera = fitCamera([REGION_CENTRE], size, margins);
     expect(camera.zoom).toBe(16);
     expect(getDistanceMetres(camera.centre, REGION_CENTRE)).toBeLessThan(0.01);
   });

@@ -25,11 +25,11 @@ export function getCameraBounds(camera: MapCamera, size: MapSize): BoundingBox {
   return [southWest.lon, southWest.lat, northEast.lon, northEast.lat];
 }
 
-/** Returns the closest camera that shows all `positions`, `margin` points clear of each edge. */
+/** Returns the closest camera that shows all `positions`, `margins` points clear of the edges. */
 export function fitCamera(
   positions: readonly Position[],
   size: MapSize,
-  margin: number,
+  margins: { horizontal: number; vertical: number },
 ): MapCamera {
   let [minX, minY, maxX, maxY] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const { x, y } of positions.map(projectPosition)) {
@@ -39,8 +39,8 @@ export function fitCamera(
     maxY = Math.max(maxY, y);
   }
   const worldWidth = Math.min(
-    Math.max(size.width - 2 * margin, 1) / (maxX - minX),
-    Math.max(size.height - 2 * margin, 1) / (maxY - minY),
+    Math.max(size.width - 2 * margins.horizontal, 1) / (maxX - minX),
+    Math.max(size.height - 2 * margins.vertical, 1) / (maxY - minY),
   );
   return {
     centre: unprojectPoint((minX + maxX) / 2, (minY + maxY) / 2),
