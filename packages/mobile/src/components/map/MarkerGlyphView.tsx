@@ -43,6 +43,20 @@ function VehicleClusterGlyph({ count }: { count: number }): ReactNode {
   );
 }
 
+function BikeGlyph({ text, isSelected }: { text: string; isSelected: boolean }): ReactNode {
+  const styles = useStyles();
+  const color = isSelected ? "onPrimary" : "text";
+  return (
+    <View style={styles.callout}>
+      <View style={[styles.pill, isSelected && styles.selected]}>
+        <Icon icon={MODE_ICONS.bike} size={14} color={color} />
+        {text !== "" && <GlyphText text={text} color={color} />}
+      </View>
+      <View style={[styles.calloutStem, isSelected && styles.selected]} />
+    </View>
+  );
+}
+
 function StaticGlyph({ glyph }: { glyph: Exclude<MarkerGlyph, { type: "vehicle" }> }): ReactNode {
   const styles = useStyles();
   switch (glyph.type) {
@@ -63,15 +77,7 @@ function StaticGlyph({ glyph }: { glyph: Exclude<MarkerGlyph, { type: "vehicle" 
         </View>
       );
     case "bikes":
-      return (
-        <View style={styles.callout}>
-          <View style={styles.pill}>
-            <Icon icon={MODE_ICONS.bike} size={14} />
-            {glyph.text !== "" && <GlyphText text={glyph.text} />}
-          </View>
-          <View style={styles.calloutStem} />
-        </View>
-      );
+      return <BikeGlyph text={glyph.text} isSelected={glyph.isSelected} />;
     case "routePoint":
       return (
         <View
@@ -150,6 +156,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   // Only the upper half is drawn: a dock is often beside a stop, which stays visible below it.
   callout: { alignItems: "center", height: 72 },
   calloutStem: { width: 2, height: 10, backgroundColor: colors.outline },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   vehicleCluster: { height: 30, borderWidth: 2.5 },
   stopCluster: { minWidth: 28, height: 28, paddingHorizontal: spacing.xs, borderWidth: 2 },
   stop: { width: 13, height: 13, borderWidth: 3 },

@@ -40,7 +40,7 @@ export type MarkerGlyph =
   | { type: "cluster"; content: "vehicles" | "stops"; count: number }
   | { type: "stop" }
   | { type: "station"; mode: TransitMode }
-  | { type: "bikes"; text: string }
+  | { type: "bikes"; text: string; isSelected: boolean }
   | { type: "routePoint"; colour: string; isEnd: boolean }
   | { type: "pin" }
   | { type: "device" };

@@ -54,12 +54,13 @@ export function LiveMap({
   const [selection, setSelection] = useState<Selection>({});
   const [list, setList] = useState<{ title: string; items: MapItem[] } | null>(null);
   const [sheetHeight, setSheetHeight] = useState(0);
-  const { pinPosition = null, bikeStation } = trackedVehicleId === null ? selection : {};
-  const { cameraControl, data, tracking, markers, lines } = useLiveMap({
+  const { pinPosition = null, bikeStation = null } = trackedVehicleId === null ? selection : {};
+  const { cameraControl, data, tracking, selectedBikeStation, markers, lines } = useLiveMap({
     size,
     layers,
     trackedVehicleId,
     pinPosition,
+    bikeStation,
   });
   const { camera, moveCamera } = cameraControl;
   const hasSheet = Boolean(tracking ?? pinPosition ?? bikeStation);
@@ -123,9 +124,9 @@ export function LiveMap({
           {pinPosition && (
             <PinSheet position={pinPosition} onChoose={choosePlace} onClose={closeSheet} />
           )}
-          {bikeStation && (
+          {selectedBikeStation && (
             <BikeStationSheet
-              station={data.bikeStations.find(({ id }) => id === bikeStation.id) ?? bikeStation}
+              station={selectedBikeStation}
               onChoose={choosePlace}
               onClose={closeSheet}
             />

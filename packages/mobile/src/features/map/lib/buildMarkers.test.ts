@@ -16,6 +16,7 @@ const NO_CONTENT = {
   vehicles: [],
   places: [],
   bikeStations: [],
+  selectedBikeStation: null,
   trackedVehicle: null,
   route: null,
   pinPosition: null,
@@ -65,6 +66,7 @@ describe("buildMarkers", () => {
               ),
               places: [...buildPlaces("stop"), ...buildPlaces("station")],
               bikeStations: buildPlaces("bikeStation"),
+              selectedBikeStation: buildMapPlace({ kind: "bikeStation" }),
               trackedVehicle: buildVehicle(),
               pinPosition: REGION_CENTRE,
               devicePosition: REGION_CENTRE,
@@ -76,7 +78,7 @@ describe("buildMarkers", () => {
           ).length;
           expect(markers.length).toBeLessThanOrEqual(200);
           expect(new Set(markers.map(({ id }) => id)).size).toBe(markers.length);
-          expect(markers.flatMap(({ items }) => items)).toHaveLength(4 * visibleCount + 1);
+          expect(markers.flatMap(({ items }) => items)).toHaveLength(4 * visibleCount + 2);
         },
       ),
       { numRuns: 15 },
@@ -104,6 +106,17 @@ describe("buildMarkers", () => {
     expect(listLabels(content, { layers: { ...ALL_LAYERS, vehicles: false } })).toEqual([
       "G1 to Dundonald, live position",
     ]);
+  });
+
+  it("highlights the selected bike station, outside its cluster and at every zoom", () => {
+    const bikeStations = ["a", "b", "c"].map((id) => buildMapPlace({ id, kind: "bikeStation" }));
+    const content = { bikeStations, selectedBikeStation: bikeStations[0] };
+    const selectedMarker = { items: [{ id: "a" }], glyph: { isSelected: true } };
+    expect(build(content)).toMatchObject([
+      selectedMarker,
+      { items: [{ id: "b" }, { id: "c" }], glyph: { isSelected: false } },
+    ]);
+    expect(build(content, { zoom: 10 })).toMatchObject([selectedMarker]);
   });
 
   it("shows stations at every zoom and stops only at street level", () => {
@@ -134,6 +147,10 @@ describe("buildMarkers", () => {
     const bikeStations = [
       buildMapPlace({ kind: "bikeStation", bikeAvailability: { ...counts, updatedAt: null } }),
     ];
-    expect(build({ bikeStations }, { zoom })[0].glyph).toEqual({ type: "bikes", text });
+    expect(build({ bikeStations }, { zoom })[0].glyph).toEqual({
+      type: "bikes",
+      text,
+      isSelected: false,
+    });
   });
 });

@@ -15,12 +15,12 @@ import {
 } from "./createMarkers";
 import { type ItemMarker, MARKER_Z_INDEX } from "./mapItem";
 
-/** With the tracked vehicle, the pin and the device, the counts add up to 200 markers. */
+/** With the four fixed markers, the counts add up to 200. */
 const CLUSTERING = {
   vehicles: { radius: 48, maxCount: 90 },
   stops: { radius: 36, maxCount: 62 },
   stations: { radius: 36, maxCount: 25 },
-  bikes: { radius: 52, maxCount: 20 },
+  bikes: { radius: 52, maxCount: 19 },
 } as const;
 
 /** From this zoom stops appear, and vehicles merge only where one would hide another. */
@@ -36,6 +36,7 @@ export interface MapContent {
   /** Stops and stations. */
   places: readonly Place[];
   bikeStations: readonly Place[];
+  selectedBikeStation: Place | null;
   trackedVehicle: VehiclePosition | null;
   /** The tracked vehicle's stops, which replace all other stops. */
   route: { stops: readonly Place[]; colour: string } | null;
@@ -79,16 +80,20 @@ function buildRouteMarkers({ route }: MapContent, viewport: Viewport): ItemMarke
   }));
 }
 
-function buildBikeMarkers({ bikeStations }: MapContent, viewport: Viewport): ItemMarker[] {
+function buildBikeMarkers(
+  { bikeStations, selectedBikeStation }: MapContent,
+  viewport: Viewport,
+): ItemMarker[] {
   if (viewport.zoom < MIN_BIKE_ZOOM) return [];
-  return clusterItems(bikeStations, viewport, CLUSTERING.bikes).map((cluster) =>
-    createBikeMarker(cluster, viewport.zoom >= MIN_BIKE_DETAIL_ZOOM),
+  const otherStations = bikeStations.filter(({ id }) => id !== selectedBikeStation?.id);
+  return clusterItems(otherStations, viewport, CLUSTERING.bikes).map((cluster) =>
+    createBikeMarker(cluster, { isDetailed: viewport.zoom >= MIN_BIKE_DETAIL_ZOOM }),
   );
 }
 
 /** These markers are never clustered, and no layer hides them. */
 function buildFixedMarkers(
-  { trackedVehicle, pinPosition, devicePosition }: MapContent,
+  { trackedVehicle, selectedBikeStation, pinPosition, devicePosition }: MapContent,
   nowMs: number,
 ): ItemMarker[] {
   const markers: ItemMarker[] = [];
@@ -96,6 +101,10 @@ function buildFixedMarkers(
     markers.push(
       createVehicleMarker({ position: trackedVehicle, items: [trackedVehicle] }, nowMs, true),
     );
+  }
+  if (selectedBikeStation) {
+    const cluster = { position: selectedBikeStation, items: [selectedBikeStation] };
+    markers.push(createBikeMarker(cluster, { isSelected: true }));
   }
   for (const [type, position, label, zIndex] of [
     ["pin", pinPosition, strings.place.droppedPin, MARKER_Z_INDEX.selection],

@@ -94,11 +94,14 @@ function formatBikeMarkerText(stations: readonly Place[], isDetailed: boolean): 
   return String(knownCounts.reduce((total, freeBikes) => total + freeBikes));
 }
 
-export function createBikeMarker(cluster: ItemCluster<Place>, isDetailed: boolean): ItemMarker {
+export function createBikeMarker(
+  cluster: ItemCluster<Place>,
+  { isDetailed = false, isSelected = false }: { isDetailed?: boolean; isSelected?: boolean },
+): ItemMarker {
   const count = cluster.items.length;
   const [station] = cluster.items;
-  return createItemMarker(cluster, MARKER_Z_INDEX.bikes, {
-    glyph: { type: "bikes", text: formatBikeMarkerText(cluster.items, isDetailed) },
+  return createItemMarker(cluster, isSelected ? MARKER_Z_INDEX.selection : MARKER_Z_INDEX.bikes, {
+    glyph: { type: "bikes", text: formatBikeMarkerText(cluster.items, isDetailed), isSelected },
     label:
       count === 1
         ? strings.markers.bikeStation(station.name, formatBikeCounts(station, ", "))
