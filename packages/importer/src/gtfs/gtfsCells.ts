@@ -69,6 +69,11 @@ export function parseGtfsText(text: string): string | InvalidCell {
     : text.normalize("NFC").replace(/\s+/g, " ");
 }
 
+/** Drops the operator's own code that a fixed-width export leaves after the name's padding. */
+export function parseGtfsLongName(text: string): string | InvalidCell {
+  return parseGtfsText(text.replace(/ {3}[A-Z]+\d+[A-Z]*$/, "").trimEnd());
+}
+
 export function parseGtfsColour(text: string): string | InvalidCell {
   return /^#?[\da-f]{6}$/i.test(text)
     ? `#${text.slice(-6).toUpperCase()}`

@@ -1,6 +1,12 @@
 import type { NetworkRoute } from "../network/network";
 import { assignServiceTypes, type RouteIdentity } from "./assignServiceTypes";
-import { parseGtfsColour, parseGtfsId, parseGtfsInteger, parseGtfsText } from "./gtfsCells";
+import {
+  parseGtfsColour,
+  parseGtfsId,
+  parseGtfsInteger,
+  parseGtfsLongName,
+  parseGtfsText,
+} from "./gtfsCells";
 import type { GtfsFeed, RowOf } from "./GtfsFeed";
 import type { GtfsSource } from "./gtfsSourceSchema";
 import type { Agency } from "./readAgencies";
@@ -40,7 +46,8 @@ export async function readRoutes(
     const id = row.parse("route_id", parseGtfsId);
     const routeType = row.parse("route_type", parseGtfsInteger);
     const shortName = row.parseOptional("route_short_name", parseGtfsText) ?? "";
-    const longName = row.parseOptional("route_long_name", parseGtfsText) ?? (shortName ? "" : id);
+    const longName =
+      row.parseOptional("route_long_name", parseGtfsLongName) ?? (shortName ? "" : id);
     const agency = findAgency(feed, row, agencies);
     indexesById.set(id, -1);
     if (agency) candidates.push({ id, shortName, longName, routeType, agency, row });
