@@ -37,7 +37,7 @@ const trip = fc.record({
   wrapsAtMidnight: fc.boolean(),
   attributes: fc.constantFrom("", "", "", "", "days=weekdays", "days=sat", "wheelchair=no"),
   /** The trip is split at this stop into two trips of one block, when it is an inner stop. */
-  splitIndex: fc.nat(2 * MAX_STOP_COUNT),
+  splitIndex: fc.nat(MAX_STOP_COUNT),
   update: fc.option(update, { freq: 2 }),
 });
 const line = fc.record({
@@ -49,9 +49,16 @@ const line = fc.record({
   serviceType: fc.constantFrom("cityBus", "expressCoach", "nationalRail"),
   trips: generateList(trip, 1, 6),
 });
+const scatteredCell = fc.tuple(fc.nat(40), fc.nat(10));
+
+/** A cell in one of four small clusters, since scattered stops are rarely within walking distance. */
+const clusteredCell = fc
+  .tuple(fc.nat(3), fc.nat(2), fc.nat(1))
+  .map(([clusterIndex, east, north]) => [clusterIndex * 12 + east, north]);
+
 const stop = fc.record({
   at: fc
-    .tuple(fc.nat(40), fc.nat(10))
+    .oneof(scatteredCell, { arbitrary: clusteredCell, weight: 2 })
     .map(([east, north]): [number, number] => [east * 150, north * 150]),
   stepFree: fc.constantFrom(null, null, true, true, true, false),
 });

@@ -31,7 +31,7 @@ const randomQuery = fc.noBias(
     maxChangeCount: fc.constantFrom(0, 1, 2, 3, 5, 5),
     transferRules: fc.record({
       walkMetresPerSecond: fc.constantFrom(0.7, 4 / 3),
-      maxWalkMetres: fc.constantFrom(0, 400, 1000),
+      maxWalkMetres: fc.constantFrom(0, 400, 1000, 1000),
       changeSeconds: fc.constantFrom(0, 120),
       minChangeSeconds: fc.constantFrom(0, 0, 600),
       requiresStepFreeWalks: fc.boolean(),
@@ -45,7 +45,7 @@ const randomQuery = fc.noBias(
 );
 
 function checkRandomQueries(timeMode, checkQuery) {
-  const queries = fc.array(randomQuery, { minLength: 1, maxLength: 30, size: "max" });
+  const queries = fc.array(randomQuery, { minLength: 1, maxLength: 60, size: "max" });
   const property = fc.property(randomTimetable, queries, (timetable, queryValues) => {
     const { dataset, overlay } = compileRandomTimetable(timetable);
     for (const { offsetMinutes, ...values } of queryValues) {
@@ -69,9 +69,9 @@ describe.each(["depart", "arrive"])("with timeMode %s", (timeMode) => {
 
     // Guards against a generator that produces only trivial cases.
     const rides = journeys.flatMap((journey) => journey.rides);
-    expect(journeys.filter(({ changeCount }) => changeCount >= 2).length).toBeGreaterThan(2);
-    expect(rides.filter(({ staysOnBoard }) => staysOnBoard).length).toBeGreaterThan(2);
-    expect(rides.filter(({ transferMetres }) => transferMetres > 0).length).toBeGreaterThan(2);
+    expect(journeys.filter(({ changeCount }) => changeCount >= 2).length).toBeGreaterThan(5);
+    expect(rides.filter(({ staysOnBoard }) => staysOnBoard).length).toBeGreaterThan(5);
+    expect(rides.filter(({ transferMetres }) => transferMetres > 0).length).toBeGreaterThan(5);
   });
 
   it("findEarliestArrival returns the reference's fastest journey", () => {
@@ -121,7 +121,14 @@ it.each([
     windowSeconds: 4 * 3600,
     horizonSeconds: 4 * 3600,
     maxChangeCount: 5,
-    transferRules: { ...fc.sample(randomQuery, 1)[0].transferRules, minChangeSeconds: 0 },
+    transferRules: {
+      walkMetresPerSecond: 1,
+      maxWalkMetres: 0,
+      changeSeconds: 120,
+      minChangeSeconds: 0,
+      requiresStepFreeWalks: false,
+      requiresStepFreeStops: false,
+    },
   });
   expect(journeys.map(({ changeCount }) => changeCount)).toEqual([5, 4, 3, 2, 1, 0]);
 });
