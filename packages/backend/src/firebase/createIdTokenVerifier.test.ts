@@ -12,7 +12,6 @@ const httpAgent = Object.assign(new Agent(), {
   createConnection: (_options, callback) => void callback(new Error("simulated outage")),
 });
 const credential = { getAccessToken: async () => ({ access_token: "unused", expires_in: 3600 }) };
-// The app has a name because another test file in this worker may have created the default app.
 const app = initializeApp({ projectId, httpAgent, credential }, projectId);
 const verifyIdToken = createIdTokenVerifier(getAuth(app));
 

@@ -32,7 +32,7 @@ const SCHEMA_BY_COLLECTION = {
 };
 
 it("has a fixture for each collection that the functions use", () => {
-  const firebaseApp = initializeApp({ projectId: "demo-collections" });
+  const firebaseApp = initializeApp({ projectId: "demo-collections" }, "storedDocuments");
   const collectionSpy = vi.spyOn(getFirestore(firebaseApp), "collection");
   createFunctions({
     firebaseApp,
