@@ -3,7 +3,8 @@ import { readRealtimeFeed } from "@thonder/transit";
 import { describe, expect, it, onTestFinished, vi } from "vitest";
 
 import { buildBikeDataset } from "../../test/realtime/buildBikeDataset";
-import { buildTestOverlay, parseTestTime } from "../../test/realtime/buildTestOverlay";
+import { buildFeedOverlay } from "../../test/realtime/buildFeedOverlay";
+import { parseTestTime } from "../../test/support/testTime";
 import { simulateFeeds } from "./simulateFeeds";
 import { Simulator } from "./Simulator";
 
@@ -15,7 +16,7 @@ function simulateOverlay(nowMs: number) {
     readRealtimeFeed(dataset, sourceId, feed, message),
   );
   expect(feeds.map(({ skippedCounts }) => skippedCounts)).toEqual([{}, {}, {}]);
-  return buildTestOverlay(dataset, feeds, nowMs);
+  return buildFeedOverlay(dataset, feeds, nowMs);
 }
 
 describe("simulateFeeds", () => {

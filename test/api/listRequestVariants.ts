@@ -1,7 +1,7 @@
 import { calendarDateSchema, instantSchema, PLAN_MODES } from "@thonder/domain";
 import fc from "fast-check";
 
-import { createDamagedBytesArbitrary } from "../realtime/createDamagedBytesArbitrary";
+import { createDamagedBytesArbitrary } from "../support/createDamagedBytesArbitrary";
 
 const RANDOM_VARIANT_COUNT = 10;
 

@@ -11,7 +11,7 @@ import { planJourneys, refreshRides } from "@thonder/transit";
 import { buildTestDataset } from "../datasets/buildTestDataset";
 import { getTestPosition, type TestStopOptions } from "../datasets/buildTestNetwork";
 import { buildTestOverlay, type TestTripUpdate } from "../datasets/buildTestOverlay";
-import { TEST_DATE } from "../datasets/planTestJourneys";
+import { TEST_DATE } from "../support/testTime";
 
 export const JOURNEY_TIMETABLE = `
   8A     A 08:00  B 08:05  C 08:10

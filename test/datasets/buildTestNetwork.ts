@@ -19,7 +19,7 @@ import type {
 
 import { parseTestTimetable, type TestTrip } from "./parseTestTimetable";
 
-interface TestStopOptions extends Partial<Omit<NetworkStop, "id" | "parentIndex">> {
+export interface TestStopOptions extends Partial<Omit<NetworkStop, "id" | "parentIndex">> {
   /** `[east, north]` in metres from Belfast City Hall; an alternative to `lat` and `lon`. */
   at?: [number, number];
   /** The key of the parent station, which is created if no other option defines it. */

@@ -10,27 +10,19 @@ import {
   type PlanResult,
   resolveRegionalTime,
 } from "@thonder/domain";
-import {
-  type Dataset,
-  findStopIndex,
-  getStopPlace,
-  planJourneys,
-  type RealtimeOverlay,
-} from "@thonder/transit";
+import { type Dataset, planJourneys, type RealtimeOverlay } from "@thonder/transit";
 import { expect } from "vitest";
 
+import { TEST_DATE } from "../support/testTime";
 import { getTestPosition } from "./buildTestNetwork";
-
-/** A Wednesday. */
-export const TEST_DATE = "2027-01-13";
+import { getTestStop } from "./getTestStop";
 
 /** A stop key, `[east, north]` in metres for an address, or a whole place. */
 type TestPlace = string | [number, number] | Place;
 type TestPlanOptions = Partial<PlanRequest> & { date?: string; overlay?: RealtimeOverlay };
 
 function getTestPlace(dataset: Dataset, place: TestPlace): Place {
-  if (typeof place === "string")
-    return getStopPlace(dataset, findStopIndex(dataset, `test:${place}`));
+  if (typeof place === "string") return getTestStop(dataset, place);
   if (!Array.isArray(place)) return place;
   return {
     id: "address",

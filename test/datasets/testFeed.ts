@@ -1,16 +1,11 @@
 import { join } from "node:path";
 
-import {
-  BuildReport,
-  formatImportIssue,
-  type GtfsSource,
-  type Network,
-  readGtfs,
-} from "@thonder/importer";
+import { BuildReport, type GtfsSource, type Network, readGtfs } from "@thonder/importer";
 import { strToU8, type ZipOptions, zipSync } from "fflate";
 
 import { formatGtfsTime } from "../../packages/importer/src/gtfs/gtfsCells";
 import { createTemporaryDirectory } from "../support/createTemporaryDirectory";
+import { listSkips } from "./listSkips";
 
 /** File contents by name; `undefined` removes a file. */
 export type FeedFiles = Record<string, string | undefined>;
@@ -74,9 +69,7 @@ async function readFeedAt(path: string, source: Partial<GtfsSource>) {
     { path, name: "feed" },
     report,
   );
-  const skips = [...report.skipGroups.values()].flatMap(({ examples }) =>
-    examples.map(formatImportIssue),
-  );
+  const skips = listSkips(report);
   return { network, report, skips };
 }
 

@@ -1,4 +1,4 @@
-import type { DatasetInputs, Network, StreetWayTable } from "@thonder/importer";
+import type { Network, StreetWayTable } from "@thonder/importer";
 import type { Dataset } from "@thonder/transit";
 
 import { NetworkArea } from "../../packages/importer/src/osm/NetworkArea";
@@ -17,7 +17,6 @@ export function buildStreetWays(streets: string, network: Network): StreetWayTab
 export function buildStreetDataset(
   streets: string,
   network = buildTestNetwork("bus A 08:00 B 08:10", { stops: { A: { at: [0, -3000] } } }),
-  inputs: DatasetInputs = {},
 ): Dataset {
-  return compileTestNetwork(network, { ...inputs, streetWays: buildStreetWays(streets, network) });
+  return compileTestNetwork(network, { streetWays: buildStreetWays(streets, network) });
 }

@@ -12,8 +12,8 @@ import {
   TEST_FEED,
   zipFeed,
 } from "../../../test/datasets/testFeed";
+import { createDamagedTextArbitrary } from "../../../test/support/createDamagedTextArbitrary";
 import { createTemporaryDirectory } from "../../../test/support/createTemporaryDirectory";
-import { damageText } from "../../../test/support/damageText";
 import { buildDataset } from "./buildDataset";
 import { formatReport, ImportError } from "./report";
 
@@ -182,7 +182,7 @@ describe("a damaged feed", () => {
     "gives a dataset or an ImportError for any %s",
     async (tableName, text) => {
       await fc.assert(
-        fc.asyncProperty(damageText(text), (damagedText) =>
+        fc.asyncProperty(createDamagedTextArbitrary(text), (damagedText) =>
           expectDatasetOrImportError(zipFeed({ ...fullFeed, [tableName]: damagedText })),
         ),
         { numRuns: 30 },

@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { expect, it } from "vitest";
 
 import { encodeFeedMessage } from "../../../../dev/simulator/encodeFeedMessage";
-import { createDamagedBytesArbitrary } from "../../../../test/realtime/createDamagedBytesArbitrary";
+import { createDamagedBytesArbitrary } from "../../../../test/support/createDamagedBytesArbitrary";
 import { buildFeedAlert, buildTranslation } from "../../../../test/updates/buildFeedAlert";
 import { createUpdatesBackend } from "../../../../test/updates/createUpdatesBackend";
 

@@ -7,7 +7,7 @@ import { encodeFeedMessage } from "../../../../dev/simulator/encodeFeedMessage";
 import { buildTestDataset } from "../../../../test/datasets/buildTestDataset";
 import { createMemoryRepository } from "../../../../test/fakes/createMemoryRepository";
 import fixture from "../../../../test/fixtures/firestore.v1.json";
-import { formatTestTime, parseTestTime } from "../../../../test/realtime/buildTestOverlay";
+import { formatTestTime, parseTestTime } from "../../../../test/support/testTime";
 import { createDepartureHandlers } from "../departures/departureHandlers";
 import { createFeedLoader } from "./createFeedLoader";
 import { createOverlayProvider, FEED_LOAD_TIMEOUT_MS } from "./overlayProvider";

@@ -5,9 +5,9 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
 import { buildTestNetwork, getTestPosition } from "../../../../test/datasets/buildTestNetwork";
-import { createDamagedBytesArbitrary } from "../../../../test/realtime/createDamagedBytesArbitrary";
 import { buildOsmBlock, parseOsmTags } from "../../../../test/streets/buildOsmBlock";
 import { encodeOsmPbf, encodePrimitiveBlock } from "../../../../test/streets/encodeOsmPbf";
+import { createDamagedBytesArbitrary } from "../../../../test/support/createDamagedBytesArbitrary";
 import { createTemporaryDirectory } from "../../../../test/support/createTemporaryDirectory";
 import { BuildReport, ImportError } from "../report";
 import { buildStreetMap } from "../streets";

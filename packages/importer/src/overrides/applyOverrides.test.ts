@@ -3,7 +3,6 @@ import { readFile } from "node:fs/promises";
 import {
   Dataset,
   findStopIndex,
-  getStopPlace,
   listCarParks,
   listStopAndChildren,
   searchPlaces,
@@ -13,9 +12,11 @@ import { expect, it } from "vitest";
 
 import { createPlaceRecord } from "../../../../test/datasets/buildPlacesDataset";
 import { buildTestNetwork } from "../../../../test/datasets/buildTestNetwork";
-import { damageText } from "../../../../test/support/damageText";
+import { getTestStop } from "../../../../test/datasets/getTestStop";
+import { listSkips } from "../../../../test/datasets/listSkips";
+import { createDamagedTextArbitrary } from "../../../../test/support/createDamagedTextArbitrary";
 import { compileDataset } from "../compileDataset";
-import { BuildReport, formatImportIssue, ImportError } from "../report";
+import { BuildReport, ImportError } from "../report";
 import { parseOverrides } from "./readOverrides";
 
 async function buildWithOverrides(text: string) {
@@ -39,10 +40,8 @@ async function buildWithOverrides(text: string) {
   const dataset = Dataset.fromBytes(compileDataset(network, { overrides, placeRecords }, report));
   return {
     dataset,
-    getPlace: (key: string) => getStopPlace(dataset, findStopIndex(dataset, `test:${key}`)),
-    skips: [...report.skipGroups.values()].flatMap(({ examples }) =>
-      examples.map(formatImportIssue),
-    ),
+    getPlace: (key: string) => getTestStop(dataset, key),
+    skips: listSkips(report),
   };
 }
 
@@ -134,7 +133,7 @@ it("gives a dataset or a named error for a damaged file", async () => {
   const text =
     "stop,step_free,car_park_spaces,former_name,corrected_name,parent_station\ncentral,yes,20,Old,New,\nnear,no,,,,central\nplatform,,,,Bay,central\n";
   await fc.assert(
-    fc.asyncProperty(damageText(text), async (damagedText) => {
+    fc.asyncProperty(createDamagedTextArbitrary(text), async (damagedText) => {
       const result = await buildWithOverrides(damagedText).catch((error: Error) => error);
       if (result instanceof Error) expect(result).toBeInstanceOf(ImportError);
       else expect(result.getPlace("central").name).not.toBe("");

@@ -4,8 +4,8 @@ import fc from "fast-check";
 import Papa from "papaparse";
 import { expect, it } from "vitest";
 
+import { createDamagedTextArbitrary } from "../../../../test/support/createDamagedTextArbitrary";
 import { createTemporaryDirectory } from "../../../../test/support/createTemporaryDirectory";
-import { damageText } from "../../../../test/support/damageText";
 import { ImportError } from "../report";
 import { readTextFile } from "../sources";
 import { parseMoneyMinor } from "./numberCells";
@@ -107,7 +107,7 @@ it("reads back any cells that a spreadsheet writes", async () => {
 
 it("gives rows or an ImportError for any damaged table", async () => {
   await fc.assert(
-    fc.asyncProperty(damageText(CLEAN_TEXT), async (text) => {
+    fc.asyncProperty(createDamagedTextArbitrary(CLEAN_TEXT), async (text) => {
       const result = await parsePrices(text).catch((error) => error);
       expect(result).toBeInstanceOf(Array.isArray(result) ? Array : ImportError);
     }),

@@ -1,9 +1,7 @@
 import {
-  findStopIndex,
   findTripIndex,
   getArrivalSeconds,
   getDepartureSeconds,
-  getStopPlace,
   getStopSequence,
   getTripHeadsign,
   getTripStopIndexes,
@@ -13,6 +11,7 @@ import { expect, it } from "vitest";
 
 import { buildTestDataset, compileTestNetwork } from "../../../../test/datasets/buildTestDataset";
 import { buildTestNetwork } from "../../../../test/datasets/buildTestNetwork";
+import { getTestStop } from "../../../../test/datasets/getTestStop";
 import { randomTimetable } from "../../../../test/datasets/randomTimetable";
 
 it("preserves the stops, times and stop_sequence values of every trip", () => {
@@ -50,7 +49,7 @@ it("gives a station the lines of its platforms, one per operator and name, busie
       },
     },
   );
-  expect(getStopPlace(dataset, findStopIndex(dataset, "test:Central"))).toMatchObject({
+  expect(getTestStop(dataset, "Central")).toMatchObject({
     kind: "station",
     operatorCodes: ["MET", "FY"],
     lines: [{ lineId: "MET:1A" }, { lineId: "FY:1A" }],

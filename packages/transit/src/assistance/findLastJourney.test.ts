@@ -12,23 +12,21 @@ import { expect, it } from "vitest";
 
 import { buildTestDataset } from "../../../../test/datasets/buildTestDataset";
 import { buildTestOverlay } from "../../../../test/datasets/buildTestOverlay";
-import { TEST_DATE } from "../../../../test/datasets/planTestJourneys";
+import { getTestStop } from "../../../../test/datasets/getTestStop";
 import {
   compileRandomTimetable,
   RANDOM_STOP_KEYS,
   randomTimetable,
 } from "../../../../test/datasets/randomTimetable";
 import { searchByReference } from "../../../../test/reference/searchByReference";
+import { TEST_DATE } from "../../../../test/support/testTime";
 import { createPlanContext } from "../planning/planContext";
 import { createTripFilter, MAX_CHANGE_COUNT } from "../planning/travelRules";
 import { createWalkVariant } from "../planning/walkVariant";
-import { findStopIndex, getStopPlace } from "../timetable";
 import { findLastJourney } from "./findLastJourney";
 
 function buildRequest(dataset, [fromKey, toKey], fields = {}) {
-  const [from, to] = [fromKey, toKey].map((key) =>
-    getStopPlace(dataset, findStopIndex(dataset, `test:${key}`)),
-  );
+  const [from, to] = [fromKey, toKey].map((key) => getTestStop(dataset, key));
   return endpoints.findLastJourney.request.parse({ from, to, serviceDate: TEST_DATE, ...fields });
 }
 

@@ -9,7 +9,8 @@ import {
 } from "../../../../test/assistance/buildTestJourney";
 import { buildTestDataset } from "../../../../test/datasets/buildTestDataset";
 import { buildTestOverlay } from "../../../../test/datasets/buildTestOverlay";
-import { planTestJourneys, TEST_DATE } from "../../../../test/datasets/planTestJourneys";
+import { planTestJourneys } from "../../../../test/datasets/planTestJourneys";
+import { TEST_DATE } from "../../../../test/support/testTime";
 import { refreshRides } from "./refreshRides";
 
 const { itinerary, rides, getUpdates } = buildTestJourney();

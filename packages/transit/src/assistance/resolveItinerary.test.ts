@@ -7,6 +7,7 @@ import {
   buildTestJourney,
   JOURNEY_TIMETABLE,
 } from "../../../../test/assistance/buildTestJourney";
+import { getTestStop } from "../../../../test/datasets/getTestStop";
 import { describeItinerary } from "../../../../test/datasets/planTestJourneys";
 import {
   compileRandomTimetable,
@@ -14,7 +15,6 @@ import {
   randomTimetable,
 } from "../../../../test/datasets/randomTimetable";
 import { planJourneys } from "../planning";
-import { findStopIndex, getStopPlace } from "../timetable";
 import { resolveItinerary } from "./resolveItinerary";
 
 const { dataset, request, itinerary, rides, buildOverlay } = buildTestJourney();
@@ -48,9 +48,7 @@ it("rebuilds every itinerary that a plan returns on random timetables", () => {
       (timetable, stopPairs) => {
         const { dataset, overlay } = compileRandomTimetable(timetable);
         for (const stopKeys of stopPairs) {
-          const [from, to] = stopKeys.map((key) =>
-            getStopPlace(dataset, findStopIndex(dataset, `test:${key}`)),
-          );
+          const [from, to] = stopKeys.map((key) => getTestStop(dataset, key));
           const request = planRequestSchema.parse({
             from,
             to,

@@ -3,19 +3,15 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
 import { buildTestDataset } from "../../../../test/datasets/buildTestDataset";
-import {
-  buildTestOverlay,
-  buildTripFeed,
-  formatTestTime,
-  parseTestTime,
-} from "../../../../test/realtime/buildTestOverlay";
+import { buildFeedOverlay, buildTripFeed } from "../../../../test/realtime/buildFeedOverlay";
 import { CANCELED, SKIPPED } from "../../../../test/realtime/feedEnums";
+import { formatTestTime, parseTestTime } from "../../../../test/support/testTime";
 import type { Dataset } from "../dataset";
 import type { RealtimeFeed } from "../realtime";
 import { getDepartureBoard } from "./getDepartureBoard";
 
 function getBoard(dataset: Dataset, nowMs: number, feeds: RealtimeFeed[] = [], request = {}) {
-  const overlay = buildTestOverlay(dataset, feeds, nowMs);
+  const overlay = buildFeedOverlay(dataset, feeds, nowMs);
   return getDepartureBoard(dataset, { stopId: "test:A", ...request }, overlay, nowMs)!;
 }
 

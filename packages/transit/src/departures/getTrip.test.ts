@@ -2,11 +2,8 @@ import { tripSchema } from "@thonder/domain";
 import { describe, expect, it } from "vitest";
 
 import { buildTestDataset } from "../../../../test/datasets/buildTestDataset";
-import {
-  buildTestOverlay,
-  parseTestTime,
-  TEST_DATE,
-} from "../../../../test/realtime/buildTestOverlay";
+import { buildFeedOverlay } from "../../../../test/realtime/buildFeedOverlay";
+import { parseTestTime, TEST_DATE } from "../../../../test/support/testTime";
 import { getTrip } from "./getTrip";
 
 const dataset = buildTestDataset(
@@ -18,7 +15,7 @@ const dataset = buildTestDataset(
 );
 
 function requestTrip(request: object, nowMs = parseTestTime("07:00")) {
-  const overlay = buildTestOverlay(dataset, [], nowMs);
+  const overlay = buildFeedOverlay(dataset, [], nowMs);
   return getTrip(
     dataset,
     { tripId: "test:X-1", serviceDate: TEST_DATE, ...request },

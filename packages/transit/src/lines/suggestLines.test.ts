@@ -1,10 +1,10 @@
 import { expect, it } from "vitest";
 
+import { getTestStop } from "../../../../test/datasets/getTestStop";
 import { updatesDataset } from "../../../../test/updates/updatesDataset";
-import { findStopIndex, getStopPlace } from "../timetable";
 import { suggestLines } from "./suggestLines";
 
-const getStop = (key) => getStopPlace(updatesDataset, findStopIndex(updatesDataset, `test:${key}`));
+const getStop = (key) => getTestStop(updatesDataset, key);
 const suggestLineIds = (request) =>
   suggestLines(updatesDataset, request).map(({ lineId }) => lineId);
 

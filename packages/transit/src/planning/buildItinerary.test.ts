@@ -6,11 +6,8 @@ import { expect, it } from "vitest";
 import { buildTestDataset } from "../../../../test/datasets/buildTestDataset";
 import { getTestPosition } from "../../../../test/datasets/buildTestNetwork";
 import { buildTestOverlay } from "../../../../test/datasets/buildTestOverlay";
-import {
-  planBothDirections,
-  planTestJourneys,
-  TEST_DATE,
-} from "../../../../test/datasets/planTestJourneys";
+import { planBothDirections, planTestJourneys } from "../../../../test/datasets/planTestJourneys";
+import { TEST_DATE } from "../../../../test/support/testTime";
 
 it("describes the legs and their totals", () => {
   const dataset = buildTestDataset(

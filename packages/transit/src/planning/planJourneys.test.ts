@@ -6,8 +6,8 @@ import {
   describeItinerary,
   planBothDirections,
   planTestJourneys,
-  TEST_DATE,
 } from "../../../../test/datasets/planTestJourneys";
+import { TEST_DATE } from "../../../../test/support/testTime";
 
 const listDepartures = ({ itineraries }) => itineraries.map(({ departAt }) => departAt);
 

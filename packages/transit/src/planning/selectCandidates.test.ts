@@ -7,7 +7,6 @@ import {
   describeItinerary,
   planBothDirections,
   planTestJourneys,
-  TEST_DATE,
 } from "../../../../test/datasets/planTestJourneys";
 import {
   compileRandomTimetable,
@@ -15,6 +14,7 @@ import {
   randomTimetable,
 } from "../../../../test/datasets/randomTimetable";
 import { searchByReference } from "../../../../test/reference/searchByReference";
+import { TEST_DATE } from "../../../../test/support/testTime";
 import { findReachableStops } from "../streets";
 import { findStopIndex, getStopPosition } from "../timetable";
 import { createTripFilter, getTravelRules } from "./travelRules";

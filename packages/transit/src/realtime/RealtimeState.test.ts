@@ -2,12 +2,9 @@ import { DAY_MS } from "@thonder/domain";
 import { describe, expect, it } from "vitest";
 
 import { buildTestDataset } from "../../../../test/datasets/buildTestDataset";
-import {
-  buildTripFeed,
-  buildVehicleFeed,
-  parseTestTime,
-} from "../../../../test/realtime/buildTestOverlay";
+import { buildTripFeed, buildVehicleFeed } from "../../../../test/realtime/buildFeedOverlay";
 import { CANCELED } from "../../../../test/realtime/feedEnums";
+import { parseTestTime } from "../../../../test/support/testTime";
 import { RealtimeState } from "./RealtimeState";
 
 const dataset = buildTestDataset("X A 08:30 B 09:00");

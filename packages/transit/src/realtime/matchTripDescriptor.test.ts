@@ -3,8 +3,8 @@ import { describe, expect, it } from "vitest";
 
 import { compileTestNetwork } from "../../../../test/datasets/buildTestDataset";
 import { buildTestNetwork } from "../../../../test/datasets/buildTestNetwork";
-import { parseTestTime } from "../../../../test/realtime/buildTestOverlay";
 import { ADDED } from "../../../../test/realtime/feedEnums";
+import { parseTestTime } from "../../../../test/support/testTime";
 import { getTripId } from "../timetable";
 import type { FeedTripDescriptor } from "./decodeFeedMessage";
 import { matchTripDescriptor } from "./matchTripDescriptor";

@@ -2,14 +2,9 @@ import { describe, expect, it } from "vitest";
 
 import { buildTestDataset, compileTestNetwork } from "../../../../test/datasets/buildTestDataset";
 import { buildTestNetwork } from "../../../../test/datasets/buildTestNetwork";
-import {
-  buildTestOverlay,
-  buildTripFeed,
-  formatTestTime,
-  parseTestTime,
-  TEST_DATE,
-} from "../../../../test/realtime/buildTestOverlay";
+import { buildFeedOverlay, buildTripFeed } from "../../../../test/realtime/buildFeedOverlay";
 import { NO_DATA, SKIPPED } from "../../../../test/realtime/feedEnums";
+import { formatTestTime, parseTestTime, TEST_DATE } from "../../../../test/support/testTime";
 import { getTrip } from "../departures";
 import type { FeedStopTimeUpdate } from "./decodeFeedMessage";
 
@@ -23,7 +18,7 @@ function predict(stopTimeUpdate: FeedStopTimeUpdate[], dataset = defaultDataset,
     { trip: { tripId: "X-1" }, stopTimeUpdate, ...fields },
   ]);
   const request = { tripId: "test:X-1", serviceDate: TEST_DATE };
-  const { stops } = getTrip(dataset, request, buildTestOverlay(dataset, [feed], nowMs), nowMs)!;
+  const { stops } = getTrip(dataset, request, buildFeedOverlay(dataset, [feed], nowMs), nowMs)!;
   return stops
     .map((stop) => (stop.skipped ? "skipped" : (formatTestTime(stop.expectedDepart) ?? "-")))
     .join(" ");

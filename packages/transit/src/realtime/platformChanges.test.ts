@@ -3,13 +3,9 @@ import { describe, expect, it } from "vitest";
 
 import { buildTestDataset } from "../../../../test/datasets/buildTestDataset";
 import { planTestJourneys } from "../../../../test/datasets/planTestJourneys";
-import {
-  buildTestOverlay,
-  buildTripFeed,
-  formatTestTime,
-  parseTestTime,
-} from "../../../../test/realtime/buildTestOverlay";
+import { buildFeedOverlay, buildTripFeed } from "../../../../test/realtime/buildFeedOverlay";
 import { NO_DATA } from "../../../../test/realtime/feedEnums";
+import { formatTestTime, parseTestTime } from "../../../../test/support/testTime";
 import { refreshRides } from "../assistance";
 import { getDepartureBoard, getTrip } from "../departures";
 import type { LiveOverlay } from "./buildLiveOverlay";
@@ -35,7 +31,7 @@ function buildOverlay(update: FeedStopTimeUpdate, feedTime = "08:00"): LiveOverl
   const feed = buildTripFeed(dataset, feedTime, [
     { trip: { tripId: "X-1" }, stopTimeUpdate: [update] },
   ]);
-  return buildTestOverlay(dataset, [feed], nowMs);
+  return buildFeedOverlay(dataset, [feed], nowMs);
 }
 
 function getDepartures(stopKey: string, overlay: LiveOverlay) {

@@ -6,12 +6,9 @@ import { describe, expect, it } from "vitest";
 import { encodeFeedMessage } from "../../../../dev/simulator/encodeFeedMessage";
 import { buildTestDataset, compileTestNetwork } from "../../../../test/datasets/buildTestDataset";
 import { buildTestNetwork } from "../../../../test/datasets/buildTestNetwork";
-import {
-  buildTestOverlay,
-  buildTripFeed,
-  parseTestTime,
-} from "../../../../test/realtime/buildTestOverlay";
-import { createDamagedBytesArbitrary } from "../../../../test/realtime/createDamagedBytesArbitrary";
+import { buildFeedOverlay, buildTripFeed } from "../../../../test/realtime/buildFeedOverlay";
+import { createDamagedBytesArbitrary } from "../../../../test/support/createDamagedBytesArbitrary";
+import { parseTestTime } from "../../../../test/support/testTime";
 import { findVehicles } from "../vehicles";
 import { MAX_ENTITY_COUNT } from "./decodeFeedMessage";
 import { listFeedSourceIds, readRealtimeFeed } from "./readRealtimeFeed";
@@ -39,7 +36,7 @@ function readTripUpdates(bytes: Uint8Array) {
 }
 
 function expectValidOverlay(feed: RealtimeFeed) {
-  const overlay = buildTestOverlay(dataset, [feed], nowMs);
+  const overlay = buildFeedOverlay(dataset, [feed], nowMs);
   for (const { arrivalSeconds, departureSeconds } of overlay.predictions) {
     const times = [...arrivalSeconds].flatMap((arrival, index) => [
       arrival,

@@ -3,8 +3,8 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
 import { buildBikeDataset } from "../../../../test/realtime/buildBikeDataset";
-import { buildTestOverlay } from "../../../../test/realtime/buildTestOverlay";
-import { createDamagedBytesArbitrary } from "../../../../test/realtime/createDamagedBytesArbitrary";
+import { buildFeedOverlay } from "../../../../test/realtime/buildFeedOverlay";
+import { createDamagedBytesArbitrary } from "../../../../test/support/createDamagedBytesArbitrary";
 import { listBikeStations } from "../places";
 import { readStationStatus } from "./readStationStatus";
 
@@ -19,7 +19,7 @@ function encodeDocument(stations: unknown[], lastUpdated: unknown = nowSeconds) 
 
 function readAvailability(bytes: Uint8Array) {
   const feed = readStationStatus(dataset, "bikes", bytes);
-  const [place] = listBikeStations(dataset, buildTestOverlay(dataset, [feed], nowSeconds * 1000));
+  const [place] = listBikeStations(dataset, buildFeedOverlay(dataset, [feed], nowSeconds * 1000));
   return placeSchema.parse(place).bikeAvailability;
 }
 

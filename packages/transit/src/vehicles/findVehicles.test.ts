@@ -4,12 +4,12 @@ import { describe, expect, it } from "vitest";
 import { buildTestDataset } from "../../../../test/datasets/buildTestDataset";
 import { getTestPosition } from "../../../../test/datasets/buildTestNetwork";
 import {
-  buildTestOverlay,
+  buildFeedOverlay,
   buildTripFeed,
   buildVehicleFeed,
-  parseTestTime,
-} from "../../../../test/realtime/buildTestOverlay";
+} from "../../../../test/realtime/buildFeedOverlay";
 import { CANCELED, SKIPPED, STOPPED_AT } from "../../../../test/realtime/feedEnums";
+import { parseTestTime } from "../../../../test/support/testTime";
 import type { RealtimeFeed } from "../realtime";
 import { findVehicles } from "./findVehicles";
 
@@ -25,7 +25,7 @@ const trip = { tripId: "X-1" };
 
 function listVehicles(time: string, feeds: RealtimeFeed[] = [], request: object = { bbox }) {
   const nowMs = parseTestTime(time);
-  return findVehicles(dataset, request, buildTestOverlay(dataset, feeds, nowMs), nowMs);
+  return findVehicles(dataset, request, buildFeedOverlay(dataset, feeds, nowMs), nowMs);
 }
 
 function reportVehicle(eastMetres: number, fields = {}) {
@@ -125,7 +125,7 @@ describe("estimated vehicles", () => {
 
   it("are absent when the feeds could not be read", () => {
     const nowMs = parseTestTime("08:05");
-    const overlay = buildTestOverlay(dataset, [], nowMs);
+    const overlay = buildFeedOverlay(dataset, [], nowMs);
     expect(
       findVehicles(dataset, { bbox }, { ...overlay, vehicleStatus: "unavailable" }, nowMs),
     ).toEqual([]);

@@ -5,8 +5,9 @@ import { describe, expect, it } from "vitest";
 
 import { compileTestNetwork } from "../../../../../test/datasets/buildTestDataset";
 import { buildTestNetwork } from "../../../../../test/datasets/buildTestNetwork";
-import { damageText } from "../../../../../test/support/damageText";
-import { BuildReport, formatImportIssue, ImportError } from "../../report";
+import { listSkips } from "../../../../../test/datasets/listSkips";
+import { createDamagedTextArbitrary } from "../../../../../test/support/createDamagedTextArbitrary";
+import { BuildReport, ImportError } from "../../report";
 import type { PlacesSource } from "./placesSourceSchema";
 import { parsePlaces } from "./readPlaces";
 
@@ -20,9 +21,7 @@ async function parseSource(text: string, fields: Partial<PlacesSource> = {}) {
   );
   return {
     records,
-    skips: [...report.skipGroups.values()].flatMap(({ examples }) =>
-      examples.map(formatImportIssue),
-    ),
+    skips: listSkips(report),
   };
 }
 
@@ -164,7 +163,7 @@ it.each([
 ])("gives valid places or a named error for damaged file %#", async (text) => {
   const kinds = fc.constantFrom<PlacesSource["kind"]>("locality", "street", "bikeStation");
   await fc.assert(
-    fc.asyncProperty(damageText(text), kinds, async (damagedText, kind) => {
+    fc.asyncProperty(createDamagedTextArbitrary(text), kinds, async (damagedText, kind) => {
       const result = await parseSource(damagedText, { kind }).catch((error: Error) => error);
       if (result instanceof Error) return void expect(result).toBeInstanceOf(ImportError);
       const dataset = compileTestNetwork(buildTestNetwork("1 A 08:00 B 08:10"), {

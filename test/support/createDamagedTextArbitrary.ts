@@ -26,7 +26,7 @@ const FRAGMENTS = [
 ];
 
 /** Generates copies of `text` with a few tokens replaced, and sometimes with its end cut off. */
-export function damageText(text: string): fc.Arbitrary<string> {
+export function createDamagedTextArbitrary(text: string): fc.Arbitrary<string> {
   const tokens = text.split(/([,\n])/);
   const replacement = fc.oneof(
     fc.constantFrom(...FRAGMENTS),

@@ -1,4 +1,4 @@
-import { formatRegionalTime, type SnapshotFeedType } from "@thonder/domain";
+import { type SnapshotFeedType } from "@thonder/domain";
 import {
   type Dataset,
   type FeedEntity,
@@ -8,18 +8,7 @@ import {
 } from "@thonder/transit";
 
 import { encodeFeedMessage } from "../../dev/simulator/encodeFeedMessage";
-
-/** A Wednesday on which regional time equals UTC. */
-export const TEST_DATE = "2027-01-13";
-
-/** Returns the epoch milliseconds of the UTC time `HH:mm[:ss]` on `date`. */
-export function parseTestTime(time: string, date = TEST_DATE): number {
-  return Date.parse(`${date}T${time}Z`);
-}
-
-export function formatTestTime(instant: string | null): string | null {
-  return instant && formatRegionalTime(instant);
-}
+import { parseTestTime } from "../support/testTime";
 
 function buildFeed(
   dataset: Dataset,
@@ -44,6 +33,6 @@ export function buildVehicleFeed(
   return buildFeed(dataset, "vehiclePositions", time, entities);
 }
 
-export function buildTestOverlay(dataset: Dataset, feeds: RealtimeFeed[], nowMs: number) {
+export function buildFeedOverlay(dataset: Dataset, feeds: RealtimeFeed[], nowMs: number) {
   return new RealtimeState(dataset, feeds).getOverlay(nowMs);
 }
