@@ -20,18 +20,21 @@ const FIRST_START_MINUTES = 22 * 60 + 30;
 const DAY_MINUTES = 24 * 60;
 const MAX_STOP_COUNT = 5;
 
-const generateList = <Value>(item: fc.Arbitrary<Value>, minLength: number, maxLength = minLength) =>
-  fc.array(item, { minLength, maxLength });
+const createListArbitrary = <Value>(
+  item: fc.Arbitrary<Value>,
+  minLength: number,
+  maxLength = minLength,
+) => fc.array(item, { minLength, maxLength });
 const stopKey = fc.constantFrom(...RANDOM_STOP_KEYS);
 
 const update = fc.record({
   cancelled: fc.constantFrom(false, false, false, true),
-  delayMinutes: generateList(fc.integer({ min: -3, max: 25 }), 1, 3),
-  skippedIndexes: generateList(fc.nat(2 * MAX_STOP_COUNT), 0, 1),
+  delayMinutes: createListArbitrary(fc.integer({ min: -3, max: 25 }), 1, 3),
+  skippedIndexes: createListArbitrary(fc.nat(2 * MAX_STOP_COUNT), 0, 1),
 });
 const trip = fc.record({
   startMinutes: fc.nat(150),
-  rideMinutes: generateList(fc.nat(12), MAX_STOP_COUNT),
+  rideMinutes: createListArbitrary(fc.nat(12), MAX_STOP_COUNT),
   dwellMinutes: fc.constantFrom(0, 0, 2),
   /** Whether a start after midnight is written as 00:30 or as 24:30. */
   wrapsAtMidnight: fc.boolean(),
@@ -41,13 +44,13 @@ const trip = fc.record({
   update: fc.option(update, { freq: 2 }),
 });
 const line = fc.record({
-  stopKeys: generateList(stopKey, 2, MAX_STOP_COUNT),
-  rules: generateList(
+  stopKeys: createListArbitrary(stopKey, 2, MAX_STOP_COUNT),
+  rules: createListArbitrary(
     fc.constantFrom("", "", "", "", "", "", "(board)", "(alight)"),
     MAX_STOP_COUNT,
   ),
   serviceType: fc.constantFrom("cityBus", "expressCoach", "nationalRail"),
-  trips: generateList(trip, 1, 6),
+  trips: createListArbitrary(trip, 1, 6),
 });
 const scatteredCell = fc.tuple(fc.nat(40), fc.nat(10));
 
@@ -101,9 +104,9 @@ function formatTrip(
 export const randomTimetable: fc.Arbitrary<RandomTimetable> = fc
   .noBias(
     fc.record({
-      lines: generateList(line, 3, 12),
-      stops: generateList(stop, RANDOM_STOP_KEYS.length),
-      transfers: generateList(transfer, 0, 8),
+      lines: createListArbitrary(line, 3, 12),
+      stops: createListArbitrary(stop, RANDOM_STOP_KEYS.length),
+      transfers: createListArbitrary(transfer, 0, 8),
       date: fc.constantFrom("2027-01-15", "2027-03-27", "2027-10-30"),
     }),
   )

@@ -29,7 +29,7 @@ it("alerts once, however often a feed repeats or briefly drops an alert", async 
   expect(backend.listSends()).toEqual(["ann minor"]);
 });
 
-it("refuses an older message, and stops vouching for a silent feed", async () => {
+it("refuses an older message, and clears reportedServiceTypes when the feed goes stale", async () => {
   const backend = createUpdatesBackend();
   await backend.publishFeed([]);
   await expect(

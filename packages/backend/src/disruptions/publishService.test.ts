@@ -93,13 +93,14 @@ it("publishes nothing when an id to end is unknown, or the list would be too lar
   expect(await backend.listDisruptions()).toEqual([]);
 });
 
-it("vouches only for the services that an operator reported in the last day", async () => {
+it("lists in reportedServiceTypes only what an operator reported in the last day", async () => {
   const backend = createUpdatesBackend();
-  const listReported = async () => (await backend.callEndpoint("disruptions")).reportedServiceTypes;
-  expect(await listReported()).toEqual([]);
+  const listReportedTypes = async () =>
+    (await backend.callEndpoint("disruptions")).reportedServiceTypes;
+  expect(await listReportedTypes()).toEqual([]);
   await backend.publishDisruption();
   await backend.callEndpoint("publishDisruptions", { reportedServiceTypes: ["nationalRail"] });
-  expect(await listReported()).toEqual(["cityBus", "nationalRail"]);
+  expect(await listReportedTypes()).toEqual(["cityBus", "nationalRail"]);
   backend.advanceBy(DAY_MS);
-  expect(await listReported()).toEqual([]);
+  expect(await listReportedTypes()).toEqual([]);
 });

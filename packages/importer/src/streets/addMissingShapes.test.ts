@@ -20,7 +20,7 @@ const ROAD_AND_TRACK = `
 `;
 
 /** Returns the length, to the nearest 10 m, of a trip through three stops that lie 1 km apart. */
-function measureRide(streets: string, { stops, lines }: TestNetworkOptions = {}) {
+function measureRideMetres(streets: string, { stops, lines }: TestNetworkOptions = {}) {
   const network = buildTestNetwork("X A 08:00 B 08:05 C 08:10", {
     stops: { A: { at: [0, 0] }, B: { at: [1000, 0] }, C: { at: [2000, 0] }, ...stops },
     lines,
@@ -36,20 +36,22 @@ function measureRide(streets: string, { stops, lines }: TestNetworkOptions = {})
 }
 
 it("routes a bus along roads, not footways", () => {
-  expect(measureRide(ROAD_AND_TRACK)).toBe(2400);
+  expect(measureRideMetres(ROAD_AND_TRACK)).toBe(2400);
 });
 
 it("routes a train along track", () => {
-  expect(measureRide(ROAD_AND_TRACK, { lines: { X: { serviceType: "nationalRail" } } })).toBe(2200);
+  expect(measureRideMetres(ROAD_AND_TRACK, { lines: { X: { serviceType: "nationalRail" } } })).toBe(
+    2200,
+  );
 });
 
 it("keeps the feed's own shape", () => {
   const shape = toGeometry([getTestPosition(0), getTestPosition(2000)]);
-  expect(measureRide(ROAD_AND_TRACK, { lines: { X: { shape } } })).toBe(2000);
+  expect(measureRideMetres(ROAD_AND_TRACK, { lines: { X: { shape } } })).toBe(2000);
 });
 
 it("draws a straight line to a stop outside coverage", () => {
-  expect(measureRide(ROAD_AND_TRACK, { stops: { C: { at: [1000, -3000] } } })).toBe(4400);
+  expect(measureRideMetres(ROAD_AND_TRACK, { stops: { C: { at: [1000, -3000] } } })).toBe(4400);
 });
 
 it("stays on its own carriageway when a stop is nearer to the opposite one", () => {
@@ -57,9 +59,9 @@ it("stays on its own carriageway when a stop is nearer to the opposite one", () 
     -100,-15 2100,-15 2100,5 highway=primary oneway=yes
     2100,5 -100,5 -100,-15 highway=primary oneway=yes
   `;
-  expect(measureRide(streets)).toBe(2000);
+  expect(measureRideMetres(streets)).toBe(2000);
 });
 
 it("draws a straight line where the only road is an implausible detour", () => {
-  expect(measureRide("0,0 0,3000 1000,3000 1000,0 2000,0 highway=primary")).toBe(2000);
+  expect(measureRideMetres("0,0 0,3000 1000,3000 1000,0 2000,0 highway=primary")).toBe(2000);
 });

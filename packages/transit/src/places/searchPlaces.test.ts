@@ -7,7 +7,7 @@ import { getTestPosition } from "../../../../test/datasets/buildTestNetwork";
 import { searchPlaces } from "./searchPlaces";
 
 const dataset = await buildPlacesDataset();
-const search = (text: string) => searchPlaces(dataset, { text });
+const searchText = (text: string) => searchPlaces(dataset, { text });
 
 describe("matching", () => {
   it.each([
@@ -34,13 +34,13 @@ describe("matching", () => {
     ["botanic avenue shaftesbury", "Botanic Avenue"],
     ["lanyon train station", "Belfast Lanyon Place"],
   ])("%s finds %s first", (text, expected) => {
-    expect(search(text)[0].name).toBe(expected);
+    expect(searchText(text)[0].name).toBe(expected);
   });
 
   it.each(["Derry", "Londonderry", "L'Derry", "derry/londonderry"])(
     "%s finds the city and its station",
     (text) => {
-      expect(search(text).slice(0, 2)).toMatchObject([
+      expect(searchText(text).slice(0, 2)).toMatchObject([
         { name: "Derry~Londonderry", category: "town" },
         { name: "Derry~Londonderry", kind: "station" },
       ]);
@@ -48,7 +48,7 @@ describe("matching", () => {
   );
 
   it("finds Dublin as a town although no source lists it", () => {
-    expect(search("dublin")[0]).toMatchObject({
+    expect(searchText("dublin")[0]).toMatchObject({
       name: "Dublin",
       kind: "address",
       category: "town",
@@ -56,12 +56,12 @@ describe("matching", () => {
   });
 
   it("lists a street once, without its houses", () => {
-    expect(search("botanic avenue").map(({ name }) => name)).toEqual(["Botanic Avenue"]);
+    expect(searchText("botanic avenue").map(({ name }) => name)).toEqual(["Botanic Avenue"]);
   });
 
   it("lists a station without its stands, and omits stops that nothing serves", () => {
-    expect(search("grand central").map(({ id }) => id)).toEqual(["test:central"]);
-    expect(search("closed")).toEqual([]);
+    expect(searchText("grand central").map(({ id }) => id)).toEqual(["test:central"]);
+    expect(searchText("closed")).toEqual([]);
   });
 
   it("keeps only stops and stations in the stops scope", () => {
@@ -113,22 +113,22 @@ describe("result details", () => {
     ["Great Victoria Street station", "test:central", "Great Victoria Street station", "replaced"],
     ["Europa", "test:central", "Europa Buscentre", "replaced"],
   ])("%s finds today's station and names the change", (text, id, name, change) => {
-    expect(search(text)[0]).toMatchObject({ id, formerName: { name, change } });
+    expect(searchText(text)[0]).toMatchObject({ id, formerName: { name, change } });
   });
 
   it.each(["belfast", "lanyon place", "station"])("%s mentions no former name", (text) => {
-    expect(search(text).filter(({ formerName }) => formerName)).toEqual([]);
+    expect(searchText(text).filter(({ formerName }) => formerName)).toEqual([]);
   });
 
   it("gives each side of a road its town, direction and lines", () => {
-    expect(search("ulster museum")).toMatchObject([
+    expect(searchText("ulster museum")).toMatchObject([
       { locality: "Belfast", towards: "Erinvale", lines: [{ line: "8A" }] },
       { locality: "Belfast", towards: "City Centre", lines: [{ line: "8A" }] },
     ]);
   });
 
   it("gives a point of interest its street", () => {
-    expect(search("castlecourt")[0]).toMatchObject({ category: "poi", street: "Royal Avenue" });
+    expect(searchText("castlecourt")[0]).toMatchObject({ category: "poi", street: "Royal Avenue" });
   });
 });
 
@@ -136,7 +136,7 @@ describe("bad input", () => {
   it.each(["", "🚌🚆", "?!.,--", "\ud800", "constructor", "z".repeat(100), "bangor ".repeat(1500)])(
     "returns nothing for query %#",
     (text) => {
-      expect(search(text)).toEqual([]);
+      expect(searchText(text)).toEqual([]);
     },
   );
 
@@ -147,7 +147,7 @@ describe("bad input", () => {
     );
     fc.assert(
       fc.property(fc.array(word, { maxLength: 20 }), (words) => {
-        const places = placeSchema.array().parse(search(words.join(" ")));
+        const places = placeSchema.array().parse(searchText(words.join(" ")));
         expect(new Set(places.map(({ id }) => id)).size).toBe(places.length);
       }),
     );

@@ -151,10 +151,10 @@ describe("changes", () => {
     const dataset = buildTestDataset("in A 08:00 B 08:10\nout C 08:17 D 08:30", {
       stops: { C: { at: [3000, 300] } },
     });
-    const plan = (options) => planBothDirections(dataset, "A", "D", "08:00-09:00", options);
-    expect(plan({})).toEqual(["A 08:00 in B 08:10, walk 390 m, C 08:17 out D 08:30"]);
-    expect(plan({ maxWalkMetres: 389 })).toEqual([]);
-    expect(plan({ walkSpeedKph: 4 })).toEqual([]);
+    const planChange = (options) => planBothDirections(dataset, "A", "D", "08:00-09:00", options);
+    expect(planChange({})).toEqual(["A 08:00 in B 08:10, walk 390 m, C 08:17 out D 08:30"]);
+    expect(planChange({ maxWalkMetres: 389 })).toEqual([]);
+    expect(planChange({ walkSpeedKph: 4 })).toEqual([]);
   });
 
   it("stays on board within a block, with no change and no change time", () => {
@@ -189,12 +189,12 @@ describe("live data", () => {
     out  C 08:23  D 08:33
     out  C 08:50  D 09:00
   `);
-  const update = (fields) => ({
+  const buildLiveOptions = (fields) => ({
     overlay: buildTestOverlay(dataset, [{ trip: "in-1", date: TEST_DATE, ...fields }]),
   });
 
   it("boards a late trip after its timetable time, behind the trip that has overtaken it", () => {
-    const options = update({ delayMinutes: [12] });
+    const options = buildLiveOptions({ delayMinutes: [12] });
     expect(planBothDirections(dataset, "A", "C", "08:05-09:00", options)).toEqual([
       "A 08:06 in C 08:26",
       "A 08:12 in C 08:32",
@@ -211,7 +211,7 @@ describe("live data", () => {
   });
 
   it("avoids a cancelled trip on that day only", () => {
-    const options = update({ cancelled: true });
+    const options = buildLiveOptions({ cancelled: true });
     expect(listDepartures(planTestJourneys(dataset, "A", "C", "08:00", options))).toEqual([
       "2027-01-13T08:06:00.000Z",
       "2027-01-14T08:00:00.000Z",
@@ -219,14 +219,20 @@ describe("live data", () => {
   });
 
   it("drops a journey whose change a delay breaks", () => {
-    const plan = (minutes) =>
-      planBothDirections(dataset, "A", "D", "08:00-08:45", update({ delayMinutes: [minutes] }));
-    expect(plan(1)).toEqual(["A 08:01 in C 08:21, C 08:23 out D 08:33"]);
-    expect(plan(2)).toEqual([]);
+    const planWithDelay = (minutes) =>
+      planBothDirections(
+        dataset,
+        "A",
+        "D",
+        "08:00-08:45",
+        buildLiveOptions({ delayMinutes: [minutes] }),
+      );
+    expect(planWithDelay(1)).toEqual(["A 08:01 in C 08:21, C 08:23 out D 08:33"]);
+    expect(planWithDelay(2)).toEqual([]);
   });
 
   it("rides through a skipped stop without using or listing it", () => {
-    const options = update({ skippedIndexes: [1] });
+    const options = buildLiveOptions({ skippedIndexes: [1] });
     expect(planBothDirections(dataset, "A", "B", "08:00-09:00", options)).toEqual([
       "A 08:06 in B 08:16",
     ]);

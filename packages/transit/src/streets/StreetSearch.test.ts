@@ -29,7 +29,7 @@ const snapChoice = fc.tuple(
 const query = fc.record({
   mode: fc.constantFrom(...STREET_MODES),
   direction: fc.constantFrom("access", "egress"),
-  isAimed: fc.boolean(),
+  hasGoal: fc.boolean(),
   maxCost: fc.constantFrom(300, 1000, Infinity),
   origins: fc.array(snapChoice, { minLength: 1, maxLength: 2 }),
   targets: fc.array(snapChoice, { minLength: 1, maxLength: 5 }),
@@ -56,10 +56,10 @@ it("agrees with a plain Dijkstra on random graphs, and traces a route of that co
             getTestPosition(east, north),
           );
 
-        for (const { mode, direction, isAimed, maxCost, ...ends } of queries) {
-          const origins = ends.origins.map(createSnap);
-          const targets = ends.targets.map(createSnap);
-          search.start(origins, { mode, direction, goal: isAimed ? targets[0] : undefined });
+        for (const { mode, direction, hasGoal, maxCost, ...snapChoices } of queries) {
+          const origins = snapChoices.origins.map(createSnap);
+          const targets = snapChoices.targets.map(createSnap);
+          search.start(origins, { mode, direction, goal: hasGoal ? targets[0] : undefined });
           for (const target of targets) {
             const expectedCost = Math.min(
               ...origins.map((origin) =>

@@ -11,7 +11,7 @@ const modes: PlanMode[] = ["bus", "rail", "bike"];
 const HOME: [number, number] = [-2000, 0];
 const OFFICE: [number, number] = [62_000, 0];
 
-function buildLine(timetable: string) {
+function buildLineDataset(timetable: string) {
   return buildTestDataset(timetable, {
     stops: { A: { at: [0, 0] }, B: { at: [30_000, 0] }, C: { at: [60_000, 0] } },
     lines: { train: { serviceType: "nationalRail" } },
@@ -20,7 +20,7 @@ function buildLine(timetable: string) {
 
 it("cycles the whole way at 15 km/h, and saves CO2", () => {
   const { itineraries } = planTestJourneys(
-    buildLine("bus A 08:00 B 09:00"),
+    buildLineDataset("bus A 08:00 B 09:00"),
     HOME,
     [3000, 0],
     "08:00",
@@ -35,7 +35,7 @@ it("cycles the whole way at 15 km/h, and saves CO2", () => {
 });
 
 it("leaves the bike at a bus stop", () => {
-  const dataset = buildLine("bus A 10:30 C 11:30");
+  const dataset = buildLineDataset("bus A 10:30 C 11:30");
   expect(planBothDirections(dataset, HOME, "C", "10:00-12:00", { modes })).toEqual([
     "bike 2600 m, A 10:30 bus C 11:30",
   ]);
@@ -46,7 +46,7 @@ it("leaves the bike at a bus stop", () => {
 });
 
 describe("on a train", () => {
-  const dataset = buildLine(`
+  const dataset = buildLineDataset(`
     train A 09:29 B 09:50 C 10:10
     train A 11:00 B 11:20 C 11:40
   `);
@@ -66,7 +66,7 @@ describe("on a train", () => {
 
   it("boards at 09:30 exactly", () => {
     expect(
-      planBothDirections(buildLine("train A 09:30 C 10:10"), HOME, OFFICE, "09:00-11:00", {
+      planBothDirections(buildLineDataset("train A 09:30 C 10:10"), HOME, OFFICE, "09:00-11:00", {
         modes,
       }),
     ).toHaveLength(1);
@@ -88,7 +88,7 @@ describe("on a train", () => {
 
   it("avoids a trip whose feed forbids bikes", () => {
     expect(
-      planTestJourneys(buildLine("train A 11:00 C 11:40 bikes=no"), HOME, OFFICE, "10:00", {
+      planTestJourneys(buildLineDataset("train A 11:00 C 11:40 bikes=no"), HOME, OFFICE, "10:00", {
         modes,
       }).itineraries,
     ).toEqual([]);

@@ -15,7 +15,7 @@ const STOP_EAST_METRES = { Village: -19_900, Outer: -15_000, Ring: -5000, Inner:
 const modes: PlanMode[] = ["bus", "parkAndRide"];
 
 /** Builds stops along one road into the centre, with a car park 100 m before each of `siteKeys`. */
-function buildCorridor(timetable: string, siteKeys: (keyof typeof STOP_EAST_METRES)[]) {
+function buildCorridorDataset(timetable: string, siteKeys: (keyof typeof STOP_EAST_METRES)[]) {
   const stops = Object.fromEntries(
     Object.entries(STOP_EAST_METRES).map(([key, east]) => [key, getTestPosition(east)]),
   );
@@ -30,7 +30,10 @@ function buildCorridor(timetable: string, siteKeys: (keyof typeof STOP_EAST_METR
 }
 
 describe("the outward trip", () => {
-  const dataset = buildCorridor("X Outer 08:30 Inner 08:50 Centre 08:55", ["Outer", "Inner"]);
+  const dataset = buildCorridorDataset("X Outer 08:30 Inner 08:50 Centre 08:55", [
+    "Outer",
+    "Inner",
+  ]);
 
   it("drives to the site on the way, not to the one beside the destination", () => {
     expect(planBothDirections(dataset, HOME, "Centre", "08:00-09:00", { modes })).toEqual([
@@ -70,18 +73,18 @@ describe("the outward trip", () => {
     ["X Ring 08:45 Inner 08:50 Centre 08:55", 1],
   ])("after a long drive, %s gives %i journeys", (timetable, expectedCount) => {
     expect(
-      planBothDirections(buildCorridor(timetable, ["Ring"]), HOME, "Centre", "08:00-09:00", {
+      planBothDirections(buildCorridorDataset(timetable, ["Ring"]), HOME, "Centre", "08:00-09:00", {
         modes,
       }),
     ).toHaveLength(expectedCount);
   });
 
   it("keeps the local site when a further one lets the traveller leave later", () => {
-    const twoSites = buildCorridor("X Outer 08:20 Ring 08:45 Inner 08:50 Centre 08:55", [
-      "Outer",
-      "Ring",
-    ]);
-    expect(planBothDirections(twoSites, HOME, "Centre", "08:00-09:00", { modes })).toEqual([
+    const twoSiteDataset = buildCorridorDataset(
+      "X Outer 08:20 Ring 08:45 Inner 08:50 Centre 08:55",
+      ["Outer", "Ring"],
+    );
+    expect(planBothDirections(twoSiteDataset, HOME, "Centre", "08:00-09:00", { modes })).toEqual([
       "car 6370 m, walk 130 m, Outer 08:20 X Centre 08:55",
       "car 19370 m, walk 130 m, Ring 08:45 X Centre 08:55",
     ]);
@@ -91,17 +94,19 @@ describe("the outward trip", () => {
     const buses = [0, 1, 2, 3, 4, 5]
       .map((tens) => `bus Village 08:${tens}5 Centre 08:${tens}9`)
       .join("\n");
-    const busy = buildCorridor(`${buses}\nX Outer 08:30 Centre 08:55`, ["Outer"]);
-    const journeys = planTestJourneys(busy, HOME, "Centre", "08:00", { modes }).itineraries.map(
-      describeItinerary,
-    );
+    const frequentBusDataset = buildCorridorDataset(`${buses}\nX Outer 08:30 Centre 08:55`, [
+      "Outer",
+    ]);
+    const journeys = planTestJourneys(frequentBusDataset, HOME, "Centre", "08:00", {
+      modes,
+    }).itineraries.map(describeItinerary);
     expect(journeys).toHaveLength(6);
     expect(journeys.filter((journey) => journey.startsWith("car"))).toHaveLength(1);
   });
 });
 
 describe("the return trip", () => {
-  const dataset = buildCorridor("X Centre 17:00 Ring 17:10 Outer 17:25 Village 17:30", [
+  const dataset = buildCorridorDataset("X Centre 17:00 Ring 17:10 Outer 17:25 Village 17:30", [
     "Ring",
     "Outer",
     "Inner",
