@@ -25,6 +25,7 @@ export interface TestTripUpdate {
 function buildPrediction(dataset: Dataset, update: TestTripUpdate): TripPrediction {
   const { cancelled = false, delayMinutes = [0], skippedIndexes = [] } = update;
   const tripIndex = findTripIndex(dataset, `test:${update.trip}`);
+  if (tripIndex === -1) throw new Error(`trip "${update.trip}" is not in the dataset`);
   const { length } = getTripStopIndexes(dataset, tripIndex);
   const arrivalSeconds = new Int32Array(length);
   const departureSeconds = new Int32Array(length);

@@ -52,6 +52,8 @@ export function replaceText(
   searchText: string,
   replacement: string,
 ): FeedFiles {
+  if (!TEST_FEED[tableName].includes(searchText))
+    throw new Error(`searchText "${searchText}" is not in ${tableName}`);
   return { [tableName]: TEST_FEED[tableName].replace(searchText, replacement) };
 }
 

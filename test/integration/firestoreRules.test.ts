@@ -28,7 +28,8 @@ async function listAllowedOperations(client, collectionName) {
   const allowedNames = [];
   for (const [name, runOperation] of Object.entries(operations)) {
     const [result] = await Promise.allSettled([runOperation()]);
-    if (result.reason?.code !== "permission-denied") allowedNames.push(name);
+    if (result.status === "fulfilled") allowedNames.push(name);
+    else if (result.reason.code !== "permission-denied") throw result.reason;
   }
   return allowedNames;
 }

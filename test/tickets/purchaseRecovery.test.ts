@@ -108,6 +108,7 @@ it("keeps a ticket that the server no longer knows", async () => {
 });
 
 it("has one ticket or no charge after any fault or crash in the app, network or server", async () => {
+  const chargeCounts = new Set();
   await fc.assert(
     fc.asyncProperty(
       fc.constantFrom("test-approved", "test-approved", "test-timeout", "test-declined", "cancel"),
@@ -139,8 +140,10 @@ it("has one ticket or no charge after any fault or crash in the app, network or 
           { chargeCount: 1, statuses: ["active"], hasIdentity: true },
         ]).toContainEqual(outcome);
         expect(listPurchases(getEntries(), "checking")).toEqual([]);
+        chargeCounts.add(outcome.chargeCount);
       },
     ),
     { numRuns: 500 },
   );
+  expect(chargeCounts).toEqual(new Set([0, 1]));
 });

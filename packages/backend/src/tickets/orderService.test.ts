@@ -47,6 +47,7 @@ it("makes no charge after midnight for a quote of the day before", async () => {
   const lateQuote = await backend.getQuote();
   backend.clock.nowMs += 3 * MINUTE_MS;
   await expect(backend.payQuote(lateQuote)).rejects.toMatchObject({ code: "quote_expired" });
+  expect(backend.listApprovedCharges()).toEqual([]);
 });
 
 it("starts a new attempt after a decline", async () => {
@@ -95,7 +96,9 @@ it("logs an error once an outcome is still unknown after the charge window", asy
 });
 
 it("checks expiry again after a decline", async () => {
-  await expect(backend.payQuote(quote, "test-declined")).rejects.toThrow();
+  await expect(backend.payQuote(quote, "test-declined")).rejects.toMatchObject({
+    code: "payment_declined",
+  });
   backend.clock.nowMs += 10 * MINUTE_MS;
   await expect(backend.payQuote(quote)).rejects.toMatchObject({ code: "quote_expired" });
 });

@@ -59,7 +59,9 @@ it.each(["before", "after"])(
   "recovers from a fault %s each step of a purchase and refund",
   async (fault) => {
     const faults = [];
-    for (let stepIndex = 0; !faults.includes(fault); stepIndex++) {
+    let stepIndex = 0;
+    // An unconsumed fault means that `stepIndex` has passed the last step.
+    for (; !faults.includes(fault); stepIndex++) {
       const backend = createTicketBackend({ interceptStep: createFaultInjector(faults) });
       const quote = await backend.getQuote();
       faults.push(...Array(stepIndex).fill("none"), fault);
@@ -70,6 +72,7 @@ it.each(["before", "after"])(
         .catch(ignoreExpectedError);
       if (faults.length === 0) await expectOneTicketOrNoCharge(backend);
     }
+    expect(stepIndex).toBeGreaterThan(10);
   },
 );
 

@@ -18,6 +18,7 @@ it("describes every endpoint, with no dangling reference", () => {
     .flatMap(Object.values)
     .map(({ operationId }) => operationId);
   expect(operationIds).toEqual(Object.keys(endpoints));
-  for (const [, pointer] of yaml.matchAll(/\$ref: "#\/(.+)"/g))
-    expect(document).toHaveProperty(pointer.split("/"));
+  const pointers = new Set(Array.from(yaml.matchAll(/\$ref: "#\/(.+)"/g), (match) => match[1]));
+  expect(pointers.size).toBeGreaterThan(0);
+  for (const pointer of pointers) expect(document).toHaveProperty(pointer.split("/"));
 });

@@ -29,9 +29,9 @@ it("finds the next way to the destination after each missed departure", () => {
 
 it("answers departures from one stop, in any order, as it answers each alone", () => {
   const clockTimes = ["07:00", "07:30", "08:16", "09:11"];
-  expect(findFallbacksAfter(clockTimes.toReversed())).toEqual(
-    clockTimes.flatMap((time) => findFallbacksAfter([time])),
-  );
+  const fallbacks = findFallbacksAfter(clockTimes.toReversed());
+  expect(fallbacks).toHaveLength(clockTimes.length);
+  expect(fallbacks).toEqual(clockTimes.flatMap((time) => findFallbacksAfter([time])));
 });
 
 it("does not fall back on a cancelled trip", () => {

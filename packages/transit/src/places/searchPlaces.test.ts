@@ -117,7 +117,9 @@ describe("result details", () => {
   });
 
   it.each(["belfast", "lanyon place", "station"])("%s mentions no former name", (text) => {
-    expect(searchText(text).filter(({ formerName }) => formerName)).toEqual([]);
+    const places = searchText(text);
+    expect(places).not.toHaveLength(0);
+    expect(places.filter(({ formerName }) => formerName)).toEqual([]);
   });
 
   it("gives each side of a road its town, direction and lines", () => {

@@ -183,6 +183,7 @@ it("always includes the reference's best journey, give or take 5 minutes for eac
     accessible: fc.boolean(),
     modes: fc.constantFrom(["bus", "coach", "rail"], ["bus", "rail"]),
   });
+  let comparisonCount = 0;
   const property = fc.property(
     randomTimetable,
     fc.array(requests, { minLength: 8 }),
@@ -249,10 +250,12 @@ it("always includes the reference's best journey, give or take 5 minutes for eac
         });
         expect(Math.min(...excessesMs)).toBeLessThanOrEqual(0);
         expect(new Set(itineraries.map(({ id }) => id)).size).toBe(itineraries.length);
+        comparisonCount++;
       }
     },
   );
   fc.assert(property, { numRuns: 40 });
+  expect(comparisonCount).toBeGreaterThan(100);
 });
 
 it.each([
