@@ -126,6 +126,18 @@ function findNearestMatch(
     .at(0);
 }
 
+/** A call at the last station and at the last arrival time is equivalent to the last call. */
+function endsAtTerminus(dataset: Dataset, { tripIndex, toPatternStopIndex }: TripSpan): boolean {
+  const stopIndexes = getTripStopIndexes(dataset, tripIndex);
+  const lastIndex = stopIndexes.length - 1;
+  return (
+    getStationIndex(dataset, stopIndexes[toPatternStopIndex]) ===
+      getStationIndex(dataset, stopIndexes[lastIndex]) &&
+    getArrivalSeconds(dataset, tripIndex, toPatternStopIndex) ===
+      getArrivalSeconds(dataset, tripIndex, lastIndex)
+  );
+}
+
 function buildRide(
   dataset: Dataset,
   overlay: RealtimeOverlay,
@@ -154,6 +166,7 @@ function buildRide(
     staysOnBoard:
       previous !== undefined &&
       fromPatternStopIndex === 0 &&
+      endsAtTerminus(dataset, previous) &&
       findContinuationTripIndex(dataset, previous.tripIndex, previous.serviceDay) === tripIndex,
     transferMetres: 0,
   };
