@@ -55,9 +55,21 @@ test("an empty result gives its reason and a next step", async ({ page }) => {
 test("a failed anonymous sign-in reads as offline, and Retry signs in", async ({ page }) => {
   await page.route("**/accounts:signUp*", (route) => route.abort());
   await page.goto(getPlanUrl({ from: botanic, to: bangor }));
-  await expect(page.getByText("You're offline")).toBeVisible();
+  await expect(page.getByText("You're offline").filter({ visible: true })).toBeVisible();
 
   await page.unroute("**/accounts:signUp*");
   await page.getByRole("button", { name: "Retry" }).click();
   await expect(getItineraryCards(page).first()).toBeVisible();
+});
+
+test("a first launch without a connection says so, and Retry lists the main stations", async ({
+  page,
+}) => {
+  await page.route("**/europe-west2/**", (route) => route.abort());
+  await page.goto("/");
+  await expect(page.getByText("You're offline")).toBeVisible();
+
+  await page.unrouteAll();
+  await page.getByRole("button", { name: "Retry" }).click();
+  await expect(page.getByRole("heading", { name: "Go to a main station" })).toBeVisible();
 });

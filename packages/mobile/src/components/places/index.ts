@@ -1,5 +1,6 @@
 export * from "./describePlace";
 export * from "./JourneyEndFields";
+export * from "./MainStations";
 export * from "./PickerModal";
 export * from "./PlaceIcon";
 export * from "./PlacePicker";

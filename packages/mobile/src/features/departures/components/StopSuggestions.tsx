@@ -2,9 +2,7 @@ import type { Place } from "@thonder/domain";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import type { ReactNode } from "react";
 
-import { useNetwork } from "@/api/useNetwork";
-import { ErrorBanner } from "@/components/feedback";
-import { PlaceSection } from "@/components/places";
+import { MainStations } from "@/components/places";
 import { IconTile, ListCard, ListRow, Section, SkeletonList } from "@/components/ui";
 import { useDeviceLocation } from "@/hooks/useDeviceLocation";
 import { isLocationUsable, requestLocation } from "@/store/locationStore";
@@ -14,7 +12,6 @@ import { NearbyStops } from "./NearbyStops";
 
 /** Nearby stops and the main stations. Without a position in the region, central Belfast stands in. */
 export function StopSuggestions({ onSelect }: { onSelect: (place: Place) => void }): ReactNode {
-  const network = useNetwork();
   const location = useDeviceLocation();
   const { status, position, referencePosition } = location;
   return (
@@ -38,17 +35,7 @@ export function StopSuggestions({ onSelect }: { onSelect: (place: Place) => void
           )}
         </Section>
       )}
-      {!network.data &&
-        (network.error ? (
-          <ErrorBanner error={network.error} onRetry={network.refetch} />
-        ) : (
-          <SkeletonList />
-        ))}
-      <PlaceSection
-        title={strings.mainStations}
-        places={network.data?.mainStations ?? []}
-        onSelect={onSelect}
-      />
+      <MainStations title={strings.mainStations} onSelect={onSelect} />
       {(status === "denied" || status === "outsideRegion") && (
         <Section title={strings.centralStops}>
           <NearbyStops position={referencePosition} showsDistance={false} onSelect={onSelect} />

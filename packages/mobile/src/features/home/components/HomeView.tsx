@@ -4,9 +4,8 @@ import Settings from "lucide-react-native/icons/settings";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import type { ScrollView } from "react-native";
 
-import { useNetwork } from "@/api/useNetwork";
 import { Screen } from "@/components/layout";
-import { PlacePicker, PlaceSection, useQuickPlan } from "@/components/places";
+import { MainStations, PlacePicker, useQuickPlan } from "@/components/places";
 import { IconButton } from "@/components/ui";
 import { useNow } from "@/hooks/useNow";
 import { useStartPlan } from "@/hooks/useStartPlan";
@@ -32,7 +31,6 @@ export function HomeView({ beforeForm, afterForm }: HomeViewProps): ReactNode {
   const router = useRouter();
   const startPlan = useStartPlan();
   const nowMs = useNow();
-  const network = useNetwork();
   const { recents } = useRecentsStore();
   const error = usePlanDraftStore((draft) => draft.error);
   const { planJourney, endPicker } = useQuickPlan();
@@ -72,9 +70,8 @@ export function HomeView({ beforeForm, afterForm }: HomeViewProps): ReactNode {
             onSelect={(recent) => submitDraft({ from: recent.from, to: recent.to })}
           />
         ) : (
-          <PlaceSection
+          <MainStations
             title={strings.mainStations}
-            places={network.data?.mainStations ?? []}
             onSelect={(to) => planJourney({ from: getPlanDraft().from, to })}
           />
         )}
