@@ -16,6 +16,8 @@ const FILL_BY_SERVICE_TYPE: Record<ServiceType, string> = {
 };
 
 const MIN_GRAPHIC_CONTRAST = 3;
+/** The dark map draws its roads at over 2:1, and a route must stand out from them. */
+const MIN_DARK_STROKE_CONTRAST = 5;
 const LIGHTNESS_STEP = 0.08;
 
 interface LineColors {
@@ -24,17 +26,17 @@ interface LineColors {
   text: string;
   /** The border of a badge; differs from `fill` where that is lost on a dark card. */
   outline: string;
-  /** `fill`, adjusted to 3:1 contrast on a card, for route lines and icons. */
+  /** `fill`, adjusted to at least 3:1 contrast on a card, for route lines and icons. */
   stroke: string;
 }
 
-function getStrokeColor(fill: string, theme: Theme): string {
+function raiseContrast(fill: string, minContrast: number, theme: Theme): string {
   const step = theme.name === "dark" ? LIGHTNESS_STEP : -LIGHTNESS_STEP;
-  let stroke = fill;
-  while (colord(stroke).contrast(theme.colors.card) < MIN_GRAPHIC_CONTRAST) {
-    stroke = colord(stroke).lighten(step).toHex();
+  let color = fill;
+  while (colord(color).contrast(theme.colors.card) < minContrast) {
+    color = colord(color).lighten(step).toHex();
   }
-  return stroke;
+  return color;
 }
 
 export function getLineColors(
@@ -42,11 +44,11 @@ export function getLineColors(
   theme: Theme,
 ): LineColors {
   const fill = lineColour ?? FILL_BY_SERVICE_TYPE[serviceType];
-  const stroke = getStrokeColor(fill, theme);
+  const isDark = theme.name === "dark";
   return {
     fill,
     text: colord("#FFFFFF").isReadable(fill) ? "#FFFFFF" : "#000000",
-    outline: theme.name === "dark" ? stroke : fill,
-    stroke,
+    outline: isDark ? raiseContrast(fill, MIN_GRAPHIC_CONTRAST, theme) : fill,
+    stroke: raiseContrast(fill, isDark ? MIN_DARK_STROKE_CONTRAST : MIN_GRAPHIC_CONTRAST, theme),
   };
 }

@@ -60,7 +60,8 @@ export const darkTheme: Theme = {
     scrim: "rgba(0, 0, 0, 0.6)",
   },
   cardShadow: "0 2px 8px rgba(0, 0, 0, 0.2)",
-  overlayShadow: "0 0 24px rgba(0, 0, 0, 0.5)",
+  // A shadow alone does not separate a dark surface from the dark map.
+  overlayShadow: "0 0 0 1px #3B475B, 0 0 24px rgba(0, 0, 0, 0.5)",
 };
 
 export const spacing = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;

@@ -14,9 +14,14 @@ const PULSE_MS = 800;
 interface SkeletonProps {
   width?: DimensionValue;
   height?: number;
+  borderRadius?: number;
 }
 
-export function Skeleton({ width = "100%", height = 16 }: SkeletonProps): ReactNode {
+export function Skeleton({
+  width = "100%",
+  height = 16,
+  borderRadius = radius.tile,
+}: SkeletonProps): ReactNode {
   const { colors } = useTheme();
   const opacity = useSharedValue(1);
   const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -25,7 +30,7 @@ export function Skeleton({ width = "100%", height = 16 }: SkeletonProps): ReactN
   }, [opacity]);
   return (
     <Animated.View
-      style={[{ width, height, borderRadius: radius.tile, backgroundColor: colors.border }, pulse]}
+      style={[{ width, height, borderRadius, backgroundColor: colors.border }, pulse]}
     />
   );
 }

@@ -60,8 +60,6 @@ const useStyles = createStyleHook(({ colors, overlayShadow }) => ({
     paddingHorizontal: 2,
     paddingVertical: spacing.xs,
     borderRadius: radius.pill,
-    borderWidth: 1,
-    borderColor: colors.border,
     backgroundColor: colors.card,
     boxShadow: overlayShadow,
   },

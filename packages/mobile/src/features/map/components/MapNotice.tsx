@@ -44,13 +44,13 @@ export function MapNotice({
   );
 }
 
-const useStyles = createStyleHook(({ colors, cardShadow }) => ({
+const useStyles = createStyleHook(({ colors, overlayShadow }) => ({
   notice: {
     alignSelf: "flex-start",
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
     borderRadius: radius.card,
     backgroundColor: colors.card,
-    boxShadow: cardShadow,
+    boxShadow: overlayShadow,
   },
 }));
