@@ -4,6 +4,7 @@ import { StopTimeFlag } from "@thonder/transit";
 import type { NetworkStop, NetworkTrip } from "../network/network";
 import { getRootStop } from "../network/stopHierarchy";
 import type { Locality } from "../places/localities/locality";
+import { findTurningIndex } from "./findTurningIndex";
 import { toDestinationName } from "./stopNameParts";
 
 const CENTRE_RADIUS_METRES = 800;
@@ -27,20 +28,6 @@ interface Call {
   target: Target;
   nextStopName: string;
   tripCount: number;
-}
-
-/** Returns the index in `stopIndexes` at which a circular trip turns back, or 0 for any other. */
-function findTurningIndex(stops: readonly NetworkStop[], stopIndexes: Int32Array): number {
-  let turningIndex = 0;
-  let maxDistanceMetres = 0;
-  let distanceMetres = 0;
-  for (let index = 1; index < stopIndexes.length; index++) {
-    distanceMetres = getDistanceMetres(stops[stopIndexes[0]], stops[stopIndexes[index]]);
-    if (distanceMetres <= maxDistanceMetres) continue;
-    turningIndex = index;
-    maxDistanceMetres = distanceMetres;
-  }
-  return distanceMetres < maxDistanceMetres / 3 ? turningIndex : 0;
 }
 
 function createTarget(

@@ -1,13 +1,16 @@
-import { getNameKey, tokenizeName } from "@thonder/transit";
+import { getNameKey, groupBy, tokenizeName } from "@thonder/transit";
 
-import type { Network, NetworkStop } from "../network/network";
+import type { Network, NetworkStop, NetworkTrip } from "../network/network";
 import { getRootStop } from "../network/stopHierarchy";
+import { findTurningIndex } from "./findTurningIndex";
 import { createNameCleaner } from "./letterCase";
 import { toDestinationName } from "./stopNameParts";
 
 /** Places that are better known than the village beside them. */
 const LANDMARK_PATTERN = /\S (?:airport(?: t\d)?|park (?:&|and) (?:ride|share))$/i;
 const STREET_WORDS = new Set(["road", "street", "avenue", "lane", "way"]);
+
+type Destinations = Pick<NetworkTrip, "headsign" | "outward">;
 
 /** "Omagh Bus Station" names Omagh, but "Omagh Road" does not. */
 function namesTown(name: string, town: string): boolean {
@@ -21,7 +24,7 @@ function repeatsStopName(headsign: string, stopName: string): boolean {
   return getNameKey(toDestinationName(headsign)) === getNameKey(toDestinationName(stopName));
 }
 
-function describeLastStop(stop: NetworkStop, originTown: string | null): string {
+function describeTerminal(stop: NetworkStop, originTown: string | null): string {
   const name = toDestinationName(stop.name);
   const { locality } = stop;
   if (locality === null || locality === originTown || namesTown(name, locality)) return name;
@@ -29,28 +32,36 @@ function describeLastStop(stop: NetworkStop, originTown: string | null): string 
   return isRailStation || LANDMARK_PATTERN.test(name) ? name : `${locality}, ${name}`;
 }
 
+function describeTerminals(stops: readonly NetworkStop[], stopIndexes: Int32Array): Destinations {
+  const describeCall = (index: number): string =>
+    describeTerminal(getRootStop(stops, stopIndexes[index]), stops[stopIndexes[0]].locality);
+  const turningIndex = findTurningIndex(stops, stopIndexes);
+  return {
+    headsign: describeCall(stopIndexes.length - 1),
+    ...(turningIndex > 0 && { outward: { headsign: describeCall(turningIndex), turningIndex } }),
+  };
+}
+
 /**
  * Rewrites each trip's headsign. One that is empty or repeats the name of the last stop becomes
- * that stop's station, led by its town when the trip starts in another. Any other is the
- * operator's own wording, and loses only its stand. `feedStopNames` are the stops' original names.
+ * that stop's station, led by its town when the trip starts in another; a circular trip first
+ * shows its far end. Any other is the operator's own wording, and loses only its stand.
+ * `tripGroups` holds the trips of each stop sequence, and `feedStopNames` the stops' original names.
  */
 export function nameDestinations(
   { stops, trips }: Network,
+  tripGroups: readonly NetworkTrip[][],
   feedStopNames: readonly string[],
 ): void {
   const cleanName = createNameCleaner([...new Set(trips.map(({ headsign }) => headsign))]);
-  const destinations = new Map<string, string>();
-  for (const trip of trips) {
-    const { headsign, stopIndexes } = trip;
-    const lastStopIndex = stopIndexes[stopIndexes.length - 1];
-    const key = `${stopIndexes[0]} ${lastStopIndex} ${headsign}`;
-    let destination = destinations.get(key);
-    if (destination === undefined) {
-      destination = repeatsStopName(headsign, feedStopNames[lastStopIndex])
-        ? describeLastStop(getRootStop(stops, lastStopIndex), stops[stopIndexes[0]].locality)
-        : toDestinationName(cleanName(headsign));
-      destinations.set(key, destination);
+  for (const tripGroup of tripGroups) {
+    const { stopIndexes } = tripGroup[0];
+    const lastStopName = feedStopNames[stopIndexes[stopIndexes.length - 1]];
+    for (const [headsign, headsignTrips] of groupBy(tripGroup, (trip) => trip.headsign)) {
+      const destinations = repeatsStopName(headsign, lastStopName)
+        ? describeTerminals(stops, stopIndexes)
+        : { headsign: toDestinationName(cleanName(headsign)) };
+      for (const trip of headsignTrips) Object.assign(trip, destinations);
     }
-    trip.headsign = destination;
   }
 }

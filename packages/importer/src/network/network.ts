@@ -55,6 +55,8 @@ export interface NetworkTrip {
   /** Index in `Network.shapes`, or -1. */
   shapeIndex: number;
   headsign: string;
+  /** Replaces `headsign` at the stops of a circular trip before `turningIndex`. */
+  outward?: { headsign: string; turningIndex: number };
   /** `<source id>:<block_id>`. */
   blockId: string | null;
   /** The trips onto which `transfers.txt` says that travellers can stay on board. */

@@ -164,6 +164,20 @@ describe("destinations", () => {
     );
     expect(trips[0].headsign).toBe(expected);
   });
+
+  it.each([
+    ["Diamond", { headsign: "Belcoo, Main Street", turningIndex: 1 }],
+    ["Town Circular", undefined],
+  ])("a circular trip with headsign %j has the outward destination %j", (headsign, expected) => {
+    const { trips } = buildRefinedNetwork(
+      "1 A 08:00 B 08:30 A 09:00",
+      {
+        stops: { A: { name: "Diamond", at: [0, 0] }, B: { name: "Main Street", at: [-15_000, 0] } },
+      },
+      headsign,
+    );
+    expect([trips[0].headsign, trips[0].outward]).toEqual([headsign, expected]);
+  });
 });
 
 describe("line names", () => {

@@ -58,8 +58,8 @@ export function refineNetwork(
     stop.locality ??= stopTowns[stopIndex]?.name ?? null;
 
   const factsByStop = applyOverrides(stops, overrides, report);
-  nameDestinations(network, feedStopNames);
   const tripGroups = groupTripsByStops(network.trips);
+  nameDestinations(network, tripGroups, feedStopNames);
   const sameNameStopGroups = groupSameNameStops(stops);
   assignDirections({ stops, stopTowns }, sameNameStopGroups, tripGroups);
   nameLines(network);

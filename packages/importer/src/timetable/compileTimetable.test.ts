@@ -25,7 +25,7 @@ it("preserves the stops, times and stop_sequence values of every trip", () => {
       const tripIndex = findTripIndex(dataset, trip.id);
       const readColumn = (getValue) =>
         trip.stopIndexes.map((_value, index) => getValue(dataset, tripIndex, index));
-      expect(getTripHeadsign(dataset, tripIndex)).toBe(trip.headsign);
+      expect(getTripHeadsign(dataset, tripIndex, trip.stopIndexes.length - 1)).toBe(trip.headsign);
       expect(getTripStopIndexes(dataset, tripIndex)).toEqual(trip.stopIndexes);
       expect(readColumn(getArrivalSeconds)).toEqual(trip.arrivalSeconds);
       expect(readColumn(getDepartureSeconds)).toEqual(trip.departureSeconds);

@@ -60,6 +60,10 @@ export function compileTripDetails(patterns: readonly TripPattern[]): EncodedSec
     ids,
     idSortOrder: buildSortOrder(ids),
     headsignIndexes: trips.map(({ headsign }) => internString(headsignIndexes, headsign)),
+    outwardHeadsignIndexes: trips.map((trip) =>
+      internString(headsignIndexes, (trip.outward ?? trip).headsign),
+    ),
+    turningIndexes: trips.map(({ outward }) => outward?.turningIndex ?? 0),
     headsigns: [...headsignIndexes.keys()],
     stopSequenceStarts: trips.map(({ stopSequences }) =>
       stopSequences === undefined ? -1 : sequences.addSequence(stopSequences),

@@ -30,7 +30,7 @@ function describeDeparture(
   const { patternStopIndex } = event.visit;
   const prediction = overlay.findPrediction(tripIndex, serviceDay);
   const stopIndex = getLiveStopIndexes(dataset, tripIndex, prediction)[patternStopIndex];
-  const { headsign, ...fields } = describeTripRun(dataset, overlay, event);
+  const { headsign, ...fields } = describeTripRun(dataset, overlay, event, patternStopIndex);
   return {
     stopId: getStopId(dataset, stopIndex),
     destination: headsign,

@@ -14,6 +14,7 @@ import {
   getStopPlatform,
   getStopPosition,
   getStopTimeFlags,
+  getTripHeadsign,
   StopTimeFlag,
 } from "../timetable";
 import { estimateVehicle } from "../vehicles/estimateVehicles";
@@ -58,11 +59,14 @@ export function getTrip(
   const run = findTripRun(dataset, request);
   if (run === null) return null;
   const { tripIndex, serviceDay } = run;
-  const fields = describeTripRun(dataset, overlay, run);
+  const fields = describeTripRun(dataset, overlay, run, 0);
   const prediction = overlay.findPrediction(tripIndex, serviceDay);
   const stops = listTripStops(dataset, run, prediction);
+  const lastHeadsign = getTripHeadsign(dataset, tripIndex, stops.length - 1);
   return {
     ...fields,
+    headsign:
+      lastHeadsign === fields.headsign ? lastHeadsign : `${lastHeadsign} via ${fields.headsign}`,
     vehicleId: fields.vehicleId ?? estimateVehicle(dataset, run, overlay, nowMs)?.vehicleId ?? null,
     cancelled: prediction?.cancelled ?? false,
     stops,

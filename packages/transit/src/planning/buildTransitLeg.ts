@@ -50,7 +50,7 @@ export function buildTransitLeg(
   const arrival = getStopEventInstants(dataset, ride, prediction, toIndex, "arrival");
   const geometry = getRideGeometry(dataset, tripIndex, fromIndex, toIndex);
   return {
-    ...describeTripRun(dataset, overlay, ride),
+    ...describeTripRun(dataset, overlay, ride, fromIndex),
     fromName: getStopName(dataset, fromStopIndex),
     toName: getStopName(dataset, toStopIndex),
     fromStopId: getStopId(dataset, fromStopIndex),

@@ -9,18 +9,19 @@ import type { TripRun } from "./tripRun";
 type TripRunFields = Line &
   Pick<Trip, "mode" | "tripId" | "serviceDate" | "headsign" | "vehicleId">;
 
-/** Returns the fields by which a trip, a leg and a departure identify a run. */
+/** Returns the fields that identify a run as it leaves `patternStopIndex`. */
 export function describeTripRun(
   dataset: Dataset,
   overlay: RealtimeOverlay,
   { tripIndex, serviceDay }: TripRun,
+  patternStopIndex: number,
 ): TripRunFields {
   const lineIndex = getTripLineIndex(dataset, tripIndex);
   return {
     mode: getLineMode(dataset, lineIndex),
     tripId: getTripId(dataset, tripIndex),
     serviceDate: formatCachedEpochDay(serviceDay),
-    headsign: getTripHeadsign(dataset, tripIndex),
+    headsign: getTripHeadsign(dataset, tripIndex, patternStopIndex),
     vehicleId: overlay.findVehicleId(tripIndex, serviceDay),
     ...getLine(dataset, lineIndex),
   };

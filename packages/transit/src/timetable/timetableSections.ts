@@ -103,6 +103,9 @@ export const tripDetailsSection = {
     ids: "string",
     idSortOrder: "int32",
     headsignIndexes: "int32",
+    outwardHeadsignIndexes: "int32",
+    /** The outward headsign applies before this pattern stop index; 0 unless the trip is circular. */
+    turningIndexes: "int32",
     headsigns: "string",
     /** The index of the trip's first value in `stopSequences`, or -1 when it counts from 1. */
     stopSequenceStarts: "int32",

@@ -16,9 +16,28 @@ export function getTripId(dataset: Dataset, tripIndex: number): string {
   return dataset.getSection(tripDetailsSection).ids.get(tripIndex);
 }
 
-export function getTripHeadsign(dataset: Dataset, tripIndex: number): string {
-  const { headsigns, headsignIndexes } = dataset.getSection(tripDetailsSection);
-  return headsigns.get(headsignIndexes[tripIndex]);
+/** Returns the index of the headsign with which the trip leaves `patternStopIndex`. */
+export function getHeadsignIndex(
+  dataset: Dataset,
+  tripIndex: number,
+  patternStopIndex: number,
+): number {
+  const { headsignIndexes, outwardHeadsignIndexes, turningIndexes } =
+    dataset.getSection(tripDetailsSection);
+  const isOutward = patternStopIndex < turningIndexes[tripIndex];
+  return (isOutward ? outwardHeadsignIndexes : headsignIndexes)[tripIndex];
+}
+
+export function getHeadsign(dataset: Dataset, headsignIndex: number): string {
+  return dataset.getSection(tripDetailsSection).headsigns.get(headsignIndex);
+}
+
+export function getTripHeadsign(
+  dataset: Dataset,
+  tripIndex: number,
+  patternStopIndex: number,
+): string {
+  return getHeadsign(dataset, getHeadsignIndex(dataset, tripIndex, patternStopIndex));
 }
 
 export function getTripPatternIndex(dataset: Dataset, tripIndex: number): number {

@@ -6,9 +6,9 @@ import { formatCachedEpochDay, formatCachedInstant } from "../realtime/cachedTim
 import type { LocatedVehicle } from "../realtime/realtimeFeed";
 import { StopTimeState } from "../realtime/realtimeOverlay";
 import { getLiveStopIndexes, getStopEventInstants } from "../realtime/tripRun";
-import { roundCoordinate } from "../timetable";
+import { getHeadsignIndex, roundCoordinate } from "../timetable";
 import { estimateVehicles, findEstimatedVehicle, isMapRun } from "./estimateVehicles";
-import { getStopLabels, getTripLabels } from "./vehicleLabels";
+import { getHeadsignLabel, getStopLabels, getTripLabels } from "./vehicleLabels";
 
 function describeVehicle(
   dataset: Dataset,
@@ -25,7 +25,8 @@ function describeVehicle(
   )
     nextIndex++;
   const arrival = getStopEventInstants(dataset, vehicle, prediction, nextIndex, "arrival");
-  const { tripId, headsign, line } = getTripLabels(dataset, tripIndex);
+  const { tripId, line } = getTripLabels(dataset, tripIndex);
+  const headsignIndex = getHeadsignIndex(dataset, tripIndex, Math.max(nextIndex - 1, 0));
   const nextStop = getStopLabels(dataset, stopIndexes[nextIndex]);
   return {
     vehicleId: vehicle.vehicleId,
@@ -36,7 +37,7 @@ function describeVehicle(
     estimated: vehicle.estimated,
     tripId,
     serviceDate: formatCachedEpochDay(serviceDay),
-    headsign,
+    headsign: getHeadsignLabel(dataset, headsignIndex),
     nextStopId: nextStop.stopId,
     nextStopName: nextStop.name,
     scheduledArrival: arrival.scheduled,

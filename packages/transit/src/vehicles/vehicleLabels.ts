@@ -2,11 +2,11 @@ import type { Line } from "@thonder/domain";
 
 import { type Dataset, memoizePerDataset } from "../dataset";
 import {
+  getHeadsign,
   getLine,
   getSourceId,
   getStopId,
   getStopName,
-  getTripHeadsign,
   getTripId,
   getTripLineIndex,
 } from "../timetable";
@@ -17,7 +17,6 @@ import {
 interface TripLabels {
   tripId: string;
   sourceId: string;
-  headsign: string;
   line: Readonly<Line>;
 }
 
@@ -38,10 +37,11 @@ export const getTripLabels = memoizePerIndex((dataset, tripIndex): TripLabels =>
   return {
     tripId,
     sourceId: getSourceId(tripId),
-    headsign: getTripHeadsign(dataset, tripIndex),
     line: getLine(dataset, getTripLineIndex(dataset, tripIndex)),
   };
 });
+
+export const getHeadsignLabel = memoizePerIndex(getHeadsign);
 
 export const getStopLabels = memoizePerIndex((dataset, stopIndex): StopLabels => ({
   stopId: getStopId(dataset, stopIndex),
