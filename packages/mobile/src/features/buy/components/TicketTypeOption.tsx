@@ -43,7 +43,7 @@ export function TicketTypeOption({
     >
       <View style={[styles.radio, isSelected && styles.selectedRadio]} />
       <Column fill>
-        <Row wrap gap="none" justify="space-between">
+        <Row wrap justify="space-between" style={styles.header}>
           <Text variant="bodyStrong">{name}</Text>
           {price && (
             <Text variant="heading" tabular>
@@ -70,6 +70,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderColor: colors.card,
   },
   selectedCard: { borderColor: colors.primary },
+  header: { rowGap: 0 },
   radio: {
     width: 22,
     height: 22,

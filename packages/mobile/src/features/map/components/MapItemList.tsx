@@ -55,7 +55,7 @@ function MapItemRow({
       trailing={null}
       leading={<PlaceIcon place={item} />}
       title={item.name}
-      subtitle={formatBikeCounts(item)}
+      subtitle={joinDetails([strings.bikes.station, formatBikeCounts(item)])}
       onPress={onPress}
     />
   );
