@@ -9,10 +9,20 @@ import { routeContext } from "@/routeContext";
 import { addFavourite } from "@/store/favouritesStore";
 import { loadWallet, putWalletEntry } from "@/store/wallet";
 
+import { buildTicketEntry } from "../../test/app/buildTicketEntry";
+import { formatQuery } from "../../test/app/formatQuery";
+import { layOutMaps } from "../../test/app/layOutMaps";
 import { mockFirebaseProject } from "../../test/app/mockFirebaseProject";
-import { startSampleFunctions } from "../../test/app/startSampleFunctions";
-import { buildTestTicket, TEST_NOW_MS } from "../../test/tickets/buildTestTicket";
-import { buildDisruption } from "../../test/updates/buildDisruption";
+import {
+  callFunction,
+  disruption,
+  findPlace,
+  getResponseBody,
+  setUpTestFunctions,
+  ticket,
+} from "../../test/app/testFunctions";
+import { waitForResponses } from "../../test/app/waitForResponses";
+import { TEST_NOW_MS } from "../../test/tickets/buildTestTicket";
 
 jest.mock("react-native-maps", () => require("../../test/app/reactNativeMapsMock"));
 // Jest has no `require.context`.
@@ -31,68 +41,34 @@ jest.mock("expo-intent-launcher", () => ({}));
 jest.mock("@react-native-community/datetimepicker", () => () => null);
 jest.mock("expo-notifications", () => require("../../test/app/expoNotificationsMock"));
 
-const STAMP = { datasetVersion: "1", sample: true };
-const ticket = buildTestTicket();
-const disruption = buildDisruption();
-const storedResponses = {
-  ticket,
-  registerInstall: {},
-  disruptions: { ...STAMP, disruptions: [disruption], reportedServiceTypes: ["cityBus"] },
-};
+let App, fetchMock, search, planParams, itinerary, departure, vehicle;
 
-let App, functions, fetchMock, search, planParams, itinerary, departure, vehicle;
-
-const getBody = async (name, input) => (await functions.call(name, input)).body;
-const toQuery = (params) => new URLSearchParams(params).toString().replaceAll("+", "%20");
-
+setUpTestFunctions();
 beforeAll(async () => {
   jest.useFakeTimers({ now: TEST_NOW_MS });
-  functions = startSampleFunctions();
-  const [from] = (await getBody("places", { q: "Botanic station" })).places;
-  const [to] = (await getBody("places", { q: "Bangor station" })).places;
+  const from = await findPlace("Botanic station");
+  const to = await findPlace("Bangor station");
   search = { from, to, time: new Date().toISOString(), modes: ["bus", "rail"] };
   planParams = encodePlanSearch(search);
-  [itinerary] = (await getBody("plan", search)).itineraries;
-  [departure] = (await getBody("departures", { stopId: "sample:bangor" })).departures;
-  [vehicle] = (await getBody("vehicles", { bbox: "-6,54.55,-5.85,54.65" })).vehicles;
+  [itinerary] = (await getResponseBody("plan", search)).itineraries;
+  [departure] = (await getResponseBody("departures", { stopId: "sample:bangor" })).departures;
+  [vehicle] = (await getResponseBody("vehicles", { bbox: "-6,54.55,-5.85,54.65" })).vehicles;
 
   addFavourite(to);
   await loadWallet();
-  await putWalletEntry({
-    kind: "ticket",
-    id: ticket.id,
-    ticket,
-    updatedAtMs: Date.now(),
-    markedUsedAt: null,
-  });
+  await putWalletEntry(buildTicketEntry(ticket));
   const registerComponent = jest.spyOn(AppRegistry, "registerComponent");
   require("./index");
   App = registerComponent.mock.calls.find(([name]) => name === "main")[1]();
   routeContext.keys().forEach(routeContext);
 }, 300_000);
 
-afterAll(() => functions.stop());
-
 beforeEach(() => {
   jest.spyOn(console, "error").mockClear();
-  fetchMock = mockFirebaseProject("demo-release", async (name, input) =>
-    name in storedResponses
-      ? { status: 200, body: storedResponses[name] }
-      : functions.call(name, input),
-  );
+  fetchMock = mockFirebaseProject("demo-release", callFunction);
 });
 
 afterEach(() => expect(console.error).not.toHaveBeenCalled());
-
-/** Runs timers and responses until the app makes no further request. */
-async function waitUntilIdle() {
-  let requestCount;
-  do {
-    requestCount = fetchMock.mock.calls.length;
-    await act(() => Promise.allSettled(fetchMock.mock.results.map(({ value }) => value)));
-    for (let step = 0; step < 4; step++) await act(() => jest.advanceTimersByTimeAsync(20));
-  } while (fetchMock.mock.calls.length > requestCount);
-}
 
 /** Starts the app from the link `thonder://PATH`. */
 async function launchApp(path) {
@@ -100,10 +76,9 @@ async function launchApp(path) {
   jest.spyOn(require("expo-linking"), "getLinkingURL").mockReturnValue(url);
   Linking.getInitialURL.mockResolvedValue(url);
   render(<App />);
-  await waitUntilIdle();
-  for (const map of screen.queryAllByTestId("live-map"))
-    fireEvent(map, "layout", { nativeEvent: { layout: { width: 390, height: 700 } } });
-  await waitUntilIdle();
+  await waitForResponses(fetchMock);
+  layOutMaps();
+  await waitForResponses(fetchMock);
 }
 
 /** A phone throws on text outside `Text`, where a browser draws it. */
@@ -119,7 +94,7 @@ function listBareStrings(node = screen.toJSON()) {
 const ROUTES = {
   "(tabs)/index": [() => "", "Accessibility"],
   "(tabs)/departures": [() => "departures", /Grand Central/],
-  "(tabs)/map": [() => `map?${toQuery({ vehicleId: vehicle.vehicleId })}`, /Next stop/],
+  "(tabs)/map": [() => `map?${formatQuery({ vehicleId: vehicle.vehicleId })}`, /Next stop/],
   "(tabs)/updates": [() => "updates", disruption.title],
   "(tabs)/wallet": [() => "wallet", /Bangor/],
   "+not-found": [() => "no-such-screen", /link/],
@@ -127,10 +102,16 @@ const ROUTES = {
   buy: [() => "buy?originStationId=sample:botanic&destStationId=sample:bangor", /£\d/],
   favourites: [() => "favourites", /Bangor/],
   "find-line": [() => "find-line", "Done"],
-  itinerary: [() => `itinerary?${toQuery({ ...planParams, id: itinerary.id })}`, "Buy rail ticket"],
-  licence: [() => `licence?${toQuery({ name: "@shopify/flash-list" })}`, /^Permission is hereby/],
+  itinerary: [
+    () => `itinerary?${formatQuery({ ...planParams, id: itinerary.id })}`,
+    "Buy rail ticket",
+  ],
+  licence: [
+    () => `licence?${formatQuery({ name: "@shopify/flash-list" })}`,
+    /^Permission is hereby/,
+  ],
   licences: [() => "licences", "react-native"],
-  plan: [() => `plan?${toQuery(planParams)}`, /CO₂/],
+  plan: [() => `plan?${formatQuery(planParams)}`, /CO₂/],
   settings: [() => "settings", "About Thonder"],
   "stop/[stopId]": [() => "stop/sample:bangor", /Grand Central/],
   "ticket/[id]": [() => `ticket/${ticket.id}`, "Mark as used"],
@@ -164,7 +145,7 @@ describe("the production entry point", () => {
     async (route) => {
       const name = "Park & Ride #1 + 100%";
       const params = encodePlanSearch({ ...search, from: { ...search.from, name } });
-      await launchApp(`${route}?${toQuery({ ...params, id: itinerary.id })}`);
+      await launchApp(`${route}?${formatQuery({ ...params, id: itinerary.id })}`);
       const [, { body }] = fetchMock.mock.calls.find(([url]) => url.endsWith("/plan"));
       expect(JSON.parse(body).from.name).toBe(name);
     },
@@ -193,7 +174,7 @@ describe("the production entry point", () => {
     fireEvent(screen.UNSAFE_getByType(Modal), "show");
     expect(getInput().props.autoFocus).toBe(true);
     fireEvent(screen.UNSAFE_getByType(Modal), "requestClose");
-    await waitUntilIdle();
+    await waitForResponses(fetchMock);
     expect(getInput()).toBeNull();
   });
 
@@ -201,7 +182,7 @@ describe("the production entry point", () => {
     it("closes the tracking sheet on Back and stays on the map", async () => {
       await launchApp(ROUTES["(tabs)/map"][0]());
       act(() => DeviceEventEmitter.emit("hardwareBackPress"));
-      await waitUntilIdle();
+      await waitForResponses(fetchMock);
       expect(screen.queryByText(/Next stop/)).toBeNull();
       expect(screen.getByRole("tab", { name: "Map" })).toBeSelected();
     });

@@ -1,3 +1,5 @@
+import { parseFunctionRequest } from "./parseFunctionRequest";
+
 type CallFunction = (name: string, input: unknown) => Promise<{ status: number; body: unknown }>;
 
 const encodeJwtPart = (value: object) => Buffer.from(JSON.stringify(value)).toString("base64url");
@@ -15,16 +17,15 @@ const AUTH_RESPONSES: Record<string, unknown> = {
 
 /** Replaces `fetch` with anonymous sign-in and the functions of the project `projectId`. */
 export function mockFirebaseProject(projectId: string, callFunction: CallFunction) {
-  async function getResult(url: URL, { headers, body }: RequestInit) {
+  async function getResult(url: URL, request: RequestInit) {
     if (url.host === "identitytoolkit.googleapis.com")
       return { status: 200, body: AUTH_RESPONSES[url.pathname] };
     if (url.origin !== `https://europe-west2-${projectId}.cloudfunctions.net`)
       throw new TypeError(`Unexpected origin ${url.origin}`);
-    if (new Headers(headers).get("Authorization") !== `Bearer ${ID_TOKEN}`)
+    if (new Headers(request.headers).get("Authorization") !== `Bearer ${ID_TOKEN}`)
       return { status: 401, body: { code: "unauthenticated", message: "Invalid ID token" } };
-    const input =
-      typeof body === "string" ? JSON.parse(body) : Object.fromEntries(url.searchParams);
-    return callFunction(url.pathname.split("/")[1], input);
+    const { name, input } = parseFunctionRequest(url, request);
+    return callFunction(name, input);
   }
 
   const fetchMock = jest.fn(async (url: string, request: RequestInit) => {

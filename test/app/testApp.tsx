@@ -1,47 +1,24 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, fireEvent, getMockContext, renderRouter, screen } from "expo-router/testing-library";
+import { fireEvent, getMockContext, renderRouter, screen } from "expo-router/testing-library";
 import { ActivityIndicator } from "react-native";
 
 import { GoogleMapView } from "@/adapters/google-map/GoogleMapView";
 import { AppProviders } from "@/components/shell/AppProviders";
 import { Skeleton } from "@/components/ui";
 
-import { buildTestQuote, buildTestTicket, TEST_NOW_MS } from "../tickets/buildTestTicket";
-import { buildDisruption } from "../updates/buildDisruption";
+import { TEST_NOW_MS } from "../tickets/buildTestTicket";
+import { advanceTimers } from "./advanceTimers";
 import { createTestServices } from "./createTestServices";
-import { startSampleFunctions } from "./startSampleFunctions";
+import { layOutMaps } from "./layOutMaps";
+import { parseFunctionRequest } from "./parseFunctionRequest";
+import { callFunction, setUpTestFunctions } from "./testFunctions";
+import { waitForResponses } from "./waitForResponses";
 
 jest.mock("react-native-maps", () => require("./reactNativeMapsMock"));
 jest.mock("expo-crypto", () => require("node:crypto"));
 
 /** Shorter than the request timeout, so that no response arrives too late. */
 const TIME_STEP_MS = 5000;
-
-export const ticket = buildTestTicket();
-export const disruption = buildDisruption();
-
-const STAMP = { datasetVersion: "1", sample: true };
-
-/** The responses of the functions that need Firestore. */
-const STORED_BODIES = {
-  ticket,
-  registerInstall: {},
-  updateSubscription: {},
-  disruptions: { ...STAMP, disruptions: [disruption], reportedServiceTypes: ["cityBus"] },
-};
-
-let functions;
-
-export async function callFunction(name, input) {
-  if (name === "quote") {
-    const { prices } = (await functions.call("fare", input)).body.fare;
-    const quote = buildTestQuote({ amountMinor: prices[input.passenger][input.type] });
-    return { status: 200, body: { ...STAMP, ...quote } };
-  }
-  return name in STORED_BODIES
-    ? { status: 200, body: STORED_BODIES[name] }
-    : functions.call(name, input);
-}
 
 /** A test injects a fault by replacing the implementation of either mock. */
 export const backend = { getIdToken: jest.fn(), respond: jest.fn() };
@@ -54,26 +31,18 @@ export function restoreBackend() {
 }
 
 async function fetchFromBackend(url, request) {
-  const { pathname, searchParams } = new URL(url);
-  const input = request.body ? JSON.parse(request.body) : Object.fromEntries(searchParams);
-  const response = await backend.respond(pathname.split("/")[1], input, request.headers);
+  const { name, input } = parseFunctionRequest(url, request);
+  const response = await backend.respond(name, input, request.headers);
   return { headers: new Map(), text: async () => JSON.stringify(response.body), ...response };
 }
 
-/** Runs responses and short timers until the app makes no further request. */
-export async function waitUntilIdle() {
-  const { mock } = backend.respond;
-  let requestCount;
-  do {
-    requestCount = mock.calls.length;
-    await act(() => Promise.allSettled(mock.results.map(({ value }) => value)));
-    for (let step = 0; step < 3; step++) await act(() => jest.advanceTimersByTimeAsync(20));
-  } while (mock.calls.length > requestCount);
+export function waitUntilIdle() {
+  return waitForResponses(backend.respond);
 }
 
 export async function advanceTime(durationMs) {
   for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= TIME_STEP_MS) {
-    await act(() => jest.advanceTimersByTimeAsync(Math.min(remainingMs, TIME_STEP_MS)));
+    await advanceTimers(Math.min(remainingMs, TIME_STEP_MS));
     await waitUntilIdle();
   }
 }
@@ -88,8 +57,7 @@ export async function launchApp(path) {
   const wrapper = ({ children }) => <AppProviders services={services}>{children}</AppProviders>;
   renderRouter("app", { initialUrl: path, wrapper });
   await waitUntilIdle();
-  for (const map of screen.queryAllByTestId("live-map"))
-    fireEvent(map, "layout", { nativeEvent: { layout: { width: 390, height: 700 } } });
+  layOutMaps();
   await waitUntilIdle();
 }
 
@@ -108,13 +76,12 @@ export function countLoadingIndicators() {
 
 /** Registers the hooks that give each test a working backend, an empty query cache and 08:00. */
 export function setUpTestApp() {
+  setUpTestFunctions();
   beforeAll(() => {
-    functions = startSampleFunctions();
     // With a cold cache, transforming the routes takes longer than one test may.
     const routes = getMockContext("app");
     routes.keys().forEach(routes);
   }, 300_000);
-  afterAll(() => functions.stop());
   beforeEach(async () => {
     jest.useFakeTimers({ now: TEST_NOW_MS });
     globalThis.fetch = fetchFromBackend;

@@ -6,16 +6,11 @@ import { redactJourney } from "@/features/share/lib/redactJourney";
 import { encodeShareToken } from "@/features/share/lib/shareToken";
 import { encodePlanSearch } from "@/lib/planLink";
 
-import { advanceTime, callFunction, disruption, launchApp, pressText } from "./testApp";
+import { formatQuery } from "./formatQuery";
+import { advanceTime, launchApp, pressText } from "./testApp";
+import { disruption, findPlace, getResponseBody } from "./testFunctions";
 
-const getBody = async (name, input) => (await callFunction(name, input)).body;
-
-const openLink = (pathname, params) =>
-  launchApp(`${pathname}?${new URLSearchParams(params).toString().replaceAll("+", "%20")}`);
-
-export async function findPlace(name) {
-  return (await getBody("places", { q: name })).places[0];
-}
+const openLink = (pathname, params) => launchApp(`${pathname}?${formatQuery(params)}`);
 
 /** Returns the next train from Botanic to Bangor. */
 export async function planTestJourney() {
@@ -25,7 +20,7 @@ export async function planTestJourney() {
     time: new Date().toISOString(),
     modes: ["rail"],
   });
-  return { request, itinerary: (await getBody("plan", request)).itineraries[0] };
+  return { request, itinerary: (await getResponseBody("plan", request)).itineraries[0] };
 }
 
 async function typeSearchText(text) {
@@ -81,7 +76,10 @@ export const SCREENS = {
     content: "Holywood",
     polls: true,
     async open() {
-      const { departures } = await getBody("departures", { stopId: "sample:bangor", mode: "rail" });
+      const { departures } = await getResponseBody("departures", {
+        stopId: "sample:bangor",
+        mode: "rail",
+      });
       const { tripId, serviceDate } = departures.at(-1);
       await openLink(`/trip/${encodeURIComponent(tripId)}`, { serviceDate });
     },
@@ -90,7 +88,7 @@ export const SCREENS = {
     content: "Next stop",
     polls: true,
     async open() {
-      const { vehicles } = await getBody("vehicles", { bbox: "-5.92,54.58,-5.87,54.61" });
+      const { vehicles } = await getResponseBody("vehicles", { bbox: "-5.92,54.58,-5.87,54.61" });
       await openLink("/map", { vehicleId: vehicles.find(({ line }) => line === "G1").vehicleId });
     },
   },

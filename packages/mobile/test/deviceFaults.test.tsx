@@ -16,9 +16,9 @@ import {
   launchApp,
   pressText,
   setUpTestApp,
-  ticket,
 } from "../../../test/app/testApp";
-import { findPlace, SCREENS } from "../../../test/app/testScreens";
+import { findPlace, ticket } from "../../../test/app/testFunctions";
+import { SCREENS } from "../../../test/app/testScreens";
 import { buildTestQuote } from "../../../test/tickets/buildTestTicket";
 
 // Reads fail from the start, since each store reads its key as soon as it is imported.

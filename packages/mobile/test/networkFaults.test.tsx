@@ -7,20 +7,21 @@ import { addFavourite, useFavouritesStore } from "@/store/favouritesStore";
 import { useSavedJourneysStore } from "@/store/savedJourneysStore";
 import { deleteWalletEntry, loadWallet, putWalletEntry } from "@/store/wallet";
 
+import { advanceTimers } from "../../../test/app/advanceTimers";
+import { buildTicketEntry } from "../../../test/app/buildTicketEntry";
 import {
   advanceTime,
   backend,
-  callFunction,
   countLoadingIndicators,
   hasText,
   launchApp,
   pressText,
   restoreBackend,
   setUpTestApp,
-  ticket,
   waitUntilIdle,
 } from "../../../test/app/testApp";
-import { findPlace, planTestJourney, SCREENS } from "../../../test/app/testScreens";
+import { callFunction, findPlace, ticket } from "../../../test/app/testFunctions";
+import { planTestJourney, SCREENS } from "../../../test/app/testScreens";
 
 const RECOVERY_INTERVAL_MS = 15_000;
 
@@ -39,13 +40,7 @@ const FAULTS = [
 
 async function openWithTicket(path, fields = {}) {
   await loadWallet();
-  await putWalletEntry({
-    kind: "ticket",
-    id: ticket.id,
-    ticket: { ...ticket, ...fields },
-    updatedAtMs: Date.now(),
-    markedUsedAt: null,
-  });
+  await putWalletEntry(buildTicketEntry({ ...ticket, ...fields }));
   await launchApp(path);
 }
 
@@ -207,7 +202,7 @@ it("opens a result offline, long after a failed search for later ones", async ()
   await SCREENS.results.open();
   backend.respond.mockRejectedValue(NETWORK_ERROR);
   await pressText("Later");
-  await act(() => jest.advanceTimersByTimeAsync(10 * MINUTE_MS));
+  await advanceTimers(10 * MINUTE_MS);
   await pressText(SCREENS.results.content);
   expect(hasText("Save to recents")).toBe(true);
 });
@@ -234,7 +229,7 @@ it.each(["results", "itinerary", "sharedJourney", "board", "trip"])(
     expect(hasText(/On time/)).toBe(true);
 
     backend.respond.mockRejectedValue(NETWORK_ERROR);
-    await act(() => jest.advanceTimersByTimeAsync(LIVE_DATA_EXPIRY_MS));
+    await advanceTimers(LIVE_DATA_EXPIRY_MS);
     expect([hasText(/On time/), hasText(SCREENS[name].content)]).toEqual([false, true]);
   },
 );

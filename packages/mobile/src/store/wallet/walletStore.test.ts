@@ -1,5 +1,6 @@
 import { beforeEach, expect, it } from "vitest";
 
+import { buildTicketEntry } from "../../../../../test/app/buildTicketEntry";
 import { storedItems } from "../../../../../test/fakes/memoryAsyncStorage";
 import { buildTestTicket } from "../../../../../test/tickets/buildTestTicket";
 import { failStep, relaunchApp, resetDevice } from "../../../../../test/tickets/ticketDevice";
@@ -17,14 +18,7 @@ import {
 
 const ticket = buildTestTicket();
 const getTickets = () => listTickets(useWalletStore.getState().entries);
-const storeTicket = (value) =>
-  putWalletEntry({
-    kind: "ticket",
-    id: value.id,
-    ticket: value,
-    updatedAtMs: 0,
-    markedUsedAt: null,
-  });
+const storeTicket = (value) => putWalletEntry(buildTicketEntry(value, { updatedAtMs: 0 }));
 
 beforeEach(resetDevice);
 

@@ -4,6 +4,7 @@ import fixture from "@/store/fixtures/savedJourneys.v1.json";
 import { loadSavedJourneys, useSavedJourneysStore } from "@/store/savedJourneysStore";
 import { useToastStore } from "@/store/toastStore";
 
+import { advanceTimers } from "../../../../../../test/app/advanceTimers";
 import { createTestNotifications } from "../../../../../../test/app/createTestServices";
 import { renderWithServices } from "../../../../../../test/app/renderWithServices";
 import { SavedJourneyActions } from "./SavedJourneyActions";
@@ -23,7 +24,7 @@ async function renderActions(services) {
 
 async function pressButton(name) {
   fireEvent.press(screen.getByRole("button", { name }));
-  await act(() => jest.advanceTimersByTimeAsync(10));
+  await advanceTimers(10);
 }
 
 beforeEach(async () => {

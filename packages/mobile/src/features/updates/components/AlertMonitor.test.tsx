@@ -1,18 +1,17 @@
 import { MINUTE_MS } from "@thonder/domain";
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { fireEvent, screen } from "expo-router/testing-library";
 import { Linking } from "react-native";
 
 import { changeUpdatesState, useUpdatesStore } from "@/store/updatesStore";
 
 import { FAKE_PUSH_TOKEN, FakePushGateway } from "../../../../../../dev/app/FakePushGateway";
+import { advanceTimers } from "../../../../../../test/app/advanceTimers";
 import { createTestNotifications } from "../../../../../../test/app/createTestServices";
 import { mockFunctions } from "../../../../../../test/app/mockFunctions";
 import { renderWithServices } from "../../../../../../test/app/renderWithServices";
 import { buildDisruption, buildLine } from "../../../../../../test/updates/buildDisruption";
 import { AlertMonitor } from "./AlertMonitor";
 import { AlertSettings } from "./AlertSettings";
-
-const advanceBy = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 function serveDisruptions(disruptions, otherHandlers = {}) {
   const response = { datasetVersion: "1", sample: false, reportedServiceTypes: [], disruptions };
@@ -21,7 +20,7 @@ function serveDisruptions(disruptions, otherHandlers = {}) {
 
 async function toggleSwitch(title) {
   fireEvent.press(screen.getByText(title));
-  await advanceBy(10);
+  await advanceTimers(10);
 }
 
 async function renderAlerts(services) {
@@ -36,7 +35,7 @@ async function renderAlerts(services) {
     </>,
     services,
   );
-  await advanceBy(10);
+  await advanceTimers(10);
 }
 
 it("shows new alerts itself without a push token, by the quiet hours rule", async () => {
@@ -60,9 +59,9 @@ it("shows new alerts itself without a push token, by the quiet hours rule", asyn
     buildDisruption({ id: "severe", severity: "severe" }),
     buildDisruption({ id: "unfollowed", severity: "severe", lines: ["MET:9A"] }),
   ]);
-  await advanceBy(2 * MINUTE_MS);
+  await advanceTimers(2 * MINUTE_MS);
   expect(listShownLinks()).toEqual(["/update/severe"]);
-  await advanceBy(2 * MINUTE_MS);
+  await advanceTimers(2 * MINUTE_MS);
   expect(listShownLinks()).toEqual(["/update/severe", "/update/minor"]);
 });
 
@@ -74,7 +73,7 @@ it("leaves alerts to the server with a token, and unsubscribes once the connecti
   await renderAlerts({ notifications, pushGateway });
   serveDisruptions([buildDisruption()], { updateSubscription });
   await toggleSwitch("Push alerts");
-  await advanceBy(2 * MINUTE_MS);
+  await advanceTimers(2 * MINUTE_MS);
   expect(updateSubscription.mock.calls).toMatchObject([
     [{ followedLines: ["MET:8A"], pushToken: FAKE_PUSH_TOKEN }],
   ]);
@@ -86,7 +85,7 @@ it("leaves alerts to the server with a token, and unsubscribes once the connecti
   expect(screen.getByText("Your alerts haven't been updated yet")).toBeOnTheScreen();
 
   serveDisruptions([], { updateSubscription });
-  await advanceBy(MINUTE_MS);
+  await advanceTimers(MINUTE_MS);
   expect(updateSubscription).toHaveBeenLastCalledWith({ followedLines: [], pushEnabled: false });
   expect(useUpdatesStore.getState().pushToken).toBeNull();
   expect(screen.queryByText("Your alerts haven't been updated yet")).toBeNull();

@@ -3,6 +3,7 @@ import { act, screen } from "expo-router/testing-library";
 
 import { loadWallet, putWalletEntry } from "@/store/wallet";
 
+import { buildTicketEntry } from "../../../../../../test/app/buildTicketEntry";
 import { renderWithServices } from "../../../../../../test/app/renderWithServices";
 import { buildTestTicket } from "../../../../../../test/tickets/buildTestTicket";
 import { TicketDetailView } from "./TicketDetailView";
@@ -11,13 +12,7 @@ async function renderTicket(fields) {
   const ticket = buildTestTicket(fields);
   const display = { setScanMode: jest.fn() };
   await loadWallet();
-  await putWalletEntry({
-    kind: "ticket",
-    id: ticket.id,
-    ticket,
-    updatedAtMs: Date.now(),
-    markedUsedAt: null,
-  });
+  await putWalletEntry(buildTicketEntry(ticket));
   await renderWithServices(<TicketDetailView id={ticket.id} />, { display });
   return display;
 }

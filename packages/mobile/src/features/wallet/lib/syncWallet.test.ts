@@ -1,5 +1,6 @@
 import { beforeEach, expect, it } from "vitest";
 
+import { buildTicketEntry } from "../../../../../../test/app/buildTicketEntry";
 import { buildTestTicket } from "../../../../../../test/tickets/buildTestTicket";
 import { resetDevice } from "../../../../../../test/tickets/ticketDevice";
 import { RequestError } from "../../../api/RequestError";
@@ -19,13 +20,7 @@ beforeEach(resetDevice);
 it("refreshes the other tickets when one gets a 5xx, and reports the error", async () => {
   const tickets = [buildTestTicket(), buildTestTicket()];
   for (const [updatedAtMs, ticket] of tickets.entries())
-    await putWalletEntry({
-      kind: "ticket",
-      id: ticket.id,
-      ticket,
-      updatedAtMs,
-      markedUsedAt: null,
-    });
+    await putWalletEntry(buildTicketEntry(ticket, { updatedAtMs }));
   const api = createApi((id) => {
     if (id === tickets[0].id) throw new RequestError("server", "HTTP status 500");
     return { ...tickets[1], status: "refunded" };

@@ -1,5 +1,6 @@
 import { expect, it } from "vitest";
 
+import { buildTicketEntry } from "../../../../../../test/app/buildTicketEntry";
 import {
   buildTestQuote,
   buildTestTicket,
@@ -7,9 +8,7 @@ import {
 } from "../../../../../../test/tickets/buildTestTicket";
 import { listWalletRows } from "./walletItem";
 
-function buildEntry(id, fields) {
-  return { kind: "ticket", id, ticket: buildTestTicket(fields), markedUsedAt: null };
-}
+const buildEntry = (id, fields) => buildTicketEntry(buildTestTicket(fields), { id });
 
 it("groups tickets, with the soonest upcoming and the latest finished first", () => {
   const entries = [
