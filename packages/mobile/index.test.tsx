@@ -181,6 +181,7 @@ describe("the production entry point", () => {
   if (Platform.OS === "android") {
     it("closes the tracking sheet on Back and stays on the map", async () => {
       await launchApp(ROUTES["(tabs)/map"][0]());
+      expect(screen.getByText(/Next stop/)).toBeOnTheScreen();
       act(() => DeviceEventEmitter.emit("hardwareBackPress"));
       await waitForResponses(fetchMock);
       expect(screen.queryByText(/Next stop/)).toBeNull();

@@ -28,7 +28,7 @@ const RECOVERY_INTERVAL_MS = 15_000;
 const NETWORK_ERROR = new TypeError("Network request failed");
 const respondWith = (status, text) => backend.respond.mockResolvedValue({ status, text });
 
-/** Each fault with its title. Neighbours have different titles, so that a change is observable. */
+/** Each fault with its title. Consecutive titles differ, so that a change is observable. */
 const FAULTS = [
   ["no connection", "You're offline", () => backend.respond.mockRejectedValue(NETWORK_ERROR)],
   ["503", "Something went wrong", () => respondWith(503, async () => "Service Unavailable")],
@@ -81,7 +81,7 @@ function getScreenState(content) {
   };
 }
 
-/** Stops after the longest poll interval and a timeout. */
+/** Advances time until `isDone`, for at most the longest poll interval plus a request timeout. */
 async function advanceUntil(isDone) {
   for (let step = 0; step < 16 && !isDone(); step++) await advanceTime(5000);
 }
@@ -156,9 +156,13 @@ it.each(Object.entries(OFFLINE_SCREENS))(
     for (const [fault, , injectFault] of FAULTS) {
       injectFault();
       await advanceUntil(() => hasText("Retry"));
-      expect({ fault, isDated: hasText(LAST_UPDATED), ...getScreenState(content) }).toMatchObject({
+      expect({
         fault,
-        isDated: true,
+        hasUpdateTime: hasText(LAST_UPDATED),
+        ...getScreenState(content),
+      }).toMatchObject({
+        fault,
+        hasUpdateTime: true,
         ...STALE,
       });
       await expectRecovery(content);
@@ -167,7 +171,7 @@ it.each(Object.entries(OFFLINE_SCREENS))(
 );
 
 it.each(Object.entries(OFFLINE_SCREENS))(
-  "%s stays dated while a retry hangs",
+  "%s keeps its update time while a retry hangs",
   async (_name, { open }) => {
     backend.respond.mockRejectedValue(NETWORK_ERROR);
     await open();

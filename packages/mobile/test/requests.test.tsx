@@ -59,7 +59,7 @@ it("makes no request for a hidden tab", async () => {
   await launchApp("/map");
   await pressText("Updates");
   await pressText("Wallet");
-  countRequests();
+  expect(countRequests()).toMatchObject({ vehicles: 1, disruptions: 1 });
   await advanceTime(2 * MINUTE_MS);
   expect(countRequests()).toEqual({});
 });
@@ -69,6 +69,8 @@ it("does not write the query cache for a response that it does not store", async
   await advanceTime(2 * SECOND_MS);
   expect(await AsyncStorage.getItem("thonder:queryCache")).toContain("mainStations");
   AsyncStorage.setItem.mockClear();
+  countRequests();
   await advanceTime(MINUTE_MS);
+  expect(countRequests()).toHaveProperty("vehicles");
   expect(AsyncStorage.setItem).not.toHaveBeenCalled();
 });

@@ -29,6 +29,7 @@ it("skips entries that are expired, malformed or outside the contract", () => {
     { ...entry, queryKey: ["removedEndpoint", {}] },
   ];
   expect(restoreQueries(JSON.stringify({ ...fixture, data }))).toEqual([]);
+  expect(restoreQueries(JSON.stringify({ ...fixture, data: [...data, entry] }))).toHaveLength(1);
   expect(restoreQueries("{truncated")).toEqual([]);
 });
 

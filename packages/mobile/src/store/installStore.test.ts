@@ -11,7 +11,10 @@ function relaunchStore() {
   return import("./installStore");
 }
 
-beforeEach(() => storedItems.clear());
+beforeEach(() => {
+  storedItems.clear();
+  vi.resetAllMocks();
+});
 
 it("opens the version 1 backup", async () => {
   storedItems.set("thonder:installBackup", JSON.stringify(backupFixture));
@@ -40,5 +43,4 @@ it("creates no identity while the backup cannot be read", async () => {
   const { getInstall } = await relaunchStore();
   await expect(getInstall()).rejects.toThrow("The install store could not be read");
   expect(storedItems.size).toBe(0);
-  memoryAsyncStorage.getItem.mockReset();
 });

@@ -16,7 +16,7 @@ jest.mock("react-native-reanimated", () => ({
 }));
 
 const centre = { lat: 54.6, lon: -5.9 };
-const center = { latitude: 54.6, longitude: -5.9 };
+const nativeCentre = { latitude: 54.6, longitude: -5.9 };
 const marker = {
   id: "bikes",
   position: centre,
@@ -56,7 +56,7 @@ describe("GoogleMapView", () => {
     render(createView({ theme: darkTheme }));
     expect(getMap().props).toMatchObject({
       provider: "google",
-      initialCamera: { center, zoom: 14 },
+      initialCamera: { center: nativeCentre, zoom: 14 },
     });
     expect(getMap().props.customMapStyle).toContainEqual({
       featureType: "water",
@@ -99,7 +99,7 @@ describe("GoogleMapView", () => {
     expect(nativeCommands.animateCamera).not.toHaveBeenCalled();
     fireEvent(getMap(), "mapReady");
     expect(nativeCommands.animateCamera.mock.calls).toStrictEqual([
-      [{ center }, { duration: 300 }],
+      [{ center: nativeCentre }, { duration: 300 }],
     ]);
   });
 
@@ -107,7 +107,7 @@ describe("GoogleMapView", () => {
     mockIsMotionReduced = true;
     render(createView({ cameraTarget: { centre, zoom: 16, durationMs: 300 } }));
     fireEvent(getMap(), "mapReady");
-    expect(nativeCommands.setCamera).toHaveBeenCalledWith({ center, zoom: 16 });
+    expect(nativeCommands.setCamera).toHaveBeenCalledWith({ center: nativeCentre, zoom: 16 });
     expect(nativeCommands.animateCamera).not.toHaveBeenCalled();
   });
 
@@ -115,7 +115,7 @@ describe("GoogleMapView", () => {
     const handlers = { onMarkerPress: jest.fn(), onLongPress: jest.fn() };
     render(createView(handlers));
     fireEvent.press(screen.getByLabelText("City Hall"));
-    fireEvent(getMap(), "longPress", { nativeEvent: { coordinate: center } });
+    fireEvent(getMap(), "longPress", { nativeEvent: { coordinate: nativeCentre } });
     expect(handlers.onMarkerPress).toHaveBeenCalledWith("bikes");
     expect(handlers.onLongPress).toHaveBeenCalledWith(centre);
   });
@@ -142,7 +142,7 @@ describe("GoogleMapView", () => {
     );
     platformProperty.restore();
     const { coordinates, lineDashPattern } = screen.getByTestId("polyline").props;
-    expect(coordinates[0]).toEqual(center);
+    expect(coordinates[0]).toEqual(nativeCentre);
     expect(lineDashPattern !== undefined).toBe(hasPattern);
   });
 });

@@ -5,10 +5,13 @@ import { createTestServices } from "../../../../../test/app/createTestServices";
 import { AppProviders } from "./AppProviders";
 
 let mockFailingComponent;
+const mockThrowRenderError = jest.fn((name) => {
+  throw new Error(`${name} failed to render`);
+});
 
 function mockFailable(name, Component) {
   return function Failable(props) {
-    if (mockFailingComponent === name) throw new Error("render failure");
+    if (mockFailingComponent === name) mockThrowRenderError(name);
     return <Component {...props} />;
   };
 }
@@ -61,4 +64,5 @@ it("shows the wallet when the tab navigator throws, and restores the tabs on Ret
 it("keeps every screen when a background task throws", async () => {
   renderApp("AlertMonitor", "/wallet");
   expect(await screen.findByText("No tickets yet")).toBeOnTheScreen();
+  expect(mockThrowRenderError).toHaveBeenLastCalledWith("AlertMonitor");
 });

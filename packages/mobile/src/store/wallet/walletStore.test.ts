@@ -31,7 +31,7 @@ it("opens version 1 records", async () => {
   expect(await getInstall()).toEqual(install.data);
 });
 
-it("sets a damaged record aside, opens the rest, and accepts the ticket again", async () => {
+it("quarantines a damaged record, opens the rest, and accepts the ticket again", async () => {
   const otherTicket = buildTestTicket();
   await storeTicket(otherTicket);
   storedItems.set(`thonder:ticket:${ticket.id}`, '{"formatVer');

@@ -25,7 +25,7 @@ function explainResult(result, search = {}) {
 it.each(endpoints.plan.response.shape.reason.unwrap().options)(
   "suggests a next step for %s",
   (reason) => {
-    expect(explainResult({ reason }).suggestions).not.toEqual([]);
+    expect(explainResult({ reason }).suggestions).not.toHaveLength(0);
   },
 );
 

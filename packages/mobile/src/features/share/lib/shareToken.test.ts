@@ -23,12 +23,12 @@ it("opens a version 1 link", () => {
 
 it("carries any place name in URL-safe characters", () => {
   const journey = decodeShareToken(VERSION_1_TOKEN);
-  const name = fc.oneof(
+  const nameArbitrary = fc.oneof(
     fc.constant("Park & Ride #2, 100% Café"),
     fc.string({ unit: "grapheme", minLength: 1 }),
   );
   fc.assert(
-    fc.property(name, (name) => {
+    fc.property(nameArbitrary, (name) => {
       const token = encodeShareToken({
         ...journey,
         search: { ...journey.search, to: { ...journey.search.to, name } },
