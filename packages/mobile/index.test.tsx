@@ -64,7 +64,7 @@ beforeAll(async () => {
 }, 300_000);
 
 beforeEach(() => {
-  jest.spyOn(console, "error").mockClear();
+  jest.spyOn(console, "error");
   fetchMock = mockFirebaseProject("demo-release", callFunction);
 });
 
@@ -160,7 +160,6 @@ describe("the production entry point", () => {
 
   it("shows a barcode at full brightness with no connection", async () => {
     fetchMock.mockRejectedValue(new TypeError("Network request failed"));
-    setBrightnessAsync.mockClear();
     await launchApp(`ticket/${ticket.id}`);
     expect(screen.getByRole("img", { name: /barcode/i })).toBeOnTheScreen();
     expect(setBrightnessAsync).toHaveBeenLastCalledWith(1);

@@ -23,6 +23,8 @@ function createProject(platform, testMatch) {
   return {
     preset: `jest-expo/${platform}`,
     testMatch,
+    // The recorded calls of mocks would otherwise retain the React tree of every finished test.
+    clearMocks: true,
     resolver: "react-native-worklets/jest/resolver",
     // Metro follows this directory's "react-native" field. The CommonJS build yields no worklets.
     moduleNameMapper: {

@@ -85,7 +85,6 @@ export function setUpTestApp() {
   beforeEach(async () => {
     jest.useFakeTimers({ now: TEST_NOW_MS });
     globalThis.fetch = fetchFromBackend;
-    backend.respond.mockClear();
     restoreBackend();
     await AsyncStorage.removeItem("thonder:queryCache");
   });

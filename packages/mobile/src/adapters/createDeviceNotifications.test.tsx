@@ -9,8 +9,6 @@ jest.mock("expo-notifications", () => require("../../../../test/app/expoNotifica
 const reminder = { id: "leave", channel: "reminders", title: "Leave", body: "Now", href: "/" };
 const getLastCallOrder = (mockFunction) => mockFunction.mock.invocationCallOrder.at(-1);
 
-beforeEach(() => jest.clearAllMocks());
-
 it("creates Android's channels before it asks for permission", async () => {
   expect(await createDeviceNotifications().requestPermission()).toBe("granted");
   expect(getLastCallOrder(Notifications.setNotificationChannelAsync)).toBeLessThan(

@@ -47,7 +47,6 @@ const isMarkerRedrawing = () => screen.getByTestId("marker").props.tracksViewCha
 
 beforeEach(() => {
   jest.useFakeTimers();
-  jest.clearAllMocks();
   mockIsMotionReduced = false;
 });
 
