@@ -23,9 +23,6 @@ const MAX_COST_PER_METRE: Record<StreetMode, number> = {
   car: 5,
 };
 
-/** Up to this many targets, a search aimed at each one is cheaper than one in all directions. */
-const MAX_AIMED_SEARCH_COUNT = 3;
-
 export interface ReachOptions {
   mode: StreetMode;
   maxDistanceMetres: number;
@@ -83,12 +80,11 @@ export class StreetRouter {
     targets: readonly StreetLocation[],
     options: ReachOptions,
   ): (MeasuredRoute | null)[] {
-    const isAimed = targets.length <= MAX_AIMED_SEARCH_COUNT;
-    if (!isAimed) this.streets?.search.start(origin.snaps, options);
+    this.streets?.search.start(origin.snaps, options);
     return targets.map((target) => {
       if (getDistanceMetres(origin.position, target.position) > options.maxDistanceMetres + 0.5)
         return null;
-      if (isAimed) this.streets?.search.start(origin.snaps, { ...options, goal: target.position });
+      this.streets?.search.setGoal(target.position);
       const route = this.resumeToTarget(origin, target, options);
       return route !== null && route.distanceMetres <= options.maxDistanceMetres ? route : null;
     });

@@ -66,13 +66,8 @@ export class StreetSearch<Origin extends StreetSnap = StreetSnap> {
     this.origins = origins;
     this.mode = mode;
     this.reverseBit = Number(direction === "egress");
-
-    const { lat, lon } = goal ?? { lat: 0, lon: 0 };
-    const scale = goal === undefined ? 0 : HEURISTIC_WEIGHT / MICRODEGREES_PER_DEGREE;
-    this.goalLat = lat * MICRODEGREES_PER_DEGREE;
-    this.goalLon = lon * MICRODEGREES_PER_DEGREE;
-    this.latScale = METRES_PER_LATITUDE_DEGREE * scale;
-    this.lonScale = getMetresPerLongitudeDegree(lat) * scale;
+    this.latScale = this.lonScale = 0;
+    if (goal !== undefined) this.setGoal(goal);
 
     for (const [originIndex, { edgeIndex, offsetMetres, connectorMetres }] of origins.entries()) {
       for (let arcIndex = edgeIndex * 2; arcIndex < edgeIndex * 2 + 2; arcIndex++) {
@@ -81,6 +76,24 @@ export class StreetSearch<Origin extends StreetSnap = StreetSnap> {
           this.getPartialCost(arcIndex, offsetMetres, this.getEndOffset(arcIndex));
         this.relaxArc(arcIndex, cost, encodeOriginLink(originIndex, arcIndex));
       }
+    }
+  }
+
+  /** Steers the rest of the search towards a position, and keeps the labels found so far. */
+  setGoal({ lat, lon }: Position): void {
+    const scale = HEURISTIC_WEIGHT / MICRODEGREES_PER_DEGREE;
+    this.goalLat = lat * MICRODEGREES_PER_DEGREE;
+    this.goalLon = lon * MICRODEGREES_PER_DEGREE;
+    this.latScale = METRES_PER_LATITUDE_DEGREE * scale;
+    this.lonScale = getMetresPerLongitudeDegree(lat) * scale;
+
+    const { graph, queue } = this;
+    const nodeIndexes = queue.ids.slice(0, queue.length);
+    queue.clear();
+    for (const nodeIndex of nodeIndexes) {
+      if (this.isSettled[nodeIndex] === 1) continue;
+      const incomingArcIndex = graph.nodeArcIndexes[graph.nodeArcOffsets[nodeIndex]] ^ 1;
+      queue.push(nodeIndex, this.costs[nodeIndex] + this.getArcHeuristic(incomingArcIndex));
     }
   }
 
@@ -152,8 +165,7 @@ export class StreetSearch<Origin extends StreetSnap = StreetSnap> {
   }
 
   private relaxArc(arcIndex: number, cost: number, parentLink: number): void {
-    const { nodeArcOffsets, arcTargetNodeIndexes, edgePointOffsets, pointLats, pointLons } =
-      this.graph;
+    const { nodeArcOffsets, arcTargetNodeIndexes } = this.graph;
     const nodeIndex = arcTargetNodeIndexes[arcIndex];
     if (cost >= this.costs[nodeIndex]) return;
     if (this.costs[nodeIndex] === Infinity)
@@ -162,14 +174,7 @@ export class StreetSearch<Origin extends StreetSnap = StreetSnap> {
     this.parentLinks[nodeIndex] = parentLink;
     // A dead end leads nowhere, and a target on its edge is priced from the other end.
     if (nodeArcOffsets[nodeIndex + 1] - nodeArcOffsets[nodeIndex] === 1) return;
-    let priority = cost;
-    if (this.latScale > 0) {
-      const edgeIndex = arcIndex >> 1;
-      const pointIndex =
-        arcIndex & 1 ? edgePointOffsets[edgeIndex] : edgePointOffsets[edgeIndex + 1] - 1;
-      priority += this.getHeuristic(pointLats[pointIndex], pointLons[pointIndex]);
-    }
-    this.queue.push(nodeIndex, priority);
+    this.queue.push(nodeIndex, this.latScale > 0 ? cost + this.getArcHeuristic(arcIndex) : cost);
   }
 
   /** Returns the least cost found so far, and sets `targetLink`. */
@@ -212,6 +217,15 @@ export class StreetSearch<Origin extends StreetSnap = StreetSnap> {
 
   private getEndOffset(arcIndex: number): number {
     return arcIndex & 1 ? 0 : this.graph.edgeLengthsMetres[arcIndex >> 1];
+  }
+
+  /** Returns the heuristic of the node at the end of the arc. */
+  private getArcHeuristic(arcIndex: number): number {
+    const { edgePointOffsets, pointLats, pointLons } = this.graph;
+    const edgeIndex = arcIndex >> 1;
+    const pointIndex =
+      arcIndex & 1 ? edgePointOffsets[edgeIndex] : edgePointOffsets[edgeIndex + 1] - 1;
+    return this.getHeuristic(pointLats[pointIndex], pointLons[pointIndex]);
   }
 
   private getHeuristic(latMicrodegrees: number, lonMicrodegrees: number): number {
