@@ -1,4 +1,5 @@
 import { getDistanceMetres, type Position } from "@thonder/domain";
+import { LRUCache } from "lru-cache";
 
 import { projectOntoEdge, type StreetSnap } from "./edgeGeometry";
 import type { StopSpatialIndex } from "./StopSpatialIndex";
@@ -9,6 +10,7 @@ import { MAX_EXACT_CONNECTOR_METRES, type StreetSnapper } from "./StreetSnapper"
 
 /** A position this close to a stop is that stop. */
 const SAME_POSITION_METRES = 0.2;
+const MAX_CACHED_POSITION_COUNT = 512;
 
 /** A snap whose connector runs from a location through `entrance` to the street. */
 export interface EntranceSnap extends StreetSnap {
@@ -44,6 +46,10 @@ export class StreetLocator {
   private readonly entrances: StopEntrances;
   private readonly snapper: StreetSnapper | null;
   private readonly stopLocations = new Map<number, StreetLocation>();
+  /** A request locates its two ends many times, and many requests the same docks and car parks. */
+  private readonly positionLocations = new LRUCache<string, StreetLocation>({
+    max: MAX_CACHED_POSITION_COUNT,
+  });
 
   constructor(
     spatialIndex: StopSpatialIndex,
@@ -56,7 +62,26 @@ export class StreetLocator {
   }
 
   locatePosition({ lat, lon }: Position, mode: StreetMode): StreetLocation {
-    const position = { lat, lon };
+    const key = [lat, lon, mode].join();
+    let location = this.positionLocations.get(key);
+    if (location === undefined) {
+      location = this.snapPosition({ lat, lon }, mode);
+      this.positionLocations.set(key, location);
+    }
+    return location;
+  }
+
+  locateStop(stopIndex: number, mode: StreetMode): StreetLocation {
+    const key = stopIndex * STREET_MODES.length + STREET_MODES.indexOf(mode);
+    let location = this.stopLocations.get(key);
+    if (location === undefined) {
+      location = this.readStopLocation(stopIndex, mode);
+      this.stopLocations.set(key, location);
+    }
+    return location;
+  }
+
+  private snapPosition(position: Position, mode: StreetMode): StreetLocation {
     const stopIndexes = this.spatialIndex
       .findNear(position, SAME_POSITION_METRES)
       .map(({ stopIndex }) => stopIndex);
@@ -82,16 +107,6 @@ export class StreetLocator {
       snaps: snaps.map((snap) => createEntranceSnap(position, position, snap)),
       isCovered,
     };
-  }
-
-  locateStop(stopIndex: number, mode: StreetMode): StreetLocation {
-    const key = stopIndex * STREET_MODES.length + STREET_MODES.indexOf(mode);
-    let location = this.stopLocations.get(key);
-    if (location === undefined) {
-      location = this.readStopLocation(stopIndex, mode);
-      this.stopLocations.set(key, location);
-    }
-    return location;
   }
 
   private readStopLocation(stopIndex: number, mode: StreetMode): StreetLocation {
