@@ -46,6 +46,7 @@ export const detailStrings = {
   scheduledTime: (time: string): string => `timetabled ${time}`,
   stayOnBoard: "Stay on board",
   stayOnBoardDetail: (line: string): string => `The same vehicle carries on as ${line}.`,
+  interchangeSides: { bus: "Bus station", rail: "Rail station" },
   change: (minutes: number): string => `${formatDuration(minutes)} to change`,
   wait: (minutes: number): string => `Then wait ${formatDuration(minutes)}`,
   streetModes: { walk: "Walk", bike: "Cycle", car: "Drive" },

@@ -11,6 +11,8 @@ function buildLeg(text, overrides = {}) {
     mode,
     fromName,
     toName,
+    fromPlaceId: fromName,
+    toPlaceId: toName,
     depart: toInstant(depart),
     arrive: toInstant(arrive),
     line: mode === "walk" ? null : "1",
@@ -45,6 +47,19 @@ it("adds the wait to a walk between two rides", () => {
       buildLeg("rail C 08:20 D 08:50"),
     ),
   ).toEqual(["08:00 A leg", "08:10 B leg 6", "08:20 C leg", "08:50 D end"]);
+});
+
+it.each([
+  ["rail", null, [null, "Bus station", "Rail station", null]],
+  ["rail", "2", [null, "Bus station", "Platform 2", null]],
+  ["coach", null, [null, null, null, null]],
+])("labels a change from a bus to %s at platform %s", (mode, fromPlatform, expected) => {
+  const steps = buildTimeline([
+    buildLeg("bus A 08:00 B 08:10"),
+    buildLeg("walk B 08:10 B 08:12"),
+    buildLeg(`${mode} B 08:20 C 08:50`, { fromPlatform }),
+  ]);
+  expect(steps.map(({ point }) => point.platform)).toEqual(expected);
 });
 
 it("shows no change where the traveller stays on board", () => {
