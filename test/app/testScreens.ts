@@ -5,6 +5,7 @@ import { TextInput } from "react-native";
 import { redactJourney } from "@/features/share/lib/redactJourney";
 import { encodeShareToken } from "@/features/share/lib/shareToken";
 import { encodePlanSearch } from "@/lib/planLink";
+import { addRecentSearch } from "@/store/recentsStore";
 
 import { formatQuery } from "./formatQuery";
 import { advanceTime, launchApp, pressText } from "./testApp";
@@ -36,6 +37,8 @@ export const SCREENS = {
   placeSearch: {
     content: "Portrush",
     async open() {
+      // With a recent search, Home needs no response, so every fault shown is the picker's.
+      addRecentSearch((await planTestJourney()).request);
       await launchApp("/");
       await pressText("Choose a destination");
       await typeSearchText("portr");

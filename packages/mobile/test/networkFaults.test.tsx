@@ -4,6 +4,7 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { pinJourney } from "@/features/saved-journeys/lib/pinJourney";
 import { addFavourite, useFavouritesStore } from "@/store/favouritesStore";
+import { useRecentsStore } from "@/store/recentsStore";
 import { useSavedJourneysStore } from "@/store/savedJourneysStore";
 import { deleteWalletEntry, loadWallet, putWalletEntry } from "@/store/wallet";
 
@@ -117,6 +118,7 @@ function reviveResponses(reviver) {
 setUpTestApp();
 beforeEach(async () => {
   useFavouritesStore.setState({ favourites: [] });
+  useRecentsStore.setState({ recents: [] });
   useSavedJourneysStore.setState({ journeys: [] });
   await deleteWalletEntry(ticket.id);
   onlineManager.setOnline(true);
