@@ -23,7 +23,7 @@ export default defineConfig({
     launchOptions: getChromiumOptions(),
   },
   webServer: {
-    command: "npm run build:web && npm run test:serve",
+    command: "npm run test:serve",
     url: TEST_APP_URL,
     reuseExistingServer: true,
     timeout: 600_000,

@@ -41,6 +41,8 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 60_000,
+  // With a cold cache, every worker transforms the same 2,300 modules.
+  maxWorkers: 1,
   projects: [
     createProject("ios", ["<rootDir>/**/*.test.tsx"]),
     createProject("android", [ENTRY_POINT_TEST]),

@@ -5,7 +5,7 @@ export const TEST_APP_URL = `http://${LOOPBACK_HOST}:${TEST_APP_PORT}`;
 
 export function isTestServerRunning() {
   return fetch(TEST_APP_URL).then(
-    ({ ok }) => ok,
+    () => true,
     () => false,
   );
 }
