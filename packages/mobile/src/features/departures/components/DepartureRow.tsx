@@ -16,7 +16,7 @@ import { formatPlatform } from "@/lib/format";
 import { spacing, useFontScale, useIsTextLarge } from "@/theme";
 
 /** An upper estimate of the mean for `bodyStrong` text. */
-const CHARACTER_WIDTH = 10;
+const CHARACTER_WIDTH = 11;
 
 interface DepartureRowProps {
   departure: Departure;
