@@ -10,6 +10,8 @@ import { startEmulators } from "./startEmulators";
 import type { Supervisor } from "./Supervisor";
 
 export const SAMPLE_SOURCES_PATH = resolveProjectPath("data/sample/sources.json");
+/** Named by port, because two test backends can run at once. */
+export const TEST_RUN_DIRECTORY = resolveProjectPath("build", `test-${EMULATOR_PORTS.functions}`);
 
 export interface BackendOptions {
   /** `dev` keeps emulator data between runs and reloads changed code; `test` does neither. */
@@ -36,7 +38,7 @@ export async function startBackend(
 ): Promise<{ datasetPath: string }> {
   await checkPrograms();
   await checkPortsAreFree(host, EMULATOR_PORTS);
-  const runDirectory = resolveProjectPath("build", profile);
+  const runDirectory = profile === "dev" ? resolveProjectPath("build/dev") : TEST_RUN_DIRECTORY;
   const functionsDirectory = join(runDirectory, "functions");
   const datasetPath = await buildDevDataset(sourcesPath, functionsDirectory);
   await ensureSigningKey(functionsDirectory);

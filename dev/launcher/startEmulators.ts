@@ -2,7 +2,12 @@ import { existsSync } from "node:fs";
 import { copyFile, readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 
-import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from "../emulatorConfig";
+import {
+  EMULATOR_PORTS,
+  FIRESTORE_WEBSOCKET_PORT,
+  LOOPBACK_HOST,
+  PROJECT_ID,
+} from "../emulatorConfig";
 import { resolveProjectPath } from "./resolveProjectPath";
 import { signalProcessGroup, type Supervisor } from "./Supervisor";
 
@@ -21,7 +26,12 @@ async function writeFirebaseConfig({ runDirectory, host }: EmulatorOptions): Pro
   const config = {
     functions: { source: "functions" },
     firestore: { rules: "firestore.rules" },
-    emulators: { ...emulators, ui: { enabled: false }, singleProjectMode: false },
+    emulators: {
+      ...emulators,
+      firestore: { ...emulators.firestore, websocketPort: FIRESTORE_WEBSOCKET_PORT },
+      ui: { enabled: false },
+      singleProjectMode: false,
+    },
   };
   await copyFile(resolveProjectPath("firestore.rules"), join(runDirectory, "firestore.rules"));
   await writeFile(join(runDirectory, "firebase.json"), JSON.stringify(config));

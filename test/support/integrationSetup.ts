@@ -1,10 +1,8 @@
 import { startBackend } from "../../dev/launcher/startBackend";
 import { Supervisor } from "../../dev/launcher/Supervisor";
-import { isTestServerRunning } from "./testServerAddress";
 
-/** Starts empty emulators for the integration tests, unless `npm run test:serve` provides them. */
+/** Starts empty emulators for the integration tests. */
 export default async function startIntegrationBackend() {
-  if (await isTestServerRunning()) return undefined;
   const supervisor = new Supervisor();
   try {
     await startBackend(supervisor, { profile: "test" });

@@ -3,6 +3,7 @@ import type { Departure } from "@thonder/domain";
 
 import { createTestLogin } from "../../dev/emulators/createTestLogin";
 import { resolveProjectPath } from "../../dev/launcher/resolveProjectPath";
+import { TEST_RUN_DIRECTORY } from "../../dev/launcher/startBackend";
 import { connectSimulator } from "../../dev/simulator/connectSimulator";
 import { createTripDescriptor } from "../../dev/simulator/createTripDescriptor";
 import { encodeFeedMessage } from "../../dev/simulator/encodeFeedMessage";
@@ -15,7 +16,7 @@ export { OVERLAY_CACHE_TTL_MS } from "@thonder/backend/handlers";
 
 /** Returns a paused simulator of the test server's dataset. */
 export function connectTestSimulator() {
-  return connectSimulator(resolveProjectPath("build/test/functions", DATASET_FILE_NAME));
+  return connectSimulator(resolveProjectPath(TEST_RUN_DIRECTORY, "functions", DATASET_FILE_NAME));
 }
 
 /** Replaces the sample's trip updates. Each trip is a `Departure`, a `Trip` or a transit leg. */

@@ -1,5 +1,6 @@
 import { createServer } from "node:http";
 
+import { execa } from "execa";
 import sirv from "sirv";
 
 import { LOOPBACK_HOST } from "../../dev/emulatorConfig";
@@ -7,8 +8,20 @@ import { resolveProjectPath } from "../../dev/launcher/resolveProjectPath";
 import type { Supervisor } from "../../dev/launcher/Supervisor";
 import { TEST_APP_PORT } from "./testServerAddress";
 
-/** Serves the output of `npm run build:web` until `supervisor` stops. */
-export function serveExportedApp(supervisor: Supervisor): void {
+/** Exports the web app during `backendStart`, and then serves it until `supervisor` stops. */
+export async function serveExportedApp(
+  supervisor: Supervisor,
+  backendStart: Promise<unknown>,
+): Promise<void> {
+  const webExport = execa("npm", ["run", "build:web"], {
+    cwd: resolveProjectPath(),
+    reject: false,
+  });
+  // A failed export is reported afterwards: emulators that are stopped as they start leave Firestore running.
+  await backendStart;
+  const exportResult = await webExport;
+  if (exportResult instanceof Error) throw exportResult;
+
   // `dev` reads the directory on each request, so a new export needs no restart.
   const serveFiles = sirv(resolveProjectPath("dev/web/dist"), {
     single: true,

@@ -9,6 +9,7 @@ import {
   startBackend,
   warmUpFunctions,
 } from "../../dev/launcher/startBackend";
+import type { Supervisor } from "../../dev/launcher/Supervisor";
 import { serveExportedApp } from "./serveExportedApp";
 import { TEST_APP_URL } from "./testServerAddress";
 
@@ -17,10 +18,13 @@ const { sources } = program
   .parse()
   .opts();
 
-await runUntilInterrupted(async (supervisor) => {
+async function startWarmBackend(supervisor: Supervisor) {
   await startBackend(supervisor, { profile: "test", sourcesPath: resolve(sources) });
   // On a busy machine a cold start can exceed the app's request timeout.
   await warmUpFunctions(Object.keys(endpoints));
-  serveExportedApp(supervisor);
+}
+
+await runUntilInterrupted(async (supervisor) => {
+  await serveExportedApp(supervisor, startWarmBackend(supervisor));
   console.log(`Test server ready at ${TEST_APP_URL}`);
 });
