@@ -1,5 +1,6 @@
 import { getDistanceMetres, type Position } from "@thonder/domain";
 import {
+  getOrInsertComputed,
   getTraversalMetres,
   listTraversalPoints,
   StreetSearch,
@@ -133,25 +134,19 @@ export class ShapeMatcher {
   }
 
   private getCandidates(stopIndex: number): StreetSnap[] {
-    let candidates = this.candidatesByStop.get(stopIndex);
-    if (candidates === undefined) {
+    return getOrInsertComputed(this.candidatesByStop, stopIndex, () => {
       const { snapRadiusMetres, maxCandidateCount } = PROFILES[this.mode];
-      candidates = this.snapper
+      return this.snapper
         .listSnaps(this.stops[stopIndex], this.mode, snapRadiusMetres)
         .slice(0, maxCandidateCount);
-      this.candidatesByStop.set(stopIndex, candidates);
-    }
-    return candidates;
+    });
   }
 
   private getLinks(fromStopIndex: number, toStopIndex: number): Link[][] {
     const key = fromStopIndex * this.stops.length + toStopIndex;
-    let links = this.linksByStopPair.get(key);
-    if (links === undefined) {
-      links = this.findLinks(fromStopIndex, toStopIndex);
-      this.linksByStopPair.set(key, links);
-    }
-    return links;
+    return getOrInsertComputed(this.linksByStopPair, key, () =>
+      this.findLinks(fromStopIndex, toStopIndex),
+    );
   }
 
   private findLinks(fromStopIndex: number, toStopIndex: number): Link[][] {

@@ -1,2 +1,3 @@
 export * from "./findMinimum";
+export * from "./getOrInsertComputed";
 export * from "./groupBy";

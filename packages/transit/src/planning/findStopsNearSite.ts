@@ -1,6 +1,7 @@
 import type { Position } from "@thonder/domain";
 import { LRUCache } from "lru-cache";
 
+import { getOrInsertComputed } from "../collections";
 import { type Dataset, memoizePerDataset } from "../dataset";
 import { findReachableStops, type StopDistance } from "../streets";
 import type { ReachOptions } from "../streets/StreetRouter";
@@ -29,10 +30,5 @@ export function findStopsNearSite(
     options.direction,
     options.maxDistanceMetres,
   ].join();
-  let stops = cache.get(key);
-  if (stops === undefined) {
-    stops = findReachableStops(dataset, site, options);
-    cache.set(key, stops);
-  }
-  return stops;
+  return getOrInsertComputed(cache, key, () => findReachableStops(dataset, site, options));
 }

@@ -1,6 +1,7 @@
 import { HOUR_MS } from "@thonder/domain";
 import { LRUCache } from "lru-cache";
 
+import { getOrInsertComputed } from "../collections";
 import { type Dataset, memoizePerDataset } from "../dataset";
 import type { RealtimeOverlay, TripPrediction } from "../realtime/realtimeOverlay";
 import { getFirstRunningServiceDay, getServiceDay, getServiceDayStartMs } from "../timetable";
@@ -60,15 +61,12 @@ export function getSchedule(
   const { timetable, schedules } = getCache(dataset, isLive ? predictions : NO_PREDICTIONS);
 
   const key = `${dayStartMs}:${lastDay}:${tripFilter?.key}`;
-  let schedule = schedules.get(key);
-  if (schedule === undefined) {
-    schedule = buildSchedule(dataset, timetable, {
+  return getOrInsertComputed(schedules, key, () =>
+    buildSchedule(dataset, timetable, {
       startMs: dayStartMs,
       firstDay,
       lastDay,
       tripFilter,
-    });
-    schedules.set(key, schedule);
-  }
-  return schedule;
+    }),
+  );
 }

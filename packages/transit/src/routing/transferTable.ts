@@ -1,5 +1,6 @@
 import { LRUCache } from "lru-cache";
 
+import { getOrInsertComputed } from "../collections";
 import { type Dataset, memoizePerDataset, type Section } from "../dataset";
 import {
   encodeTristate,
@@ -88,10 +89,9 @@ export function getTransferTables(dataset: Dataset, rules: TransferRules): Direc
     rules.requiresStepFreeWalks,
     rules.requiresStepFreeStops,
   ].join();
-  let tables = cache.get(key);
-  if (tables === undefined) {
+  return getOrInsertComputed(cache, key, () => {
     const acceptsStop = createStopFilter(dataset, rules);
-    tables = {
+    return {
       forward: buildTransferTable(dataset.getSection(footpathsSection), rules, acceptsStop),
       reversed: buildTransferTable(
         dataset.getSection(reversedFootpathsSection),
@@ -99,9 +99,7 @@ export function getTransferTables(dataset: Dataset, rules: TransferRules): Direc
         acceptsStop,
       ),
     };
-    cache.set(key, tables);
-  }
-  return tables;
+  });
 }
 
 /** Returns the length of the walk between two stops, or null when `table` allows no such change. */

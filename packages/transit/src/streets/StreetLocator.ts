@@ -1,6 +1,7 @@
 import { getDistanceMetres, type Position } from "@thonder/domain";
 import { LRUCache } from "lru-cache";
 
+import { getOrInsertComputed } from "../collections";
 import { projectOntoEdge, type StreetSnap } from "./edgeGeometry";
 import type { StopSpatialIndex } from "./StopSpatialIndex";
 import { DETOUR_FACTOR } from "./streetCosts";
@@ -63,22 +64,16 @@ export class StreetLocator {
 
   locatePosition({ lat, lon }: Position, mode: StreetMode): StreetLocation {
     const key = [lat, lon, mode].join();
-    let location = this.positionLocations.get(key);
-    if (location === undefined) {
-      location = this.snapPosition({ lat, lon }, mode);
-      this.positionLocations.set(key, location);
-    }
-    return location;
+    return getOrInsertComputed(this.positionLocations, key, () =>
+      this.snapPosition({ lat, lon }, mode),
+    );
   }
 
   locateStop(stopIndex: number, mode: StreetMode): StreetLocation {
     const key = stopIndex * STREET_MODES.length + STREET_MODES.indexOf(mode);
-    let location = this.stopLocations.get(key);
-    if (location === undefined) {
-      location = this.readStopLocation(stopIndex, mode);
-      this.stopLocations.set(key, location);
-    }
-    return location;
+    return getOrInsertComputed(this.stopLocations, key, () =>
+      this.readStopLocation(stopIndex, mode),
+    );
   }
 
   private snapPosition(position: Position, mode: StreetMode): StreetLocation {

@@ -4,7 +4,7 @@ import {
   getDistanceMetres,
   type Position,
 } from "@thonder/domain";
-import { findMinimum, getNameKey } from "@thonder/transit";
+import { findMinimum, getNameKey, getOrInsertComputed } from "@thonder/transit";
 import Flatbush from "flatbush";
 
 import { removeStationSuffix } from "../../naming/stopNameParts";
@@ -120,8 +120,7 @@ export class LocalityIndex {
   private getCandidates({ lat, lon }: Position): CellCandidates {
     const [column, row] = [Math.floor(lon / CELL_DEGREES), Math.floor(lat / CELL_DEGREES)];
     const cellKey = row * 10_000 + column;
-    let candidates = this.candidatesByCell.get(cellKey);
-    if (candidates === undefined) {
+    return getOrInsertComputed(this.candidatesByCell, cellKey, () => {
       const search = (margin: number): Locality[] =>
         (
           this.tree?.search(
@@ -131,12 +130,10 @@ export class LocalityIndex {
             (row + 1) * CELL_DEGREES + margin,
           ) ?? []
         ).map((index) => this.localities[index]);
-      candidates = {
+      return {
         overlapping: search(0),
         nearby: search(RURAL_MARGIN_DEGREES).filter(({ isDistrict }) => !isDistrict),
       };
-      this.candidatesByCell.set(cellKey, candidates);
-    }
-    return candidates;
+    });
   }
 }
