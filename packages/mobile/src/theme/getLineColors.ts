@@ -45,10 +45,11 @@ export function getLineColors(
 ): LineColors {
   const fill = lineColour ?? FILL_BY_SERVICE_TYPE[serviceType];
   const isDark = theme.name === "dark";
+  const legibleFill = raiseContrast(fill, MIN_GRAPHIC_CONTRAST, theme);
   return {
     fill,
     text: colord("#FFFFFF").isReadable(fill) ? "#FFFFFF" : "#000000",
-    outline: isDark ? raiseContrast(fill, MIN_GRAPHIC_CONTRAST, theme) : fill,
-    stroke: raiseContrast(fill, isDark ? MIN_DARK_STROKE_CONTRAST : MIN_GRAPHIC_CONTRAST, theme),
+    outline: isDark ? legibleFill : fill,
+    stroke: isDark ? raiseContrast(legibleFill, MIN_DARK_STROKE_CONTRAST, theme) : legibleFill,
   };
 }
