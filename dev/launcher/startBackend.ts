@@ -10,14 +10,21 @@ import { startEmulators } from "./startEmulators";
 import type { Supervisor } from "./Supervisor";
 
 export const SAMPLE_SOURCES_PATH = resolveProjectPath("data/sample/sources.json");
-/** Named by port, because two test backends can run at once. */
-export const TEST_RUN_DIRECTORY = resolveProjectPath("build", `test-${EMULATOR_PORTS.functions}`);
+const RUN_DIRECTORIES = {
+  dev: resolveProjectPath("build/dev"),
+  // Named by port, because two test backends can run at once.
+  test: resolveProjectPath(`build/test-${EMULATOR_PORTS.functions}`),
+};
 
 export interface BackendOptions {
   /** `dev` keeps emulator data between runs and reloads changed code; `test` does neither. */
   profile: "dev" | "test";
   sourcesPath?: string;
   host?: string;
+}
+
+export function getTestBundlePath(fileName: string): string {
+  return join(RUN_DIRECTORIES.test, "functions", fileName);
 }
 
 /** The emulator starts a function's worker on its first request, which takes about a second. */
@@ -38,7 +45,7 @@ export async function startBackend(
 ): Promise<{ datasetPath: string }> {
   await checkPrograms();
   await checkPortsAreFree(host, EMULATOR_PORTS);
-  const runDirectory = profile === "dev" ? resolveProjectPath("build/dev") : TEST_RUN_DIRECTORY;
+  const runDirectory = RUN_DIRECTORIES[profile];
   const functionsDirectory = join(runDirectory, "functions");
   const datasetPath = await buildDevDataset(sourcesPath, functionsDirectory);
   await ensureSigningKey(functionsDirectory);

@@ -22,8 +22,7 @@ import { createTestLogin } from "../../dev/emulators/createTestLogin";
 import { getEmulatorApp } from "../../dev/emulators/getEmulatorApp";
 import { createTicketStandIns } from "../../dev/functions/createTicketStandIns";
 import { RecordingPushSender } from "../../dev/functions/RecordingPushSender";
-import { resolveProjectPath } from "../../dev/launcher/resolveProjectPath";
-import { TEST_RUN_DIRECTORY } from "../../dev/launcher/startBackend";
+import { getTestBundlePath } from "../../dev/launcher/startBackend";
 import { SIGNING_KEY_FILE_NAME } from "../../dev/ticketConfig";
 import { buildValidRequests, PRIVATE_VALUES } from "../api/buildValidRequests";
 import { listRequestVariants } from "../api/listRequestVariants";
@@ -46,8 +45,7 @@ const MALFORMED_URL_SUFFIXES = ["", "/%E0%/..%2F", "?%=%&q=%ED%A0%80&q=b", "?__p
 const firebaseApp = initializeApp(getEmulatorApp().options, "badInput");
 const firestore = getFirestore(firebaseApp);
 firestore.settings({ projectId: `${PROJECT_ID}-${randomUUID().slice(0, 8)}` });
-const getBundlePath = (fileName) => resolveProjectPath(TEST_RUN_DIRECTORY, "functions", fileName);
-const dataset = openDatasetFile(getBundlePath(DATASET_FILE_NAME));
+const dataset = openDatasetFile(getTestBundlePath(DATASET_FILE_NAME));
 let nowMs = Date.parse("2027-03-24T08:00:00Z");
 const clock = { getNowMs: async () => nowMs };
 
@@ -69,7 +67,7 @@ const server = await serveListeners(
     clock,
     dataset,
     pushSender: new RecordingPushSender(firestore),
-    ...createTicketStandIns(firestore, clock, getBundlePath(SIGNING_KEY_FILE_NAME)),
+    ...createTicketStandIns(firestore, clock, getTestBundlePath(SIGNING_KEY_FILE_NAME)),
   }),
 );
 afterAll(server.close);

@@ -2,8 +2,7 @@ import { DATASET_FILE_NAME } from "@thonder/backend/handlers";
 import type { Departure } from "@thonder/domain";
 
 import { createTestLogin } from "../../dev/emulators/createTestLogin";
-import { resolveProjectPath } from "../../dev/launcher/resolveProjectPath";
-import { TEST_RUN_DIRECTORY } from "../../dev/launcher/startBackend";
+import { getTestBundlePath } from "../../dev/launcher/startBackend";
 import { connectSimulator } from "../../dev/simulator/connectSimulator";
 import { createTripDescriptor } from "../../dev/simulator/createTripDescriptor";
 import { encodeFeedMessage } from "../../dev/simulator/encodeFeedMessage";
@@ -16,7 +15,7 @@ export { OVERLAY_CACHE_TTL_MS } from "@thonder/backend/handlers";
 
 /** Returns a paused simulator of the test server's dataset. */
 export function connectTestSimulator() {
-  return connectSimulator(resolveProjectPath(TEST_RUN_DIRECTORY, "functions", DATASET_FILE_NAME));
+  return connectSimulator(getTestBundlePath(DATASET_FILE_NAME));
 }
 
 /** Replaces the sample's trip updates. Each trip is a `Departure`, a `Trip` or a transit leg. */
